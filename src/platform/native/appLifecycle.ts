@@ -1,0 +1,14 @@
+import { AppState, type AppStateStatus } from 'react-native';
+import type { AppLifecycle, LifecycleState } from '../appLifecycle';
+
+function convertStatus(status: AppStateStatus): LifecycleState {
+  return status === 'active' || status === 'inactive' ? status : 'background';
+}
+
+export const nativeAppLifecycle: AppLifecycle = {
+  getState: () => convertStatus(AppState.currentState),
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (status) => listener(convertStatus(status)));
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Platform } from '../platform';
+import { nativeAppLifecycle } from './appLifecycle';
+import { nativeClipboard } from './clipboard';
+import { nativeClock } from './clock';
+import { nativeCryptography } from './cryptography';
+import { readDeviceInfo } from './deviceInfo';
+import { nativeHaptics } from './haptics';
+import { nativeLinks } from './links';
+import { nativeNetwork } from './network';
+import { nativeSecureStorage } from './secureStorage';
+import { nativeSystemUi } from './systemUi';
+
+export function createNativePlatform(): Platform {
+  return {
+    clipboard: nativeClipboard,
+    clock: nativeClock,
+    cryptography: nativeCryptography,
+    device: readDeviceInfo(),
+    haptics: nativeHaptics,
+    lifecycle: nativeAppLifecycle,
+    links: nativeLinks,
+    network: nativeNetwork,
+    secureStorage: nativeSecureStorage,
+    storage: AsyncStorage,
+    systemUi: nativeSystemUi,
+  };
+}

@@ -1,0 +1,16 @@
+/** Creates the listener list behind a fake's `subscribe` method. */
+export function createEmitter<Event>() {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    subscribe(listener: (event: Event) => void) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(event: Event) {
+      [...listeners].forEach((listener) => listener(event));
+    },
+    getListenerCount: () => listeners.size,
+  };
+}
