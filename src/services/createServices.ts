@@ -1,0 +1,22 @@
+import type { Platform } from '../platform/platform';
+import { createRecordStorage } from '../storage/recordStorage';
+import { createInvalidRecordStore } from '../store/invalidRecordStore';
+import { createPinService } from './pinService';
+import { createSettingsService } from './settingsService';
+
+/**
+ * Builds the stores and services. It has no side effects, because a background start calls it too,
+ * with no screen and a locked keychain. Launch work belongs in startup.ts.
+ */
+export function createServices(platform: Platform) {
+  const invalidRecords = createInvalidRecordStore();
+  const records = createRecordStorage(platform.storage, (key) =>
+    invalidRecords.setState(({ keys }) => ({ keys: new Set(keys).add(key) })),
+  );
+  const settings = createSettingsService({ platform, records });
+  const pin = createPinService({ platform, records });
+
+  return { platform, invalidRecords, settings, pin };
+}
+
+export type Services = ReturnType<typeof createServices>;

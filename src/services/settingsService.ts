@@ -1,0 +1,46 @@
+import { Mutex } from 'async-mutex';
+import type { Units } from '../domain/format';
+import { getDefaultSettings, type Settings } from '../domain/settings/settings';
+import type { Platform } from '../platform/platform';
+import type { RecordStorage } from '../storage/recordStorage';
+import { readSettings, writeSettings } from '../storage/settingsStorage';
+import { createSettingsStore } from '../store/settingsStore';
+
+type Dependencies = { platform: Platform; records: RecordStorage };
+
+export function createSettingsService({ platform, records }: Dependencies) {
+  const store = createSettingsStore(getDefaultSettings(platform.device.measurementSystem));
+  const mutex = new Mutex();
+
+  async function readOnce(): Promise<void> {
+    if (store.getState().status === 'ready') return;
+    const storedSettings = await readSettings(records);
+    store.setState(({ settings }) => ({ status: 'ready', settings: storedSettings ?? settings }));
+  }
+
+  return {
+    store,
+
+    /** Loads the stored settings unless already loaded. A failure keeps the defaults, in memory only. */
+    async loadSettings(): Promise<void> {
+      await mutex.runExclusive(readOnce).catch(() => store.setState({ status: 'failed' }));
+    },
+
+    /** Stores and applies `changes`. Rejects, changing nothing, if the record cannot be read or written. */
+    updateSettings(changes: Partial<Settings>): Promise<void> {
+      return mutex.runExclusive(async () => {
+        await readOnce();
+        const settings = { ...store.getState().settings, ...changes };
+        await writeSettings(records, settings);
+        store.setState({ settings });
+      });
+    },
+
+    getUnits(): Units {
+      const { distanceUnit, heightUnit } = store.getState().settings;
+      return { distanceUnit, heightUnit, uses24HourClock: platform.device.uses24HourClock };
+    },
+  };
+}
+
+export type SettingsService = ReturnType<typeof createSettingsService>;
