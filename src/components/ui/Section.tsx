@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/layout';
+import { AppText } from './AppText';
+import { type LinkAction, TextLink } from './TextLink';
+
+type Props = { title: string; action?: LinkAction; children?: ReactNode };
+
+/** An uppercase heading, with an optional link, above its cards. */
+export function Section({ title, action, children }: Props) {
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="label" style={styles.title}>
+          {title}
+        </AppText>
+        {action && <TextLink {...action} />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.cardGap, paddingTop: SPACING.sectionGap - SPACING.cardGap },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 2 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { RADII, SPACING } from '../../theme/layout';
+import type { Palette } from '../../theme/palettes';
+import { useThemedStyles } from '../../theme/ThemeContext';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { type LinkAction, TextLink } from './TextLink';
+
+const TONE_ICONS = {
+  success: { name: 'checkmark-circle', color: 'accent' },
+  info: { name: 'information-circle', color: 'accent' },
+  error: { name: 'alert-circle', color: 'danger' },
+} as const;
+
+type ToastContent = { message: string; tone?: keyof typeof TONE_ICONS; action?: LinkAction };
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+/** Shows a passing message. A native sheet covers toasts, so an open sheet shows its errors inline. */
+export function showToast({ message, tone = 'success', action }: ToastContent): void {
+  const visibilityTime = tone === 'success' && !action ? SHORT_DURATION_MS : LONG_DURATION_MS;
+  Toast.show({ type: 'message', visibilityTime, props: { message, tone, action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastCard({ message, tone = 'success', action }: ToastContent) {
+  const styles = useThemedStyles(createStyles);
+
+  function runAction() {
+    Toast.hide();
+    action?.onPress();
+  }
+
+  return (
+    <View style={styles.card}>
+      <Icon {...TONE_ICONS[tone]} size={22} />
+      <AppText variant="bodyMedium" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <TextLink label={action.label} onPress={runAction} />}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library keeps a hidden toast mounted, where a screen reader would still find it.
+  message: ({ isVisible, props }: ToastConfigParams<ToastContent>) => isVisible && <ToastCard {...props} />,
+};
+
+/** Clears a screen's header, so that a toast never covers Back or SOS. */
+const HEADER_CLEARANCE = 64;
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} type="message" topOffset={insets.top + HEADER_CLEARANCE} />;
+}
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      alignSelf: 'stretch',
+      gap: 10,
+      minHeight: 56,
+      marginHorizontal: SPACING.gutter,
+      paddingHorizontal: SPACING.cardPadding,
+      paddingVertical: 12,
+      borderRadius: RADII.card,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.card,
+      boxShadow: `0 6px 20px ${colors.shadow}`,
+    },
+    message: { flex: 1 },
+  });
