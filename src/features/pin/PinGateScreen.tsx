@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Logo } from '../../components/shared/Logo';
+import { Button, Page, PageScrollView, StateMessage } from '../../components/ui';
+import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/layout';
+import type { RootScreenProps } from '../../types/navigation';
+import { CurrentPinEntry } from './components/CurrentPinEntry';
+
+export function PinGateScreen({ navigation }: RootScreenProps<'PinGate'>) {
+  const { pin } = useServices();
+  const hasLoadFailed = useStore(pin.store, (state) => state.status === 'failed');
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Page>
+      <PageScrollView contentContainerStyle={styles.content}>
+        <Logo size={60} />
+        {hasLoadFailed ? (
+          <StateMessage
+            title="Fellmark is still locked"
+            message="The phone wouldn’t let us check for a PIN. Nothing has been lost."
+          >
+            <Button label="Try again" onPress={pin.loadPin} />
+          </StateMessage>
+        ) : (
+          <CurrentPinEntry title="Enter your PIN" />
+        )}
+      </PageScrollView>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.cardGap }]}>
+        <Button
+          label="Emergency, no PIN needed"
+          variant="dangerOutline"
+          icon="medkit"
+          onPress={() => navigation.navigate('Emergency')}
+        />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center', paddingTop: 8 },
+  footer: { paddingHorizontal: SPACING.gutter },
+});

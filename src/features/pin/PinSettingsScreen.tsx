@@ -1,0 +1,50 @@
+import { useStore } from 'zustand';
+import { Button, Card, IconBadge, ListGroup, ListRow, StackScreen, StateMessage } from '../../components/ui';
+import { useServices } from '../../hooks/useServices';
+import type { RootScreenProps } from '../../types/navigation';
+
+export function PinSettingsScreen({ navigation }: RootScreenProps<'PinSettings'>) {
+  const hasPin = useStore(useServices().pin.store, (state) => state.hasPin);
+
+  const buttons = hasPin ? (
+    <>
+      <Button label="Change PIN" onPress={() => navigation.navigate('PinEditor', { action: 'change' })} />
+      <Button
+        label="Turn off PIN"
+        variant="outline"
+        onPress={() => navigation.navigate('PinEditor', { action: 'clear' })}
+      />
+    </>
+  ) : (
+    <Button label="Set a PIN" onPress={() => navigation.navigate('PinEditor', { action: 'set' })} />
+  );
+
+  return (
+    <StackScreen title="PIN lock" footer={buttons}>
+      <Card>
+        <StateMessage
+          icon={hasPin ? 'lock-closed' : 'lock-open-outline'}
+          title={hasPin ? 'Your PIN is on' : 'Keep your walks to yourself'}
+          message="Fellmark asks for the PIN when it opens, and again after five minutes away."
+        />
+      </Card>
+      <ListGroup>
+        <ListRow
+          leading={<IconBadge icon="medkit-outline" />}
+          title="Help never needs it"
+          subtitle="Your position, emergency calls, the distress signal, compass and first aid stay open."
+        />
+        <ListRow
+          leading={<IconBadge icon="walk-outline" />}
+          title="Recording carries on"
+          subtitle="A walk keeps tracking while Fellmark is locked."
+        />
+        <ListRow
+          leading={<IconBadge icon="key-outline" tone="warning" />}
+          title="A forgotten PIN cannot be recovered"
+          subtitle="The only way back in is to reinstall, which erases your walks. Keep a backup."
+        />
+      </ListGroup>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,25 @@
+import { useStore } from 'zustand';
+import { IconTile, ListGroup, ListRow, Section, StackScreen } from '../../components/ui';
+import { useServices } from '../../hooks/useServices';
+import type { RootScreenProps } from '../../types/navigation';
+import { DisplaySection } from './components/DisplaySection';
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
+  const hasPin = useStore(useServices().pin.store, (state) => state.hasPin);
+
+  return (
+    <StackScreen title="Settings">
+      <DisplaySection />
+      <Section title="Privacy and account">
+        <ListGroup>
+          <ListRow
+            title="PIN lock"
+            value={hasPin ? 'On' : 'Off'}
+            leading={<IconTile icon="lock-closed" fill="earthFill" />}
+            onPress={() => navigation.navigate('PinSettings')}
+          />
+        </ListGroup>
+      </Section>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../hooks/useServices';
+import { type ColorScheme, PALETTES } from '../theme/palettes';
+import { useTheme } from '../theme/ThemeContext';
+import { RootNavigator } from './RootNavigator';
+
+function buildNavigationTheme(scheme: ColorScheme): Theme {
+  const { accent, page, card, textPrimary, divider, danger } = PALETTES[scheme];
+  return {
+    dark: scheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: accent,
+      background: page,
+      card,
+      text: textPrimary,
+      border: divider,
+      notification: danger,
+    },
+  };
+}
+
+export function AppNavigation() {
+  const { pin, platform } = useServices();
+  const { scheme } = useTheme();
+  const theme = useMemo(() => buildNavigationTheme(scheme), [scheme]);
+  const hasPin = useStore(pin.store, (state) => state.hasPin);
+
+  useEffect(() => platform.systemUi.setSnapshotHidden(hasPin), [platform, hasPin]);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}

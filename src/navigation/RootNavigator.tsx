@@ -1,0 +1,58 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccountScreen } from '../features/account/AccountScreen';
+import { BackupScreen } from '../features/backup/BackupScreen';
+import { DistressScreen } from '../features/distress/DistressScreen';
+import { FirstAidTopicScreen } from '../features/firstAid/FirstAidTopicScreen';
+import { OfflineMapsScreen } from '../features/offlineMaps/OfflineMapsScreen';
+import { PinEditorScreen } from '../features/pin/PinEditorScreen';
+import { PinGateScreen } from '../features/pin/PinGateScreen';
+import { PinSettingsScreen } from '../features/pin/PinSettingsScreen';
+import { PlanDetailScreen } from '../features/plans/PlanDetailScreen';
+import { PlanEditorScreen } from '../features/plans/PlanEditorScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { PaywallScreen } from '../features/subscription/PaywallScreen';
+import { TrackingScreen } from '../features/tracking/TrackingScreen';
+import { WalkDetailScreen } from '../features/walks/WalkDetailScreen';
+import { useIsLocked } from '../hooks/useIsLocked';
+import type { RootStackParamList } from '../types/navigation';
+import { createPinGateRouter } from './pinGateRouter';
+import { renderPrivateScreen, renderScreen } from './screenLayouts';
+import { EmergencyTabs, MainTabs } from './TabNavigators';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+// Cards that slide up, not native modals: a modal would cover toasts and every screen pushed after it.
+const COVERING_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
+export function RootNavigator() {
+  const isLocked = useIsLocked();
+  return (
+    <Stack.Navigator
+      UNSTABLE_router={createPinGateRouter}
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreen}
+    >
+      {isLocked ? (
+        <Stack.Screen name="PinGate" component={PinGateScreen} options={{ animation: 'none' }} />
+      ) : (
+        <Stack.Group screenLayout={renderPrivateScreen}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
+          <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
+          <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="PinSettings" component={PinSettingsScreen} />
+          <Stack.Screen name="PinEditor" component={PinEditorScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} options={COVERING_SCREEN_OPTIONS} />
+        </Stack.Group>
+      )}
+      <Stack.Screen name="Tracking" component={TrackingScreen} options={COVERING_SCREEN_OPTIONS} />
+      <Stack.Screen name="Emergency" component={EmergencyTabs} />
+      <Stack.Screen name="Distress" component={DistressScreen} options={COVERING_SCREEN_OPTIONS} />
+      <Stack.Screen name="FirstAidTopic" component={FirstAidTopicScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
+import { launchServices } from './launchServices';
+import { pressButton, runAndFlush } from './renderApp';
+
+export const TEST_PIN = '0427';
+export const WRONG_PIN = '9999';
+
+export async function storePin(platform: FakePlatform = createFakePlatform()): Promise<FakePlatform> {
+  await (await launchServices(platform)).pin.setPin(TEST_PIN);
+  return platform;
+}
+
+export async function enterPin(pin: string): Promise<void> {
+  for (const digit of pin) await pressButton(digit);
+  await pressButton('Submit PIN');
+}
+
+export async function enterWrongPin(attemptCount: number): Promise<void> {
+  for (let index = 0; index < attemptCount; index += 1) await enterPin(WRONG_PIN);
+}
+
+export async function returnFromBackground(platform: FakePlatform, durationMs: number): Promise<void> {
+  await runAndFlush(() => platform.lifecycle.setState('background'));
+  platform.clock.shiftNowMs(durationMs);
+  await runAndFlush(() => platform.lifecycle.setState('active'));
+}
