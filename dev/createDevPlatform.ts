@@ -1,0 +1,19 @@
+import { nativeClipboard } from '../src/platform/native/clipboard';
+import { nativeCryptography } from '../src/platform/native/cryptography';
+import type { Platform } from '../src/platform/platform';
+import { createFakePlatform } from '../test/fakes/createFakePlatform';
+import { createDevStorage } from './standIns/devStorage';
+
+/** Returns the test fakes, with persistent storage and the adapters that work in both a browser and a phone. */
+export function createDevPlatform() {
+  const fakes = createFakePlatform();
+  return {
+    ...fakes,
+    clipboard: nativeClipboard,
+    cryptography: nativeCryptography,
+    secureStorage: createDevStorage('keychain/'),
+    storage: createDevStorage('app/'),
+  } satisfies Platform;
+}
+
+export type DevPlatform = ReturnType<typeof createDevPlatform>;

@@ -1,0 +1,25 @@
+import { test } from './support/appDriver';
+import { loadScenes, waitForTransitions } from './support/scenes';
+
+const PHONES = [
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
+];
+
+for (const [name, openScene] of loadScenes()) {
+  test(name, async ({ app, page }) => {
+    const devTools = await page.context().newCDPSession(page);
+    await page.addStyleTag({ content: '#dev-menu-handle { display: none; }' });
+    await openScene(app);
+
+    for (const { width, height, insets } of PHONES) {
+      await page.setViewportSize({ width, height });
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await waitForTransitions(app);
+        await page.screenshot({ path: `screenshots/${name}.${width}.${colorScheme}.png` });
+      }
+    }
+  });
+}

@@ -1,0 +1,74 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import { TEST_START_MS } from '../../support/testTime';
+
+/** Wraps `page` in the actions of a walker and of the dev menu. */
+function createAppDriver(page: Page) {
+  const waitForFirstScreen = () =>
+    page.getByRole('heading').filter({ visible: true }).first().waitFor({ timeout: 90_000 });
+
+  // Screens below the top one stay in the DOM, and a sheet comes last, so the last visible match is on top.
+  const getText = (text: string | RegExp) =>
+    page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  const getLabelled = (label: string | RegExp) =>
+    page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+
+  return {
+    page,
+    getText,
+    getLabelled,
+
+    async open() {
+      await page.clock.install({ time: TEST_START_MS });
+      await page.goto('/');
+      await waitForFirstScreen();
+    },
+
+    async reload() {
+      await page.reload();
+      await waitForFirstScreen();
+    },
+
+    async pressButton(name: string | RegExp) {
+      const roles = ['button', 'tab', 'radio', 'switch', 'link'] as const;
+      const controls = roles.map((role) => page.getByRole(role, { name, exact: true }));
+      await controls
+        .reduce((union, control) => union.or(control))
+        .filter({ visible: true })
+        .last()
+        .click();
+    },
+
+    fillField: (label: string, text: string) => getLabelled(label).fill(text),
+
+    waitForText: (text: string | RegExp) => expect(getText(text)).toBeVisible(),
+
+    scrollToText: (text: string | RegExp) =>
+      getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' })),
+
+    /** Runs the dev menu's button `actionLabel` in the row `controlLabel`. */
+    runDevAction: (controlLabel: string, actionLabel: string) =>
+      page.evaluate((labels) => globalThis.fellmarkDev.runAction(...labels), [
+        controlLabel,
+        actionLabel,
+      ] as const),
+  };
+}
+
+export type AppDriver = ReturnType<typeof createAppDriver>;
+
+/** Opens the app on empty storage, and fails the test if it logs an error or throws. */
+export const test = baseTest.extend<{ app: AppDriver }>({
+  async app({ page }, runTest) {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    // Against a dev server, a file saved mid-test would otherwise reload the page.
+    await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+
+    const app = createAppDriver(page);
+    await app.open();
+    await runTest(app);
+
+    expect(errors).toEqual([]);
+  },
+});
