@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { launchServices } from '../../../test/support/launchServices';
+import { pressButton, renderApp } from '../../../test/support/renderApp';
+
+async function chooseDarkTheme() {
+  const app = await renderApp();
+  await pressButton('Settings');
+  await pressButton('Dark');
+  return app;
+}
+
+test('recolors the open screen at once', async () => {
+  await chooseDarkTheme();
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#FFFFFF' });
+});
+
+test('passes the theme to native views', async () => {
+  const { platform } = await chooseDarkTheme();
+
+  expect(platform.systemUi.themePreference).toBe('dark');
+});
+
+test('never applies the light background when launched in the dark theme', async () => {
+  const platform = createFakePlatform();
+  await (await launchServices(platform)).settings.updateSettings({ theme: 'dark' });
+
+  await renderApp(platform);
+
+  expect(platform.systemUi.backgroundColors).toEqual(['#161618']);
+});
+
+test('keeps the splash screen up while the stored theme is loading', async () => {
+  const platform = createFakePlatform();
+  platform.storage.getItem = () => new Promise(() => undefined);
+
+  await renderApp(platform);
+
+  expect(platform.systemUi.isSplashScreenVisible).toBe(true);
+});
+
+test('hides the splash screen once the first screen has rendered', async () => {
+  const { platform } = await renderApp();
+
+  expect(platform.systemUi.isSplashScreenVisible).toBe(false);
+});
