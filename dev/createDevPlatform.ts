@@ -1,7 +1,9 @@
 import { nativeClipboard } from '../src/platform/native/clipboard';
 import { nativeCryptography } from '../src/platform/native/cryptography';
+import { nativeFiles } from '../src/platform/native/files';
 import type { Platform } from '../src/platform/platform';
 import { createFakePlatform } from '../test/fakes/createFakePlatform';
+import { browserFiles } from './standIns/browserFiles';
 import { createDevStorage } from './standIns/devStorage';
 
 /** Returns the test fakes, with persistent storage and the adapters that work in both a browser and a phone. */
@@ -11,6 +13,7 @@ export function createDevPlatform() {
     ...fakes,
     clipboard: nativeClipboard,
     cryptography: nativeCryptography,
+    files: typeof document === 'undefined' ? nativeFiles : browserFiles,
     secureStorage: createDevStorage('keychain/'),
     storage: createDevStorage('app/'),
   } satisfies Platform;

@@ -1,7 +1,8 @@
 import { createDeviceControls } from '../controls/deviceControls';
+import { createSubscriptionControls } from '../controls/subscriptionControls';
 import type { DevContext, DevControl } from './devControl';
 
-const CONTROL_FACTORIES = [createDeviceControls];
+const CONTROL_FACTORIES = [createSubscriptionControls, createDeviceControls];
 
 export function createDevControls(context: DevContext): DevControl[] {
   return CONTROL_FACTORIES.flatMap((createControls) => createControls(context));

@@ -1,24 +1,32 @@
 import type { AppLifecycle } from './appLifecycle';
+import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { Cryptography } from './cryptography';
 import type { DeviceInfo } from './deviceInfo';
+import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { LegalUrls } from './legalUrls';
 import type { Links } from './links';
+import type { LocationProvider } from './location';
 import type { Network } from './network';
 import type { SecureStorage } from './secureStorage';
 import type { SystemUi } from './systemUi';
 
 /** Every device capability that the app uses. Each entry point supplies its own implementation. */
 export interface Platform {
+  billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
   cryptography: Cryptography;
   device: DeviceInfo;
+  files: Files;
   haptics: Haptics;
+  legalUrls: LegalUrls;
   lifecycle: AppLifecycle;
   links: Links;
+  location: LocationProvider;
   network: Network;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;

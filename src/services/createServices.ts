@@ -1,6 +1,8 @@
 import type { Platform } from '../platform/platform';
 import { createRecordStorage } from '../storage/recordStorage';
 import { createInvalidRecordStore } from '../store/invalidRecordStore';
+import { createEntitlementService } from './entitlementService';
+import { createLocationAccessService } from './locationAccessService';
 import { createPinService } from './pinService';
 import { createSettingsService } from './settingsService';
 
@@ -15,8 +17,10 @@ export function createServices(platform: Platform) {
   );
   const settings = createSettingsService({ platform, records });
   const pin = createPinService({ platform, records });
+  const locationAccess = createLocationAccessService({ platform });
+  const entitlement = createEntitlementService({ platform, records });
 
-  return { platform, invalidRecords, settings, pin };
+  return { platform, invalidRecords, settings, pin, locationAccess, entitlement };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -4,11 +4,17 @@ import type { Services } from './createServices';
 /** Loads what the first screen needs, once the app is active. Each service records its own failure. */
 export async function loadStoredState(services: Services): Promise<void> {
   await waitUntilActive(services.platform.lifecycle);
-  await Promise.all([services.settings.loadSettings(), services.pin.loadPin()]);
+  await Promise.all([
+    services.settings.loadSettings(),
+    services.pin.loadPin(),
+    services.entitlement.loadEntitlements(),
+    services.locationAccess.refreshAccess(),
+  ]);
 }
 
 /** Runs the launch work that follows loadStoredState. A task that fails does not stop the others. */
 export async function runStartupTasks(services: Services): Promise<void> {
   services.pin.startAutoLock();
+  services.entitlement.startExpiryChecks();
   await Promise.allSettled([]);
 }

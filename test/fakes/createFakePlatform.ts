@@ -1,11 +1,15 @@
 import type { Platform } from '../../src/platform/platform';
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeBilling } from './fakeBilling';
 import { createFakeClipboard } from './fakeClipboard';
 import { createFakeClock } from './fakeClock';
 import { fakeCryptography } from './fakeCryptography';
 import { createFakeDeviceInfo } from './fakeDeviceInfo';
+import { createFakeFiles } from './fakeFiles';
 import { createFakeHaptics } from './fakeHaptics';
+import { fakeLegalUrls } from './fakeLegalUrls';
 import { createFakeLinks } from './fakeLinks';
+import { createFakeLocation } from './fakeLocation';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeStorage } from './fakeStorage';
 import { createFakeSystemUi } from './fakeSystemUi';
@@ -15,13 +19,17 @@ export function createFakePlatform() {
   const clock = createFakeClock();
   const network = createFakeNetwork();
   return {
+    billing: createFakeBilling(clock),
     clipboard: createFakeClipboard(),
     clock,
     cryptography: fakeCryptography,
     device: createFakeDeviceInfo(),
+    files: createFakeFiles(),
     haptics: createFakeHaptics(),
+    legalUrls: fakeLegalUrls,
     lifecycle: createFakeAppLifecycle(),
     links: createFakeLinks(),
+    location: createFakeLocation(),
     network,
     secureStorage: createFakeStorage(),
     storage: createFakeStorage(),

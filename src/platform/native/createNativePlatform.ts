@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Platform } from '../platform';
 import { nativeAppLifecycle } from './appLifecycle';
+import { nativeBilling } from './billing';
 import { nativeClipboard } from './clipboard';
 import { nativeClock } from './clock';
 import { nativeCryptography } from './cryptography';
 import { readDeviceInfo } from './deviceInfo';
+import { nativeFiles } from './files';
 import { nativeHaptics } from './haptics';
+import { nativeLegalUrls } from './legalUrls';
 import { nativeLinks } from './links';
 import { nativeNetwork } from './network';
 import { nativeSecureStorage } from './secureStorage';
@@ -13,11 +16,14 @@ import { nativeSystemUi } from './systemUi';
 
 export function createNativePlatform(): Platform {
   return {
+    billing: nativeBilling,
     clipboard: nativeClipboard,
     clock: nativeClock,
     cryptography: nativeCryptography,
     device: readDeviceInfo(),
+    files: nativeFiles,
     haptics: nativeHaptics,
+    legalUrls: nativeLegalUrls,
     lifecycle: nativeAppLifecycle,
     links: nativeLinks,
     network: nativeNetwork,
