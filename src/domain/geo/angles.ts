@@ -1,0 +1,20 @@
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export function toRadians(angleDeg: number): number {
+  return angleDeg * RADIANS_PER_DEGREE;
+}
+
+export function toDegrees(angleRad: number): number {
+  return angleRad / RADIANS_PER_DEGREE;
+}
+
+/** Wraps `angleDeg` into [0, 360). */
+export function normalizeDegrees(angleDeg: number): number {
+  return ((angleDeg % 360) + 360) % 360;
+}
+
+/** Returns the shortest rotation from `fromDeg` to `toDeg`, in (-180, 180]. Clockwise is positive. */
+export function getAngleDifferenceDeg(fromDeg: number, toDeg: number): number {
+  const clockwiseDeg = normalizeDegrees(toDeg - fromDeg);
+  return clockwiseDeg > 180 ? clockwiseDeg - 360 : clockwiseDeg;
+}
