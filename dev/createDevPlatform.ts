@@ -4,6 +4,7 @@ import { nativeFiles } from '../src/platform/native/files';
 import type { Platform } from '../src/platform/platform';
 import { createFakePlatform } from '../test/fakes/createFakePlatform';
 import { browserFiles } from './standIns/browserFiles';
+import { createDevBackend } from './standIns/devBackend';
 import { createDevStorage } from './standIns/devStorage';
 
 /** Returns the test fakes, with persistent storage and the adapters that work in both a browser and a phone. */
@@ -11,6 +12,7 @@ export function createDevPlatform() {
   const fakes = createFakePlatform();
   return {
     ...fakes,
+    backend: createDevBackend(fakes),
     clipboard: nativeClipboard,
     cryptography: nativeCryptography,
     files: typeof document === 'undefined' ? nativeFiles : browserFiles,

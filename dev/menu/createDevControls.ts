@@ -1,8 +1,9 @@
 import { createDeviceControls } from '../controls/deviceControls';
+import { createServerControls } from '../controls/serverControls';
 import { createSubscriptionControls } from '../controls/subscriptionControls';
 import type { DevContext, DevControl } from './devControl';
 
-const CONTROL_FACTORIES = [createSubscriptionControls, createDeviceControls];
+const CONTROL_FACTORIES = [createSubscriptionControls, createServerControls, createDeviceControls];
 
 export function createDevControls(context: DevContext): DevControl[] {
   return CONTROL_FACTORIES.flatMap((createControls) => createControls(context));

@@ -1,4 +1,5 @@
 import type { AppLifecycle } from './appLifecycle';
+import type { Backend } from './backend';
 import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
@@ -11,11 +12,13 @@ import type { LegalUrls } from './legalUrls';
 import type { Links } from './links';
 import type { LocationProvider } from './location';
 import type { Network } from './network';
+import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
 import type { SystemUi } from './systemUi';
 
 /** Every device capability that the app uses. Each entry point supplies its own implementation. */
 export interface Platform {
+  backend: Backend;
   billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
@@ -28,6 +31,7 @@ export interface Platform {
   links: Links;
   location: LocationProvider;
   network: Network;
+  push: Push;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
   systemUi: SystemUi;

@@ -1,6 +1,7 @@
 import type { Platform } from '../platform/platform';
 import { createRecordStorage } from '../storage/recordStorage';
 import { createInvalidRecordStore } from '../store/invalidRecordStore';
+import { createAccountService } from './accountService';
 import { createEntitlementService } from './entitlementService';
 import { createLocationAccessService } from './locationAccessService';
 import { createPinService } from './pinService';
@@ -19,8 +20,9 @@ export function createServices(platform: Platform) {
   const pin = createPinService({ platform, records });
   const locationAccess = createLocationAccessService({ platform });
   const entitlement = createEntitlementService({ platform, records });
+  const account = createAccountService({ platform, records, settings, entitlement });
 
-  return { platform, invalidRecords, settings, pin, locationAccess, entitlement };
+  return { platform, invalidRecords, settings, pin, locationAccess, entitlement, account };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -7,6 +7,7 @@ export async function loadStoredState(services: Services): Promise<void> {
   await Promise.all([
     services.settings.loadSettings(),
     services.pin.loadPin(),
+    services.account.loadAccount(),
     services.entitlement.loadEntitlements(),
     services.locationAccess.refreshAccess(),
   ]);
@@ -16,5 +17,5 @@ export async function loadStoredState(services: Services): Promise<void> {
 export async function runStartupTasks(services: Services): Promise<void> {
   services.pin.startAutoLock();
   services.entitlement.startExpiryChecks();
-  await Promise.allSettled([]);
+  await Promise.allSettled([services.account.startSynchronization()]);
 }

@@ -1,5 +1,6 @@
 import type { Platform } from '../../src/platform/platform';
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeBackend } from './fakeBackend';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeClipboard } from './fakeClipboard';
 import { createFakeClock } from './fakeClock';
@@ -11,6 +12,7 @@ import { fakeLegalUrls } from './fakeLegalUrls';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeNetwork } from './fakeNetwork';
+import { createFakePush } from './fakePush';
 import { createFakeStorage } from './fakeStorage';
 import { createFakeSystemUi } from './fakeSystemUi';
 
@@ -19,6 +21,7 @@ export function createFakePlatform() {
   const clock = createFakeClock();
   const network = createFakeNetwork();
   return {
+    backend: createFakeBackend(network, clock),
     billing: createFakeBilling(clock),
     clipboard: createFakeClipboard(),
     clock,
@@ -31,6 +34,7 @@ export function createFakePlatform() {
     links: createFakeLinks(),
     location: createFakeLocation(),
     network,
+    push: createFakePush(),
     secureStorage: createFakeStorage(),
     storage: createFakeStorage(),
     systemUi: createFakeSystemUi(),

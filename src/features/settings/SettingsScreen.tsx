@@ -2,7 +2,9 @@ import { useStore } from 'zustand';
 import { IconTile, ListGroup, ListRow, Section, StackScreen } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../types/navigation';
+import { AccountRow } from './components/AccountRow';
 import { DisplaySection } from './components/DisplaySection';
+import { NotificationsRow } from './components/NotificationsRow';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const hasPin = useStore(useServices().pin.store, (state) => state.hasPin);
@@ -10,6 +12,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   return (
     <StackScreen title="Settings">
       <DisplaySection />
+      <Section title="Reminders">
+        <ListGroup>
+          <NotificationsRow />
+        </ListGroup>
+      </Section>
       <Section title="Privacy and account">
         <ListGroup>
           <ListRow
@@ -18,6 +25,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
             leading={<IconTile icon="lock-closed" fill="earthFill" />}
             onPress={() => navigation.navigate('PinSettings')}
           />
+          <AccountRow />
         </ListGroup>
       </Section>
     </StackScreen>

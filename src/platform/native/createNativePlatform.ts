@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Platform } from '../platform';
 import { nativeAppLifecycle } from './appLifecycle';
+import { nativeBackend } from './backend';
 import { nativeBilling } from './billing';
 import { nativeClipboard } from './clipboard';
 import { nativeClock } from './clock';
@@ -11,11 +12,13 @@ import { nativeHaptics } from './haptics';
 import { nativeLegalUrls } from './legalUrls';
 import { nativeLinks } from './links';
 import { nativeNetwork } from './network';
+import { nativePush } from './push';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeSystemUi } from './systemUi';
 
 export function createNativePlatform(): Platform {
   return {
+    backend: nativeBackend,
     billing: nativeBilling,
     clipboard: nativeClipboard,
     clock: nativeClock,
@@ -27,6 +30,7 @@ export function createNativePlatform(): Platform {
     lifecycle: nativeAppLifecycle,
     links: nativeLinks,
     network: nativeNetwork,
+    push: nativePush,
     secureStorage: nativeSecureStorage,
     storage: AsyncStorage,
     systemUi: nativeSystemUi,
