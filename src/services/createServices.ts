@@ -6,6 +6,7 @@ import { createEntitlementService } from './entitlementService';
 import { createLocationAccessService } from './locationAccessService';
 import { createPinService } from './pinService';
 import { createSettingsService } from './settingsService';
+import { createWalkService } from './walkService';
 
 /**
  * Builds the stores and services. It has no side effects, because a background start calls it too,
@@ -21,8 +22,9 @@ export function createServices(platform: Platform) {
   const locationAccess = createLocationAccessService({ platform });
   const entitlement = createEntitlementService({ platform, records });
   const account = createAccountService({ platform, records, settings, entitlement });
+  const walks = createWalkService({ records });
 
-  return { platform, invalidRecords, settings, pin, locationAccess, entitlement, account };
+  return { platform, invalidRecords, settings, pin, locationAccess, entitlement, account, walks };
 }
 
 export type Services = ReturnType<typeof createServices>;

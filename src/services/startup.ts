@@ -7,6 +7,7 @@ export async function loadStoredState(services: Services): Promise<void> {
   await Promise.all([
     services.settings.loadSettings(),
     services.pin.loadPin(),
+    services.walks.loadLatestWalk(),
     services.account.loadAccount(),
     services.entitlement.loadEntitlements(),
     services.locationAccess.refreshAccess(),

@@ -11,6 +11,7 @@ import { nativeFiles } from './files';
 import { nativeHaptics } from './haptics';
 import { nativeLegalUrls } from './legalUrls';
 import { nativeLinks } from './links';
+import { nativeLocation } from './location';
 import { nativeNetwork } from './network';
 import { nativePush } from './push';
 import { nativeSecureStorage } from './secureStorage';
@@ -29,6 +30,7 @@ export function createNativePlatform(): Platform {
     legalUrls: nativeLegalUrls,
     lifecycle: nativeAppLifecycle,
     links: nativeLinks,
+    location: nativeLocation,
     network: nativeNetwork,
     push: nativePush,
     secureStorage: nativeSecureStorage,
