@@ -5,6 +5,7 @@ import { createAccountService } from './accountService';
 import { createEntitlementService } from './entitlementService';
 import { createLocationAccessService } from './locationAccessService';
 import { createPinService } from './pinService';
+import { createPurchaseService } from './purchaseService';
 import { createSettingsService } from './settingsService';
 import { createWalkService } from './walkService';
 
@@ -23,8 +24,9 @@ export function createServices(platform: Platform) {
   const entitlement = createEntitlementService({ platform, records });
   const account = createAccountService({ platform, records, settings, entitlement });
   const walks = createWalkService({ records });
+  const purchases = createPurchaseService({ platform, records, entitlement });
 
-  return { platform, invalidRecords, settings, pin, locationAccess, entitlement, account, walks };
+  return { platform, invalidRecords, settings, pin, locationAccess, entitlement, account, walks, purchases };
 }
 
 export type Services = ReturnType<typeof createServices>;

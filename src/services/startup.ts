@@ -18,5 +18,8 @@ export async function loadStoredState(services: Services): Promise<void> {
 export async function runStartupTasks(services: Services): Promise<void> {
   services.pin.startAutoLock();
   services.entitlement.startExpiryChecks();
-  await Promise.allSettled([services.account.startSynchronization()]);
+  await Promise.allSettled([
+    services.purchases.startSynchronization(),
+    services.account.startSynchronization(),
+  ]);
 }

@@ -5,12 +5,15 @@ import type { RootScreenProps } from '../../types/navigation';
 import { AccountRow } from './components/AccountRow';
 import { DisplaySection } from './components/DisplaySection';
 import { NotificationsRow } from './components/NotificationsRow';
+import { RestorePurchasesRow } from './components/RestorePurchasesRow';
+import { SubscriptionCard } from './components/SubscriptionCard';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const hasPin = useStore(useServices().pin.store, (state) => state.hasPin);
 
   return (
     <StackScreen title="Settings">
+      <SubscriptionCard />
       <DisplaySection />
       <Section title="Reminders">
         <ListGroup>
@@ -26,6 +29,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('PinSettings')}
           />
           <AccountRow />
+          <RestorePurchasesRow />
         </ListGroup>
       </Section>
     </StackScreen>
