@@ -2,9 +2,11 @@ import type { Platform } from '../platform/platform';
 import { createRecordStorage } from '../storage/recordStorage';
 import { createInvalidRecordStore } from '../store/invalidRecordStore';
 import { createAccountService } from './accountService';
+import { createCompassService } from './compassService';
 import { createEntitlementService } from './entitlementService';
 import { createLocationAccessService } from './locationAccessService';
 import { createPinService } from './pinService';
+import { createPostcodeService } from './postcodeService';
 import { createPurchaseService } from './purchaseService';
 import { createSettingsService } from './settingsService';
 import { createWalkService } from './walkService';
@@ -25,8 +27,22 @@ export function createServices(platform: Platform) {
   const account = createAccountService({ platform, records, settings, entitlement });
   const walks = createWalkService({ records });
   const purchases = createPurchaseService({ platform, records, entitlement });
+  const compass = createCompassService({ platform });
+  const postcode = createPostcodeService({ platform });
 
-  return { platform, invalidRecords, settings, pin, locationAccess, entitlement, account, walks, purchases };
+  return {
+    platform,
+    invalidRecords,
+    settings,
+    pin,
+    locationAccess,
+    entitlement,
+    account,
+    walks,
+    purchases,
+    compass,
+    postcode,
+  };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -7,10 +7,12 @@ import { createFakeClock } from './fakeClock';
 import { fakeCryptography } from './fakeCryptography';
 import { createFakeDeviceInfo } from './fakeDeviceInfo';
 import { createFakeFiles } from './fakeFiles';
+import { createFakeGeocoder } from './fakeGeocoder';
 import { createFakeHaptics } from './fakeHaptics';
 import { fakeLegalUrls } from './fakeLegalUrls';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeLocation } from './fakeLocation';
+import { createFakeMotionSensors } from './fakeMotionSensors';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakePush } from './fakePush';
 import { createFakeStorage } from './fakeStorage';
@@ -28,11 +30,13 @@ export function createFakePlatform() {
     cryptography: fakeCryptography,
     device: createFakeDeviceInfo(),
     files: createFakeFiles(),
+    geocoder: createFakeGeocoder(),
     haptics: createFakeHaptics(),
     legalUrls: fakeLegalUrls,
     lifecycle: createFakeAppLifecycle(),
     links: createFakeLinks(),
     location: createFakeLocation(),
+    motionSensors: createFakeMotionSensors(),
     network,
     push: createFakePush(),
     secureStorage: createFakeStorage(),

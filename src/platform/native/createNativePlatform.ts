@@ -8,10 +8,12 @@ import { nativeClock } from './clock';
 import { nativeCryptography } from './cryptography';
 import { readDeviceInfo } from './deviceInfo';
 import { nativeFiles } from './files';
+import { nativeGeocoder } from './geocoder';
 import { nativeHaptics } from './haptics';
 import { nativeLegalUrls } from './legalUrls';
 import { nativeLinks } from './links';
 import { nativeLocation } from './location';
+import { nativeMotionSensors } from './motionSensors';
 import { nativeNetwork } from './network';
 import { nativePush } from './push';
 import { nativeSecureStorage } from './secureStorage';
@@ -26,11 +28,13 @@ export function createNativePlatform(): Platform {
     cryptography: nativeCryptography,
     device: readDeviceInfo(),
     files: nativeFiles,
+    geocoder: nativeGeocoder,
     haptics: nativeHaptics,
     legalUrls: nativeLegalUrls,
     lifecycle: nativeAppLifecycle,
     links: nativeLinks,
     location: nativeLocation,
+    motionSensors: nativeMotionSensors,
     network: nativeNetwork,
     push: nativePush,
     secureStorage: nativeSecureStorage,
