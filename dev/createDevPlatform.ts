@@ -6,10 +6,14 @@ import { createFakePlatform } from '../test/fakes/createFakePlatform';
 import { browserFiles } from './standIns/browserFiles';
 import { createDevBackend } from './standIns/devBackend';
 import { createDevStorage } from './standIns/devStorage';
+import { createDevTorch } from './standIns/devTorch';
 
 /** Returns the test fakes, with persistent storage and the adapters that work in both a browser and a phone. */
 export function createDevPlatform() {
   const fakes = createFakePlatform();
+  // The preview never reaches a real dialer: it copies the number or the message, and says so.
+  fakes.links.canDial = false;
+  fakes.sms.canText = false;
   return {
     ...fakes,
     backend: createDevBackend(fakes),
@@ -18,6 +22,7 @@ export function createDevPlatform() {
     files: typeof document === 'undefined' ? nativeFiles : browserFiles,
     secureStorage: createDevStorage('keychain/'),
     storage: createDevStorage('app/'),
+    torch: createDevTorch(fakes.clock),
   } satisfies Platform;
 }
 

@@ -1,5 +1,6 @@
 import { createCompassControls } from '../controls/compassControls';
 import { createDeviceControls } from '../controls/deviceControls';
+import { createSafetyControls } from '../controls/safetyControls';
 import { createServerControls } from '../controls/serverControls';
 import { createSubscriptionControls } from '../controls/subscriptionControls';
 import type { DevContext, DevControl } from './devControl';
@@ -8,6 +9,7 @@ const CONTROL_FACTORIES = [
   createSubscriptionControls,
   createServerControls,
   createCompassControls,
+  createSafetyControls,
   createDeviceControls,
 ];
 

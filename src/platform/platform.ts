@@ -8,6 +8,7 @@ import type { DeviceInfo } from './deviceInfo';
 import type { Files } from './files';
 import type { Geocoder } from './geocoder';
 import type { Haptics } from './haptics';
+import type { KeepAwake } from './keepAwake';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LegalUrls } from './legalUrls';
 import type { Links } from './links';
@@ -16,7 +17,9 @@ import type { MotionSensors } from './motionSensors';
 import type { Network } from './network';
 import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
+import type { Sms } from './sms';
 import type { SystemUi } from './systemUi';
+import type { Torch } from './torch';
 
 /** Every device capability that the app uses. Each entry point supplies its own implementation. */
 export interface Platform {
@@ -29,6 +32,7 @@ export interface Platform {
   files: Files;
   geocoder: Geocoder;
   haptics: Haptics;
+  keepAwake: KeepAwake;
   legalUrls: LegalUrls;
   lifecycle: AppLifecycle;
   links: Links;
@@ -37,6 +41,8 @@ export interface Platform {
   network: Network;
   push: Push;
   secureStorage: SecureStorage;
+  sms: Sms;
   storage: KeyValueStorage;
   systemUi: SystemUi;
+  torch: Torch;
 }

@@ -3,9 +3,11 @@ import { createRecordStorage } from '../storage/recordStorage';
 import { createInvalidRecordStore } from '../store/invalidRecordStore';
 import { createAccountService } from './accountService';
 import { createCompassService } from './compassService';
+import { createDistressService } from './distressService';
 import { createEntitlementService } from './entitlementService';
 import { createLocationAccessService } from './locationAccessService';
 import { createPinService } from './pinService';
+import { createPositionService } from './positionService';
 import { createPostcodeService } from './postcodeService';
 import { createPurchaseService } from './purchaseService';
 import { createSettingsService } from './settingsService';
@@ -29,6 +31,8 @@ export function createServices(platform: Platform) {
   const purchases = createPurchaseService({ platform, records, entitlement });
   const compass = createCompassService({ platform });
   const postcode = createPostcodeService({ platform });
+  const position = createPositionService({ platform });
+  const distress = createDistressService({ platform });
 
   return {
     platform,
@@ -42,6 +46,8 @@ export function createServices(platform: Platform) {
     purchases,
     compass,
     postcode,
+    position,
+    distress,
   };
 }
 

@@ -9,14 +9,17 @@ import { createFakeDeviceInfo } from './fakeDeviceInfo';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeGeocoder } from './fakeGeocoder';
 import { createFakeHaptics } from './fakeHaptics';
+import { createFakeKeepAwake } from './fakeKeepAwake';
 import { fakeLegalUrls } from './fakeLegalUrls';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeMotionSensors } from './fakeMotionSensors';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakePush } from './fakePush';
+import { createFakeSms } from './fakeSms';
 import { createFakeStorage } from './fakeStorage';
 import { createFakeSystemUi } from './fakeSystemUi';
+import { createFakeTorch } from './fakeTorch';
 
 /** Fakes import neither Jest nor React Native, because dev/ and the benchmarks use them too. */
 export function createFakePlatform() {
@@ -32,6 +35,7 @@ export function createFakePlatform() {
     files: createFakeFiles(),
     geocoder: createFakeGeocoder(),
     haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
     legalUrls: fakeLegalUrls,
     lifecycle: createFakeAppLifecycle(),
     links: createFakeLinks(),
@@ -40,8 +44,10 @@ export function createFakePlatform() {
     network,
     push: createFakePush(),
     secureStorage: createFakeStorage(),
+    sms: createFakeSms(),
     storage: createFakeStorage(),
     systemUi: createFakeSystemUi(),
+    torch: createFakeTorch(clock),
   } satisfies Platform;
 }
 

@@ -10,6 +10,7 @@ import { readDeviceInfo } from './deviceInfo';
 import { nativeFiles } from './files';
 import { nativeGeocoder } from './geocoder';
 import { nativeHaptics } from './haptics';
+import { nativeKeepAwake } from './keepAwake';
 import { nativeLegalUrls } from './legalUrls';
 import { nativeLinks } from './links';
 import { nativeLocation } from './location';
@@ -17,7 +18,9 @@ import { nativeMotionSensors } from './motionSensors';
 import { nativeNetwork } from './network';
 import { nativePush } from './push';
 import { nativeSecureStorage } from './secureStorage';
+import { nativeSms } from './sms';
 import { nativeSystemUi } from './systemUi';
+import { nativeTorch } from './torch';
 
 export function createNativePlatform(): Platform {
   return {
@@ -30,6 +33,7 @@ export function createNativePlatform(): Platform {
     files: nativeFiles,
     geocoder: nativeGeocoder,
     haptics: nativeHaptics,
+    keepAwake: nativeKeepAwake,
     legalUrls: nativeLegalUrls,
     lifecycle: nativeAppLifecycle,
     links: nativeLinks,
@@ -38,7 +42,9 @@ export function createNativePlatform(): Platform {
     network: nativeNetwork,
     push: nativePush,
     secureStorage: nativeSecureStorage,
+    sms: nativeSms,
     storage: AsyncStorage,
     systemUi: nativeSystemUi,
+    torch: nativeTorch,
   };
 }
