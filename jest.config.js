@@ -16,9 +16,15 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   'suncalc',
 ];
 
+const babelOptions = {
+  caller: { name: 'metro', bundler: 'metro', platform: 'android' },
+  // Metro compiles import() itself; Jest needs Babel to.
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+};
+
 const sharedConfig = {
   transform: {
-    '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'android' } }],
+    '\\.(m?js|tsx?)$': ['babel-jest', babelOptions],
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSPILED_PACKAGE_PREFIXES.join('|')}))`,

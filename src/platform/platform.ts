@@ -13,6 +13,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { LegalUrls } from './legalUrls';
 import type { Links } from './links';
 import type { LocationProvider } from './location';
+import type { Maps } from './maps';
 import type { MotionSensors } from './motionSensors';
 import type { Network } from './network';
 import type { Push } from './push';
@@ -37,6 +38,8 @@ export interface Platform {
   lifecycle: AppLifecycle;
   links: Links;
   location: LocationProvider;
+  /** Null when the build has no map token. */
+  maps: Maps | null;
   motionSensors: MotionSensors;
   network: Network;
   push: Push;

@@ -1,3 +1,4 @@
+import type { Maps } from '../../src/platform/maps';
 import type { Platform } from '../../src/platform/platform';
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeBackend } from './fakeBackend';
@@ -40,6 +41,7 @@ export function createFakePlatform() {
     lifecycle: createFakeAppLifecycle(),
     links: createFakeLinks(),
     location: createFakeLocation(),
+    maps: null as Maps | null,
     motionSensors: createFakeMotionSensors(),
     network,
     push: createFakePush(),

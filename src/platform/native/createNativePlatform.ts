@@ -14,6 +14,7 @@ import { nativeKeepAwake } from './keepAwake';
 import { nativeLegalUrls } from './legalUrls';
 import { nativeLinks } from './links';
 import { nativeLocation } from './location';
+import { createMapboxMaps } from './mapbox/createMapboxMaps';
 import { nativeMotionSensors } from './motionSensors';
 import { nativeNetwork } from './network';
 import { nativePush } from './push';
@@ -38,6 +39,7 @@ export function createNativePlatform(): Platform {
     lifecycle: nativeAppLifecycle,
     links: nativeLinks,
     location: nativeLocation,
+    maps: createMapboxMaps(process.env.EXPO_PUBLIC_MAPBOX_TOKEN, nativeAppLifecycle),
     motionSensors: nativeMotionSensors,
     network: nativeNetwork,
     push: nativePush,
