@@ -8,6 +8,7 @@ import { PreviewFrame } from './menu/PreviewFrame';
 
 const platform = createDevPlatform();
 const services = createServices(platform);
+platform.location.defineBackgroundTask(services.recording.recordFixes);
 const controls = createDevControls({ platform, services });
 
 globalThis.fellmarkDev = createDevHandle({ platform, services }, controls);

@@ -10,6 +10,7 @@ import { createPinService } from './pinService';
 import { createPositionService } from './positionService';
 import { createPostcodeService } from './postcodeService';
 import { createPurchaseService } from './purchaseService';
+import { createRecordingService } from './recording/recordingService';
 import { createSettingsService } from './settingsService';
 import { createWalkService } from './walkService';
 
@@ -33,6 +34,7 @@ export function createServices(platform: Platform) {
   const postcode = createPostcodeService({ platform });
   const position = createPositionService({ platform });
   const distress = createDistressService({ platform });
+  const recording = createRecordingService({ platform, records, locationAccess, walks });
 
   return {
     platform,
@@ -48,6 +50,7 @@ export function createServices(platform: Platform) {
     postcode,
     position,
     distress,
+    recording,
   };
 }
 

@@ -7,6 +7,7 @@ export async function loadStoredState(services: Services): Promise<void> {
   await Promise.all([
     services.settings.loadSettings(),
     services.pin.loadPin(),
+    services.recording.loadRecording(),
     services.walks.loadLatestWalk(),
     services.account.loadAccount(),
     services.entitlement.loadEntitlements(),
@@ -19,6 +20,7 @@ export async function runStartupTasks(services: Services): Promise<void> {
   services.pin.startAutoLock();
   services.entitlement.startExpiryChecks();
   await Promise.allSettled([
+    services.recording.startMonitoring(),
     services.purchases.startSynchronization(),
     services.account.startSynchronization(),
   ]);
