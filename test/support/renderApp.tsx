@@ -20,6 +20,7 @@ export async function runAndFlush(action: () => unknown): Promise<void> {
 /** Launches the whole app on `platform` and waits for its first screen. */
 export async function renderApp(platform: FakePlatform = createFakePlatform()) {
   const services = createServices(platform);
+  platform.location.defineBackgroundTask(services.recording.recordFixes);
   render(<App services={services} />);
   await advanceTime(0);
   await advanceTime(0);
