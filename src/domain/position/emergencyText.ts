@@ -1,0 +1,43 @@
+import { formatHeight, type Units } from '../format';
+import type { Position } from './position';
+import { formatDegrees, formatFixAge, formatFixWarning, spellSquareLetters } from './positionText';
+
+/**
+ * Returns the draft of a text to 999, which ends where the walker carries on typing. It avoids "·" and "±",
+ * which would cut an SMS segment from 160 characters to 70.
+ */
+export function buildEmergencyMessage(position: Position | null, units: Units): string {
+  if (position === null) return 'Police, mountain rescue. No GPS position. Where we are and what happened: ';
+
+  const { fix, gridReference } = position;
+  const sentences = [
+    'Police, mountain rescue',
+    gridReference && `Grid ref ${gridReference}`,
+    `GPS ${formatDegrees(fix)}, within ${formatHeight(fix.hAccM, units)}`,
+    formatFixWarning(position),
+    'What happened and how many of us: ',
+  ];
+  return sentences.filter((sentence) => sentence !== null).join('. ');
+}
+
+/** Spells "NY 215 072" as "November Yankee, 2 1 5, 0 7 2". */
+function spellGridReference(gridReference: string): string {
+  const [, ...figureGroups] = gridReference.split(' ');
+  return [spellSquareLetters(gridReference), ...figureGroups.map((group) => [...group].join(' '))].join(', ');
+}
+
+/** Returns the sentences that give `position` to an emergency operator. */
+export function buildSpokenPosition(
+  { fix, gridReference, ageS, isOld, isPoor }: Position,
+  units: Units,
+): string {
+  const accuracy = formatHeight(fix.hAccM, units);
+  const sentences = [
+    gridReference === null
+      ? `My latitude and longitude are ${formatDegrees(fix)}.`
+      : `My grid reference is ${spellGridReference(gridReference)}.`,
+    isPoor ? `It’s a poor fix and could be ${accuracy} out.` : `It’s accurate to ${accuracy}.`,
+  ];
+  if (isOld) sentences.push(`That’s where I was ${formatFixAge(ageS)}.`);
+  return sentences.join(' ');
+}

@@ -1,0 +1,43 @@
+import { getGridReference } from '../geo/gridReference';
+import type { LocationFix } from '../track/locationFix';
+
+/** The best known fix, assessed at one moment. */
+export type Position = {
+  fix: LocationFix;
+  /** Null outside Great Britain. */
+  gridReference: string | null;
+  ageS: number;
+  isOld: boolean;
+  isPoor: boolean;
+};
+
+/** In this time a walker can leave the 100 m square that a six-figure reference names. */
+const OLD_FIX_AGE_S = 60;
+const MAX_GOOD_ACCURACY_M = 30;
+
+// The absolute value makes a fix old, not permanently fresh, after the clock is set back.
+const getAgeS = (fix: LocationFix, nowMs: number) => Math.abs(nowMs - fix.timestampMs) / 1000;
+const isFixOld = (fix: LocationFix, nowMs: number) => getAgeS(fix, nowMs) >= OLD_FIX_AGE_S;
+const isFixPoor = (fix: LocationFix) => fix.hAccM > MAX_GOOD_ACCURACY_M;
+
+export function assessFix(fix: LocationFix, nowMs: number): Position {
+  return {
+    fix,
+    gridReference: getGridReference(fix),
+    ageS: getAgeS(fix, nowMs),
+    isOld: isFixOld(fix, nowMs),
+    isPoor: isFixPoor(fix),
+  };
+}
+
+/** Prefers the more recent fix, except that a poor one does not replace a good one that is not yet old. */
+export function selectBestFix(
+  current: LocationFix | null,
+  candidate: LocationFix,
+  nowMs: number,
+): LocationFix {
+  if (current === null) return candidate;
+  if (getAgeS(candidate, nowMs) > getAgeS(current, nowMs)) return current;
+  const isCurrentReliable = !isFixPoor(current) && !isFixOld(current, nowMs);
+  return isCurrentReliable && isFixPoor(candidate) ? current : candidate;
+}

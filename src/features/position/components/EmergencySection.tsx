@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Section, TextLink } from '../../../components/ui';
+import type { EmergencyNumber } from '../../../domain/position/emergencyNumber';
+import { buildEmergencyMessage } from '../../../domain/position/emergencyText';
+import type { Position } from '../../../domain/position/position';
+import { usePhone } from '../../../hooks/usePhone';
+import { useUnits } from '../../../hooks/useUnits';
+import { EmergencyTile } from './EmergencyTile';
+import { TextRegistrationSheet } from './TextRegistrationSheet';
+import { WhatToSaySheet } from './WhatToSaySheet';
+
+type Props = { position: Position | null; emergencyNumber: EmergencyNumber };
+
+export function EmergencySection({ position, emergencyNumber }: Props) {
+  const units = useUnits();
+  const { callNumber, draftText } = usePhone();
+  const [openSheet, setOpenSheet] = useState<'script' | 'registration' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const isAbroad = emergencyNumber === '112';
+  const secondNumber = isAbroad ? '999' : '112';
+
+  return (
+    <Section title="In an emergency" action={{ label: 'What to say', onPress: () => setOpenSheet('script') }}>
+      <Card>
+        <ServiceAdvice isAbroad={isAbroad} />
+        <View style={styles.tiles}>
+          <EmergencyTile
+            label={`Call ${emergencyNumber}`}
+            icon="call"
+            onPress={() => callNumber(emergencyNumber)}
+          />
+          <EmergencyTile
+            label={`Call ${secondNumber}`}
+            icon="call-outline"
+            onPress={() => callNumber(secondNumber)}
+          />
+          <EmergencyTile
+            label="Text 999"
+            icon="chatbubble-outline"
+            onPress={() => draftText('999', buildEmergencyMessage(position, units))}
+          />
+        </View>
+        <View style={styles.reminder}>
+          <AppText variant="secondary">
+            Texting only works if you register first: text “register” to 999 before you set out.
+          </AppText>
+          <TextLink label="How to register" onPress={() => setOpenSheet('registration')} />
+        </View>
+      </Card>
+      {openSheet === 'script' && <WhatToSaySheet onClose={closeSheet} />}
+      {openSheet === 'registration' && <TextRegistrationSheet onClose={closeSheet} />}
+    </Section>
+  );
+}
+
+function ServiceAdvice({ isAbroad }: { isAbroad: boolean }) {
+  if (isAbroad) {
+    return (
+      <View>
+        <AppText>
+          Call <AppText variant="bodyBold">112</AppText> and ask for{' '}
+          <AppText variant="bodyBold">mountain rescue</AppText>.
+        </AppText>
+        <AppText variant="secondary">Outside the UK, don’t rely on calling or texting 999.</AppText>
+      </View>
+    );
+  }
+  return (
+    <View>
+      <AppText>
+        Ask for <AppText variant="bodyBold">Police</AppText>, then{' '}
+        <AppText variant="bodyBold">Mountain Rescue</AppText>.
+      </AppText>
+      <AppText variant="secondary">On sea cliffs and shores: the Coastguard.</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  reminder: { alignItems: 'flex-start', gap: 6 },
+});

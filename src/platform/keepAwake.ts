@@ -1,0 +1,4 @@
+export interface KeepAwake {
+  /** While `isEnabled`, the screen does not dim or lock by itself. Never throws. */
+  setEnabled(isEnabled: boolean): void;
+}

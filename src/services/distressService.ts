@@ -1,0 +1,106 @@
+import type { FlashFrame } from '../domain/distress/flashPattern';
+import { type LightSource, SIGNAL_MODES, type SignalMode } from '../domain/distress/signalMode';
+import { type LifecycleState, waitUntilActive } from '../platform/appLifecycle';
+import type { Platform } from '../platform/platform';
+import type { CameraAccess } from '../platform/torch';
+import type { Unsubscribe } from '../platform/unsubscribe';
+import { createDistressStore } from '../store/distressStore';
+import { startFlashTimer } from './flashTimer';
+
+const CAMERA_TIMEOUT_MS = 4000;
+
+const MODES_BY_ACCESS: Record<CameraAccess, SignalMode> = {
+  granted: 'startingCamera',
+  undetermined: 'awaitingAccess',
+  denied: 'accessDenied',
+};
+
+/** The distress signal's state machine. The screen renders the store: it mounts the camera and shows the light. */
+export function createDistressService({ platform }: { platform: Platform }) {
+  const { clock, haptics, keepAwake, lifecycle, torch } = platform;
+  const store = createDistressStore();
+  let preferredSource: LightSource = 'torch';
+  let stopFlashTimer: Unsubscribe | undefined;
+  let cameraTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const getMode = () => store.getState().mode;
+
+  function showFrame(frame: FlashFrame): void {
+    if (frame.flashCount !== store.getState().frame?.flashCount) haptics.playFeedback('impact');
+    store.setState({ frame });
+  }
+
+  /** Cancels the timers of the previous mode. A mode with a light source restarts the pattern. */
+  function enterMode(mode: SignalMode): void {
+    stopFlashTimer?.();
+    clearTimeout(cameraTimer);
+    store.setState({ mode, frame: null });
+
+    if (SIGNAL_MODES[mode].lightSource !== null) stopFlashTimer = startFlashTimer(clock, showFrame);
+    if (mode === 'checkingTorch' || mode === 'startingCamera') {
+      cameraTimer = setTimeout(() => enterMode('cameraTimeout'), CAMERA_TIMEOUT_MS);
+    }
+    if (mode === 'checkingTorch') void enterResolvedMode(checkTorch());
+    if (mode === 'awaitingAccess') void enterResolvedMode(requestAccess());
+  }
+
+  /** Enters the mode that `pendingMode` resolves to, unless the mode has changed in the meantime. */
+  async function enterResolvedMode(pendingMode: Promise<SignalMode>): Promise<void> {
+    const initialMode = getMode();
+    const nextMode = await pendingMode.catch((): SignalMode => 'cameraError');
+    if (getMode() === initialMode) enterMode(nextMode);
+  }
+
+  async function checkTorch(): Promise<SignalMode> {
+    return (await torch.hasTorch()) ? MODES_BY_ACCESS[await torch.getAccess()] : 'noTorch';
+  }
+
+  async function requestAccess(): Promise<SignalMode> {
+    const access = await torch.requestAccess();
+    // The answer can arrive before the app is active again, and the camera opens only in the foreground.
+    await waitUntilActive(lifecycle);
+    return access === 'granted' ? 'startingCamera' : 'accessDenied';
+  }
+
+  function selectLightSource(source: LightSource): void {
+    preferredSource = source;
+    enterMode(source === 'torch' ? 'checkingTorch' : 'screenChosen');
+  }
+
+  function handleLifecycleChange(state: LifecycleState): void {
+    // Android reports 'background' while its permission prompt is over the still visible app.
+    if (getMode() === 'awaitingAccess') return;
+    if (state === 'background') {
+      enterMode('paused');
+    } else if (getMode() === 'paused') {
+      store.setState({ wasInterrupted: true });
+      selectLightSource(preferredSource);
+    }
+  }
+
+  return {
+    store,
+    selectLightSource,
+
+    /** Signals, with the screen kept awake, until the result is called. */
+    startSignal(): Unsubscribe {
+      const unsubscribe = lifecycle.subscribe(handleLifecycleChange);
+      keepAwake.setEnabled(true);
+      selectLightSource('torch');
+      return () => {
+        unsubscribe();
+        keepAwake.setEnabled(false);
+        enterMode('stopped');
+        store.setState({ wasInterrupted: false });
+      };
+    },
+
+    handleCameraReady(): void {
+      if (getMode() === 'startingCamera' || getMode() === 'cameraTimeout') enterMode('torchReady');
+    },
+
+    handleCameraError(): void {
+      if (SIGNAL_MODES[getMode()].isCameraMounted) enterMode('cameraError');
+    },
+  };
+}

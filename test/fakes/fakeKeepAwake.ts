@@ -1,0 +1,9 @@
+export function createFakeKeepAwake() {
+  const keepAwake = {
+    isEnabled: false,
+    setEnabled(isEnabled: boolean) {
+      keepAwake.isEnabled = isEnabled;
+    },
+  };
+  return keepAwake;
+}
