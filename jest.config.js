@@ -31,7 +31,7 @@ const sharedConfig = {
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
-  modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/(dev/|dev/server/|functions/)?dist/'],
   clearMocks: true,
 };
 
@@ -45,7 +45,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src/domain,scripts,test/build}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src/domain,functions/src,scripts,test/build}/**/*.test.ts'],
     },
     {
       ...sharedConfig,
