@@ -1,0 +1,19 @@
+import type { LocationFix } from '../locationFix';
+
+const MAX_HORIZONTAL_ACCURACY_M = 30;
+/** The range of a JavaScript Date. */
+const MAX_TIMESTAMP_MS = 8.64e15;
+
+/** Tests accuracy and value ranges. NaN fails every comparison, so it needs no test of its own. */
+export function isFixUsable({ hAccM, lat, lon, timestampMs }: LocationFix): boolean {
+  return (
+    hAccM >= 0 &&
+    hAccM <= MAX_HORIZONTAL_ACCURACY_M &&
+    lat >= -90 &&
+    lat <= 90 &&
+    lon >= -180 &&
+    lon <= 180 &&
+    timestampMs >= -MAX_TIMESTAMP_MS &&
+    timestampMs <= MAX_TIMESTAMP_MS
+  );
+}

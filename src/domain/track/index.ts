@@ -1,0 +1,10 @@
+export { analyzeTrack } from './analyzeTrack';
+export * from './bands';
+export { createFixProcessor, type FixProcessor, processFixes } from './fixes/fixProcessor';
+export { isFixUsable } from './fixes/fixValidity';
+export { createLiveAnalyzer, type LiveAnalyzer } from './liveAnalyzer';
+export type { LocationFix } from './locationFix';
+export * from './naismith';
+export { analyzePoints, analyzeRoute } from './trackAnalysis';
+export type * from './trackTypes';
+export { getProfileThumbnail, getRouteThumbnail } from './vertices/reduceVertices';

@@ -1,0 +1,79 @@
+import type { Stage } from '../stage';
+import {
+  hasAltitude,
+  isAltitudeNoisy,
+  replaceAltitude,
+  type Sample,
+  type SampleWithAltitude,
+} from './sample';
+
+/** Samples on each side of the centre of the 5-point window. */
+const WINDOW_RADIUS = 2;
+const WINDOW_SIZE = 2 * WINDOW_RADIUS + 1;
+
+/**
+ * Over a window longer than denseLengthM, a correction larger than noiseM is the shape of the ground
+ * rather than noise.
+ */
+const PRECISE_LIMITS = { denseLengthM: 60, noiseM: 2 };
+const NOISY_LIMITS = { denseLengthM: 120, noiseM: 8 };
+
+export type SmoothingState = {
+  /** The latest samples. The last WINDOW_RADIUS of them have not been emitted. */
+  samples: SampleWithAltitude[];
+};
+
+export const createSmoothingState = (): SmoothingState => ({ samples: [] });
+
+/** Returns the mean over the widest centred window that fits in `samples` and keeps the ground's shape. */
+function getSmoothedAltitudeM(
+  samples: readonly SampleWithAltitude[],
+  center: SampleWithAltitude,
+  centerIndex: number,
+): number {
+  const { denseLengthM, noiseM } = isAltitudeNoisy(center) ? NOISY_LIMITS : PRECISE_LIMITS;
+  let sumM = center.altM;
+  let smoothedM = center.altM;
+  for (let radius = 1; radius <= WINDOW_RADIUS && radius <= centerIndex; radius += 1) {
+    const before = samples[centerIndex - radius];
+    const after = samples[centerIndex + radius];
+    if (!before || !after) break;
+    sumM += before.altM + after.altM;
+    const meanM = sumM / (2 * radius + 1);
+    if (after.distanceM - before.distanceM > denseLengthM && Math.abs(meanM - center.altM) > noiseM) break;
+    smoothedM = meanM;
+  }
+  return smoothedM;
+}
+
+/** Applies a centred 5-point moving average, which shrinks at both ends and on sparse points. */
+export function createSmoothingStage(state: SmoothingState, next: Stage<Sample>): Stage<Sample> {
+  const { samples } = state;
+
+  function emitSample(index: number) {
+    const sample = samples[index];
+    if (sample) next.push(replaceAltitude(sample, getSmoothedAltitudeM(samples, sample, index)));
+  }
+
+  function emitRemainingSamples() {
+    for (let index = samples.length - WINDOW_RADIUS; index < samples.length; index += 1) emitSample(index);
+    samples.length = 0;
+  }
+
+  return {
+    push(sample) {
+      if (hasAltitude(sample)) {
+        if (samples.length === WINDOW_SIZE) samples.shift();
+        samples.push(sample);
+        emitSample(samples.length - 1 - WINDOW_RADIUS);
+      } else {
+        emitRemainingSamples();
+        next.push(sample);
+      }
+    },
+    flush() {
+      emitRemainingSamples();
+      next.flush();
+    },
+  };
+}
