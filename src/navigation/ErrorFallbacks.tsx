@@ -1,18 +1,93 @@
-import { Button, Card, Page, PageScrollView, StateMessage } from '../components/ui';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Button, Card, Page, PageScrollView, Section, StateMessage } from '../components/ui';
+import { getEmergencyNumber } from '../domain/position/emergencyNumber';
+import { useIsLocked } from '../hooks/useIsLocked';
+import { usePhone } from '../hooks/usePhone';
+import { useRootNavigation } from '../hooks/useRootNavigation';
+import { useServices } from '../hooks/useServices';
 import type { FallbackProps } from './ErrorBoundary';
 
-export function AppErrorFallback({ onRetry }: FallbackProps) {
+type Props = FallbackProps & { exitButtons?: ReactNode; emergencyButtons?: ReactNode };
+
+/** Replaces the whole app when navigation itself fails, so it depends on no navigator. */
+export function AppErrorFallback({ onRetry, exitButtons, emergencyButtons }: Props) {
+  const { callNumber } = usePhone();
+  const emergencyNumber = useStore(useServices().position.store, (state) =>
+    getEmergencyNumber(state.bestFix),
+  );
+
   return (
     <Page>
-      <PageScrollView>
+      <PageScrollView contentContainerStyle={styles.content}>
         <Card>
-          <StateMessage icon="construct-outline" tone="warning" title="This screen hit a problem">
-            <Button label="Try again" onPress={onRetry} />
+          <StateMessage
+            icon="construct-outline"
+            tone="warning"
+            title="This screen hit a problem"
+            message="Your saved walks are safe, and a walk in progress keeps recording."
+          >
+            <Button label="Try again" isCompact onPress={onRetry} />
+            {exitButtons}
           </StateMessage>
         </Card>
+        <Section title="In an emergency">
+          <Button
+            label={`Call ${emergencyNumber}`}
+            variant="danger"
+            icon="call"
+            onPress={() => callNumber(emergencyNumber)}
+          />
+          {emergencyButtons}
+        </Section>
       </PageScrollView>
     </Page>
   );
 }
 
-export const ScreenErrorFallback = AppErrorFallback;
+/** Replaces one screen, and links to the recording and the emergency tools. */
+export function ScreenErrorFallback({ onRetry }: FallbackProps) {
+  const navigation = useRootNavigation();
+  const isRecording = useStore(useServices().recording.store, (state) => state.recording !== null);
+  const isLocked = useIsLocked();
+
+  return (
+    <AppErrorFallback
+      onRetry={onRetry}
+      exitButtons={
+        <>
+          {isRecording && !isLocked && (
+            <Button
+              label="Open your walk"
+              variant="outline"
+              isCompact
+              onPress={() => navigation.navigate('Tracking', undefined, { pop: true })}
+            />
+          )}
+          {navigation.canGoBack() && (
+            <Button label="Go back" variant="outline" isCompact onPress={navigation.goBack} />
+          )}
+        </>
+      }
+      emergencyButtons={
+        <>
+          <Button
+            label="Where am I"
+            variant="dangerOutline"
+            icon="locate"
+            onPress={() => navigation.navigate('Emergency', { screen: 'WhereAmI' })}
+          />
+          <Button
+            label="Distress signal"
+            variant="dangerOutline"
+            icon="flashlight"
+            onPress={() => navigation.navigate('Distress')}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

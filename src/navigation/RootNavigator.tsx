@@ -9,6 +9,8 @@ import { PinGateScreen } from '../features/pin/PinGateScreen';
 import { PinSettingsScreen } from '../features/pin/PinSettingsScreen';
 import { PlanDetailScreen } from '../features/plans/PlanDetailScreen';
 import { PlanEditorScreen } from '../features/plans/PlanEditorScreen';
+import { AboutScreen } from '../features/settings/AboutScreen';
+import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { PaywallScreen } from '../features/subscription/PaywallScreen';
 import { TrackingScreen } from '../features/tracking/TrackingScreen';
@@ -43,6 +45,8 @@ export function RootNavigator() {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="PinSettings" component={PinSettingsScreen} />
           <Stack.Screen name="PinEditor" component={PinEditorScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />

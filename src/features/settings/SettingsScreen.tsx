@@ -28,8 +28,18 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
             leading={<IconTile icon="lock-closed" fill="earthFill" />}
             onPress={() => navigation.navigate('PinSettings')}
           />
+          <ListRow
+            title="What leaves this phone"
+            leading={<IconTile icon="shield-checkmark" fill="earthFill" />}
+            onPress={() => navigation.navigate('Privacy')}
+          />
           <AccountRow />
           <RestorePurchasesRow />
+          <ListRow
+            title="About"
+            leading={<IconTile icon="information-circle" fill="earthFill" />}
+            onPress={() => navigation.navigate('About')}
+          />
         </ListGroup>
       </Section>
     </StackScreen>
