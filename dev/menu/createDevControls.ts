@@ -3,9 +3,11 @@ import { createDeviceControls } from '../controls/deviceControls';
 import { createSafetyControls } from '../controls/safetyControls';
 import { createServerControls } from '../controls/serverControls';
 import { createSubscriptionControls } from '../controls/subscriptionControls';
+import { createWalkControls } from '../controls/walkControls';
 import type { DevContext, DevControl } from './devControl';
 
 const CONTROL_FACTORIES = [
+  createWalkControls,
   createSubscriptionControls,
   createServerControls,
   createCompassControls,

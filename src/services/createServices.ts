@@ -5,6 +5,7 @@ import { createAccountService } from './accountService';
 import { createCompassService } from './compassService';
 import { createDistressService } from './distressService';
 import { createEntitlementService } from './entitlementService';
+import { createGpxService } from './gpxService';
 import { createLocationAccessService } from './locationAccessService';
 import { createPinService } from './pinService';
 import { createPositionService } from './positionService';
@@ -35,6 +36,7 @@ export function createServices(platform: Platform) {
   const position = createPositionService({ platform });
   const distress = createDistressService({ platform });
   const recording = createRecordingService({ platform, records, locationAccess, walks });
+  const gpx = createGpxService({ platform, walks });
 
   return {
     platform,
@@ -51,6 +53,7 @@ export function createServices(platform: Platform) {
     position,
     distress,
     recording,
+    gpx,
   };
 }
 
