@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg from 'react-native-svg';
+import type { Rectangle } from '../../domain/drawing/geometry';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { SPACING } from '../../theme/layout';
+
+/** Keeps strokes from being clipped at the edges. */
+const STROKE_MARGIN = 3;
+
+/** Without `width`, a drawing is as wide as its parent. */
+export type DrawingSize = { width?: number; height: number };
+
+/** Measures a drawing, starting from the width of a card's content, where most of them are. */
+export function useDrawingSize({ width, height }: DrawingSize) {
+  const cardContentWidth = useWindowDimensions().width - 2 * (SPACING.gutter + SPACING.cardPadding);
+  return useLayoutSize({ width: width ?? cardContentWidth, height });
+}
+
+type Props = DrawingSize & { children: (frame: Rectangle) => ReactNode };
+
+/** A decorative SVG drawing, whose content is rendered to fit `frame`. */
+export function Drawing({ width, height, children }: Props) {
+  const { size, onLayout } = useDrawingSize({ width, height });
+  return (
+    <View aria-hidden onLayout={onLayout} style={{ width, height }}>
+      <Svg {...size} style={StyleSheet.absoluteFill}>
+        {children({
+          x: STROKE_MARGIN,
+          y: STROKE_MARGIN,
+          width: size.width - 2 * STROKE_MARGIN,
+          height: size.height - 2 * STROKE_MARGIN,
+        })}
+      </Svg>
+    </View>
+  );
+}

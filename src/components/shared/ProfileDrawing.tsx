@@ -1,0 +1,17 @@
+import { createProfileScale, getProfileExtent } from '../../domain/drawing/profile';
+import type { ProfileVertex } from '../../domain/walks/walk';
+import { Drawing, type DrawingSize } from './Drawing';
+import { ProfileShape } from './ProfileShape';
+
+/** A band-colored elevation profile with no axes. */
+export function ProfileDrawing({ profile, ...size }: DrawingSize & { profile: readonly ProfileVertex[] }) {
+  const extent = getProfileExtent(profile);
+  if (!extent) return null;
+  return (
+    <Drawing {...size}>
+      {(frame) => (
+        <ProfileShape profile={profile} toPoint={createProfileScale(extent, frame)} baselineY={size.height} />
+      )}
+    </Drawing>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getBounds } from '../../domain/drawing/bounds';
+import type { Coordinate } from '../../domain/geo/coordinate';
+import { useServices } from '../../hooks/useServices';
+import type { MapInsets } from '../../platform/maps';
+import { PALETTES } from '../../theme/palettes';
+import { useTheme } from '../../theme/ThemeContext';
+import { buildMapLines, type LineOptions } from './map/buildMapLines';
+import { buildMapMarkers, type MarkerOptions } from './map/buildMapMarkers';
+import { TiledMap } from './map/TiledMap';
+import { RouteDiagram } from './RouteDiagram';
+
+type Props = LineOptions &
+  MarkerOptions & {
+    /** A map with a top inset is taken to extend under the status bar. */
+    insets?: MapInsets;
+    onPressCoordinate?: (coordinate: Coordinate) => void;
+    /** Must give the map a size. */
+    style: StyleProp<ViewStyle>;
+  };
+
+const NO_INSETS: MapInsets = { top: 0, bottom: 0 };
+
+/** A route on the platform's map, or on a RouteDiagram whenever there is no map or it has no style. */
+export function RouteMap(props: Props) {
+  const { route, plannedRoute, isColoredByBand, highlightedBand, pins, walkerPosition } = props;
+  const { insets = NO_INSETS, onPressCoordinate, style } = props;
+  const { maps } = useServices().platform;
+  const { colors } = useTheme();
+  const statusBarHeight = Math.min(useSafeAreaInsets().top, insets.top);
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+
+  // The map's style is light in both themes.
+  const lineColors = isStyleLoaded ? PALETTES.light : colors;
+  const lines = useMemo(
+    () => buildMapLines({ route, plannedRoute, isColoredByBand, highlightedBand }, lineColors),
+    [route, plannedRoute, isColoredByBand, highlightedBand, lineColors],
+  );
+  const bounds = useMemo(
+    () => getBounds([route ?? [], plannedRoute ?? [], pins ?? [], walkerPosition ?? []].flat()),
+    [route, plannedRoute, pins, walkerPosition],
+  );
+  const content = { lines, markers: buildMapMarkers(props), bounds, insets, onPressCoordinate };
+
+  return (
+    <View role="group" aria-label="Map" style={[styles.map, style]}>
+      {maps && (
+        <View aria-hidden={!isStyleLoaded} style={StyleSheet.absoluteFill}>
+          <TiledMap
+            {...content}
+            maps={maps}
+            isStyleLoaded={isStyleLoaded}
+            walkerPosition={walkerPosition}
+            onStyleLoadedChange={setIsStyleLoaded}
+          />
+          <View style={[styles.statusBarScrim, { height: statusBarHeight, backgroundColor: colors.page }]} />
+        </View>
+      )}
+      {!isStyleLoaded && <RouteDiagram {...content} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden' },
+  // The dark theme's white status bar text would not show on the light map.
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.7 },
+});

@@ -1,0 +1,41 @@
+import { Circle, Path } from 'react-native-svg';
+import { getBounds } from '../../domain/drawing/bounds';
+import { buildPathData } from '../../domain/drawing/geometry';
+import { splitIntoPolylines } from '../../domain/drawing/polylines';
+import { fitViewport } from '../../domain/drawing/viewport';
+import type { OutlineVertex } from '../../domain/walks/walk';
+import { useTheme } from '../../theme/ThemeContext';
+import { Drawing, type DrawingSize } from './Drawing';
+
+const MIN_METRES_PER_PIXEL = 2;
+
+/** The shape of a route in one color, with a dot at its start. */
+export function RouteOutline({ route, ...size }: DrawingSize & { route: readonly OutlineVertex[] }) {
+  const { colors } = useTheme();
+  const bounds = getBounds(route);
+  const [start] = route;
+  if (!bounds || !start) return null;
+
+  return (
+    <Drawing {...size}>
+      {(frame) => {
+        const { toPoint } = fitViewport(bounds, frame, MIN_METRES_PER_PIXEL);
+        const paths = splitIntoPolylines(route).map(({ vertices }) => buildPathData(vertices.map(toPoint)));
+        const startPoint = toPoint(start);
+        return (
+          <>
+            <Path
+              d={paths.join('')}
+              fill="none"
+              stroke={colors.accent}
+              strokeWidth={2}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+            <Circle cx={startPoint.x} cy={startPoint.y} r={3} fill={colors.textPrimary} />
+          </>
+        );
+      }}
+    </Drawing>
+  );
+}
