@@ -1,0 +1,149 @@
+import type { LocationFix } from '../../../src/domain/track';
+import { createFakePlatform } from '../../fakes/createFakePlatform';
+import { buildFinishedWalk, simulateLegs, simulateLevelWalk } from '../../support/walks';
+import { removeAltitudes } from '../../support/walkShapes';
+import type { AppDriver } from '../support/appDriver';
+import type { Scenes } from '../support/scenes';
+import { dragOnProfile, openSampleWalk } from '../support/walkDetailSteps';
+
+const CHAMONIX = { lat: 45.9237, lon: 6.8694, altM: 1035 };
+
+/** Simulates four legs of `legLengthM` round a horseshoe: two up `gradient` and two down it. */
+function simulateHorseshoe(legLengthM: number, gradient: number, start?: typeof CHAMONIX): LocationFix[] {
+  const legs = [340, 50, 120, 190].map((headingDeg, index) => ({
+    lengthM: legLengthM,
+    headingDeg,
+    gradient: index < 2 ? gradient : -gradient,
+    speedMps: 1,
+  }));
+  return simulateLegs(legs, start);
+}
+
+/** Has a start with no altitudes, a loss of signal, and a manual pause. */
+function simulateInterruptedWalk(): LocationFix[] {
+  const fixes = removeAltitudes(simulateHorseshoe(1500, 0.14), 700);
+  const resumedFixes = fixes.slice(4200).map((fix) => ({ ...fix, sectionIndex: 1 }));
+  return [...fixes.slice(0, 1800), ...fixes.slice(2700, 3500), ...resumedFixes];
+}
+
+async function openWalk(app: AppDriver, title: string, fixes: LocationFix[]) {
+  const finishedWalk = buildFinishedWalk(createFakePlatform(), { title, fixes });
+  await app.runDevAction('Subscription', 'Subscriber');
+  await app.page.evaluate(
+    ({ walk, content }) => fellmarkDev.services.walks.addWalk(walk, content),
+    finishedWalk,
+  );
+  await app.pressButton(new RegExp(`^${title}`));
+  await app.waitForText(/^(Gradient|A very short walk)$/);
+}
+
+/** Makes every listing of storage wait for ever. */
+function stallStorage(app: AppDriver) {
+  return app.page.evaluate(() => {
+    fellmarkDev.platform.storage.getAllKeys = () => new Promise(() => undefined);
+  });
+}
+
+async function openYearOfHistory(app: AppDriver, tier: 'Free' | 'Subscriber') {
+  await app.runDevAction('Subscription', tier);
+  await app.runDevAction('Sample history', 'Load a year');
+  await app.pressButton('History');
+  await app.waitForText('December 2026');
+}
+
+/** A launch reads only the latest walk, which leaves the history to be loaded. */
+async function relaunchWithOneWalk(app: AppDriver) {
+  await app.runDevAction('Sample history', 'Load one walk');
+  await app.reload();
+  await app.waitForText('Fairfield Horseshoe');
+}
+
+export const scenes: Scenes = {
+  'walk-detail-top': openSampleWalk,
+  'walk-detail-cursor': async (app) => {
+    await openSampleWalk(app);
+    await dragOnProfile(app, -50, 0);
+    await app.getLabelled('Point chosen on the profile').waitFor();
+  },
+  'walk-detail-band': async (app) => {
+    await openSampleWalk(app);
+    await app.pressButton(/^Climbing/);
+    await app.scrollToText('under 3%');
+  },
+  'walk-detail-marks': async (app) => {
+    await openSampleWalk(app);
+    await app.scrollToText('Marks and notes');
+  },
+  'walk-detail-free': (app) => openSampleWalk(app, 'Free'),
+  'walk-detail-menu': async (app) => {
+    await openSampleWalk(app);
+    await app.pressButton('More');
+    await app.waitForText('Delete walk');
+  },
+  'walk-detail-delete': async (app) => {
+    await openSampleWalk(app);
+    await app.pressButton('More');
+    await app.pressButton('Delete walk');
+    await app.waitForText('Delete this walk?');
+  },
+  'walk-detail-rename-failed': async (app) => {
+    await openSampleWalk(app);
+    await app.runDevAction('Storage', 'Full');
+    await app.pressButton('Rename walk');
+    await app.fillField('Title', 'Fairfield in the snow');
+    await app.pressButton('Save');
+    await app.waitForText(/^That couldn’t be saved/);
+  },
+  'walk-detail-note': async (app) => {
+    await openSampleWalk(app);
+    await app.pressButton(/^Note, /);
+    await app.pressButton('Edit note');
+    await app.waitForText('Your note');
+  },
+  'walk-detail-short': (app) => openWalk(app, 'To the gate', simulateLevelWalk(60)),
+  'walk-detail-flat': (app) => openWalk(app, 'Round the lake', simulateHorseshoe(900, 0)),
+  'walk-detail-no-heights': (app) => openWalk(app, 'Loughrigg', removeAltitudes(simulateHorseshoe(900, 0))),
+  'walk-detail-interrupted': (app) => openWalk(app, 'Red Screes', simulateInterruptedWalk()),
+  'walk-detail-abroad': async (app) => {
+    await app.page.evaluate(() =>
+      fellmarkDev.services.settings.updateSettings({ distanceUnit: 'mi', heightUnit: 'ft' }),
+    );
+    const title = 'Mont Blanc from Chamonix by the Grands Mulets and the Bosses ridge';
+    await openWalk(app, title, simulateHorseshoe(6000, 0.31, CHAMONIX));
+  },
+  'walk-detail-loading': async (app) => {
+    await app.runDevAction('Sample history', 'Load one walk');
+    await stallStorage(app);
+    await app.pressButton(/^Fairfield Horseshoe/);
+    await app.waitForText('Loading the route…');
+  },
+  'walk-detail-unreadable': async (app) => {
+    await app.runDevAction('Sample history', 'Load one walk');
+    await app.runDevAction('Storage', 'Unreadable');
+    await app.pressButton(/^Fairfield Horseshoe/);
+    await app.waitForText('The route and marks couldn’t be loaded');
+  },
+  'walk-detail-missing': async (app) => {
+    await openSampleWalk(app);
+    await app.runDevAction('Sample history', 'Clear');
+    await app.waitForText('This walk isn’t on this phone');
+  },
+  'history-year': (app) => openYearOfHistory(app, 'Subscriber'),
+  'history-free': (app) => openYearOfHistory(app, 'Free'),
+  'history-empty': async (app) => {
+    await app.pressButton('History');
+    await app.waitForText('Your walks will appear here.');
+  },
+  'history-loading': async (app) => {
+    await relaunchWithOneWalk(app);
+    await stallStorage(app);
+    await app.pressButton('History');
+    await app.waitForText('Loading your walks…');
+  },
+  'history-unreadable': async (app) => {
+    await relaunchWithOneWalk(app);
+    await app.runDevAction('Storage', 'Unreadable');
+    await app.pressButton('History');
+    await app.waitForText('Your walks couldn’t be loaded');
+  },
+};
