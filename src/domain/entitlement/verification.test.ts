@@ -1,0 +1,41 @@
+import { millisecondsInDay as DAY_MS } from 'date-fns/constants';
+import { buildSubscription } from '../../../test/support/subscription';
+import { TEST_START_MS as NOW_MS } from '../../../test/support/testTime';
+import { isVerificationDue, selectSubscription, type VerificationResult } from './verification';
+
+describe('isVerificationDue', () => {
+  test.each([
+    ['verified under a day ago', { lastVerifiedMs: NOW_MS - DAY_MS + 1 }, false],
+    ['verified a day ago', { lastVerifiedMs: NOW_MS - DAY_MS }, true],
+    ['verified before the clock was set back', { lastVerifiedMs: NOW_MS + DAY_MS }, true],
+    ['at its expiry', { expiresAtMs: NOW_MS }, true],
+    ['that is inactive', { active: false }, true],
+  ])('evaluates a subscription %s', (_, overrides, expected) => {
+    expect(isVerificationDue(buildSubscription(NOW_MS, overrides), NOW_MS)).toBe(expected);
+  });
+});
+
+describe('selectSubscription', () => {
+  const stored = buildSubscription(NOW_MS);
+  const ended = { ...stored, active: false };
+  const later = buildSubscription(NOW_MS + DAY_MS);
+  const laterEnded = { ...later, active: false };
+
+  test.each<[string, VerificationResult, VerificationResult, VerificationResult]>([
+    ['keeps the stored one when the server is unreachable', 'unreachable', 'unreachable', stored],
+    ['keeps the stored one when another receipt is refused', stored, 'refused', stored],
+    ['keeps an unverified stored one when another receipt is refused', 'unreachable', 'refused', stored],
+    ['prefers an active one to an inactive one that expires later', stored, laterEnded, stored],
+    ['prefers the active one that expires last', stored, later, later],
+    ['replaces a refused stored one with a valid one', 'refused', later, later],
+    ['ends the stored one when its own receipt is refused', 'refused', 'unreachable', ended],
+    ['ends the stored one when it verifies as inactive', ended, 'refused', ended],
+  ])('%s', (_, storedResult, otherResult, expected) => {
+    const resultsByToken = new Map([
+      [stored.receipt.token, storedResult],
+      [later.receipt.token, otherResult],
+    ]);
+
+    expect(selectSubscription(stored, resultsByToken)).toEqual(expected);
+  });
+});

@@ -1,0 +1,76 @@
+import { Mutex } from 'async-mutex';
+import {
+  type Entitlements,
+  getAccessSource,
+  type Grant,
+  type Subscription,
+} from '../domain/entitlement/entitlement';
+import type { Platform } from '../platform/platform';
+import { readGrant, readSubscription, writeGrant, writeSubscription } from '../storage/entitlementStorage';
+import type { RecordStorage } from '../storage/recordStorage';
+import { createEntitlementStore } from '../store/entitlementStore';
+
+type Dependencies = { platform: Platform; records: RecordStorage };
+
+/** Expiry is polled: one long timer would miss wall-clock changes, and overflows after 24 days. */
+const EXPIRY_POLL_INTERVAL_MS = 60_000;
+
+/** Holds the last verified entitlements, and derives `isSubscriber` from them as time passes. */
+export function createEntitlementService({ platform, records }: Dependencies) {
+  const store = createEntitlementStore();
+  const mutex = new Mutex();
+  let expiryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function updateAccess(changes: Partial<Entitlements> = {}): void {
+    const accessSource = getAccessSource({ ...store.getState(), ...changes }, platform.clock.getNowMs());
+    const isSubscriber = accessSource !== null;
+    store.setState({ ...changes, accessSource, isSubscriber });
+
+    clearTimeout(expiryTimer);
+    if (isSubscriber) expiryTimer = setTimeout(() => updateAccess(), EXPIRY_POLL_INTERVAL_MS);
+  }
+
+  /** Loads both entitlements unless already loaded. One that cannot be read does not hide the other. */
+  function loadEntitlements(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (store.getState().status === 'ready') return;
+      const reads = await Promise.allSettled([
+        readSubscription(records).then((subscription) => updateAccess({ subscription })),
+        readGrant(records).then((grant) => updateAccess({ grant })),
+      ]);
+      store.setState({ status: reads.every((read) => read.status === 'fulfilled') ? 'ready' : 'failed' });
+    });
+  }
+
+  return {
+    store,
+    loadEntitlements,
+
+    /** On each return to the foreground, applies any expiry at once and retries a failed load. */
+    startExpiryChecks(): void {
+      platform.lifecycle.subscribe((state) => {
+        if (state !== 'active') return;
+        updateAccess();
+        void loadEntitlements();
+      });
+    },
+
+    /** Applies `subscription`, then stores it. If the write rejects, it still applies until the app exits. */
+    saveSubscription(subscription: Subscription | null): Promise<void> {
+      return mutex.runExclusive(() => {
+        updateAccess({ subscription });
+        return writeSubscription(records, subscription);
+      });
+    },
+
+    /** Applies `grant`, then stores it. If the write rejects, it still applies until the app exits. */
+    saveGrant(grant: Grant | null): Promise<void> {
+      return mutex.runExclusive(() => {
+        updateAccess({ grant });
+        return writeGrant(records, grant);
+      });
+    },
+  };
+}
+
+export type EntitlementService = ReturnType<typeof createEntitlementService>;

@@ -1,0 +1,101 @@
+import { Mutex } from 'async-mutex';
+import { isVerificationDue, isVerified, selectSubscription } from '../domain/entitlement/verification';
+import type { ProductId } from '../domain/server/purchaseContract';
+import type { StoreProduct, StorePurchase } from '../platform/billing';
+import type { Platform } from '../platform/platform';
+import type { RecordStorage } from '../storage/recordStorage';
+import type { EntitlementService } from './entitlementService';
+import { createReceiptVerifier } from './receiptVerifier';
+import { rejectAfterTimeout } from './rejectAfterTimeout';
+
+type Dependencies = { platform: Platform; records: RecordStorage; entitlement: EntitlementService };
+
+/** 'unverified' means that a receipt exists and the server is unreachable. */
+type VerificationOutcome = 'active' | 'inactive' | 'unverified';
+export type RestoreOutcome = VerificationOutcome | 'cancelled' | 'failed';
+export type PurchaseOutcome = RestoreOutcome | 'pending';
+
+/** Applies to the store calls that show no sheet, and so do not wait for the walker. */
+const STORE_TIMEOUT_MS = 15_000;
+
+/** Takes store purchases through verification to the stored entitlement. */
+export function createPurchaseService({ platform, records, entitlement }: Dependencies) {
+  const { billing } = platform;
+  const verifier = createReceiptVerifier({ platform, records });
+  const mutex = new Mutex();
+
+  const getPurchases = () => rejectAfterTimeout(billing.getPurchases(), STORE_TIMEOUT_MS);
+  const finishPurchase = ({ id }: StorePurchase) =>
+    rejectAfterTimeout(billing.finishPurchase(id), STORE_TIMEOUT_MS);
+
+  /** Verifies `purchases` and the stored subscription, if active. With neither, it makes no request. */
+  async function verifyPurchases(purchases: readonly StorePurchase[]): Promise<VerificationOutcome> {
+    const stored = entitlement.store.getState().subscription;
+    const receipts = purchases.map(({ receipt }) => receipt);
+    if (stored?.active) receipts.push(stored.receipt);
+    const resultsByToken = await verifier.verifyReceipts(receipts);
+
+    const subscription = selectSubscription(stored, resultsByToken);
+    const finishablePurchases = purchases.filter(
+      ({ isFinished, receipt }) => !isFinished && isVerified(resultsByToken.get(receipt.token)),
+    );
+    try {
+      if (subscription !== stored) await entitlement.saveSubscription(subscription);
+      await Promise.all(finishablePurchases.map(finishPurchase));
+    } catch {
+      // The purchase stays unfinished, so the next synchronization repeats both steps.
+    }
+
+    if (entitlement.store.getState().accessSource === 'subscription') return 'active';
+    return [...resultsByToken.values()].includes('unreachable') ? 'unverified' : 'inactive';
+  }
+
+  /** Picks up unfinished purchases, renewals and refunds. Never rejects. */
+  function synchronizePurchases({ isForced }: { isForced: boolean }): Promise<VerificationOutcome> {
+    return mutex.runExclusive(async () => {
+      // The stored receipt can be verified even when the store on the phone fails.
+      const purchases = await getPurchases().catch((): StorePurchase[] => []);
+      const isDue =
+        purchases.some(({ isFinished }) => !isFinished) ||
+        isVerificationDue(entitlement.store.getState().subscription, platform.clock.getNowMs());
+      return isDue || isForced ? verifyPurchases(purchases) : 'active';
+    });
+  }
+
+  return {
+    retryVerification: () => synchronizePurchases({ isForced: true }),
+
+    /** Synchronizes now, on each return to the foreground, and whenever the store reports a change. */
+    async startSynchronization(): Promise<void> {
+      billing.subscribe(() => void synchronizePurchases({ isForced: true }));
+      platform.lifecycle.subscribe((state) => {
+        if (state === 'active') void synchronizePurchases({ isForced: false });
+      });
+      await synchronizePurchases({ isForced: false });
+    },
+
+    /** Rejects when the store is unavailable. */
+    getProducts(): Promise<StoreProduct[]> {
+      return rejectAfterTimeout(billing.getProducts(), STORE_TIMEOUT_MS);
+    },
+
+    async purchaseProduct(productId: ProductId): Promise<PurchaseOutcome> {
+      try {
+        const result = await billing.purchase(productId, await verifier.getInstallId());
+        if (result.status !== 'purchased') return result.status;
+        return await mutex.runExclusive(() => verifyPurchases([result.purchase]));
+      } catch {
+        return 'failed';
+      }
+    },
+
+    async restorePurchases(): Promise<RestoreOutcome> {
+      try {
+        if ((await billing.restore()) === 'cancelled') return 'cancelled';
+        return await mutex.runExclusive(async () => verifyPurchases(await getPurchases()));
+      } catch {
+        return 'failed';
+      }
+    },
+  };
+}
