@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../theme/layout';
+import { useTheme } from '../../theme/ThemeContext';
+import { BenefitList } from './components/BenefitList';
+import { CheckoutPanel } from './components/CheckoutPanel';
+import { PaywallHeader } from './components/PaywallHeader';
+import { PaywallLinks } from './components/PaywallLinks';
+
+export function PaywallScreen() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.page }]}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={{ height: insets.top, backgroundColor: colors.hero }} />
+      <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
+        <PaywallHeader />
+        <View style={styles.body}>
+          <BenefitList />
+          <CheckoutPanel />
+        </View>
+        <PaywallLinks />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  body: { flexGrow: 1, gap: SPACING.cardGap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.cardGap },
+});

@@ -1,0 +1,32 @@
+import { AppText, Notice } from '../../../components/ui';
+import { useAppStoreName } from '../../../hooks/useAppStoreName';
+import type { PurchaseOutcome } from '../../../services/purchaseService';
+
+/** Explains an attempt that ended without a subscription; otherwise lists what stays free. */
+export function PurchaseNote({ outcome }: { outcome: PurchaseOutcome | null }) {
+  const appStoreName = useAppStoreName();
+  switch (outcome) {
+    case 'cancelled':
+      return <Notice tone="accent" message="Purchase cancelled. You haven’t been charged." />;
+    case 'failed':
+      return (
+        <Notice
+          tone="danger"
+          message="The purchase didn’t go through. Check your connection and payment method, then try again."
+        />
+      );
+    case 'inactive':
+      return (
+        <Notice
+          tone="danger"
+          message={`That purchase wasn’t accepted. If you were charged, tap Restore, or ask ${appStoreName} for a refund.`}
+        />
+      );
+    default:
+      return (
+        <AppText variant="secondary" align="center">
+          Tracking, grid reference, compass, first aid and every safety tool stay free.
+        </AppText>
+      );
+  }
+}

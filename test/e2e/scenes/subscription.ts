@@ -1,0 +1,52 @@
+import type { AppDriver } from '../support/appDriver';
+import type { Scenes } from '../support/scenes';
+
+async function openPaywall(app: AppDriver) {
+  await app.pressButton('Settings');
+  await app.pressButton('Subscribe');
+}
+
+function createSettingsScene(subscriptionAction: string, expectedText: string | RegExp) {
+  return async (app: AppDriver) => {
+    await app.runDevAction('Subscription', subscriptionAction);
+    await app.pressButton('Settings');
+    await app.waitForText(expectedText);
+  };
+}
+
+function createPaywallScene(controlLabel: string, actionLabel: string, expectedText: string | RegExp) {
+  return async (app: AppDriver) => {
+    await app.runDevAction(controlLabel, actionLabel);
+    await openPaywall(app);
+    await app.waitForText(expectedText);
+  };
+}
+
+function createPurchaseScene(controlLabel: string, actionLabel: string, expectedText: string | RegExp) {
+  return async (app: AppDriver) => {
+    await app.runDevAction(controlLabel, actionLabel);
+    await openPaywall(app);
+    await app.pressButton('Start free month');
+    await app.waitForText(expectedText);
+  };
+}
+
+export const scenes: Scenes = {
+  'subscription-trial': createSettingsScene('Trial', /^Free trial until/),
+  'subscription-paid': createSettingsScene('Subscriber', /^Quarterly/),
+  'subscription-lapsed': createSettingsScene('Lapsed', 'Your subscription has ended'),
+  'paywall-offer': createPaywallScene('Subscription', 'Free', 'Start free month'),
+  'paywall-no-trial': createPaywallScene('Subscription', 'Lapsed', /^£2.99 a month/),
+  'paywall-loading': createPaywallScene('App store', 'Slow', /^Getting prices/),
+  'paywall-unavailable': createPaywallScene('App store', 'Down', 'Prices aren’t available'),
+  'paywall-cancelled': createPurchaseScene('Payment', 'Cancelled', /^Purchase cancelled/),
+  'paywall-failed': createPurchaseScene('Payment', 'Fails', /^The purchase didn’t go through/),
+  'paywall-pending': createPurchaseScene('Payment', 'Pending', 'Waiting for approval'),
+  'paywall-unverified': createPurchaseScene('Network', 'Offline', 'Bought, but not confirmed yet'),
+  'paywall-success': createPurchaseScene('Server', 'In memory', 'You have Fellmark Plus'),
+  'paywall-nothing-to-restore': async (app) => {
+    await openPaywall(app);
+    await app.pressButton('Restore');
+    await app.waitForText(/^No subscription found/);
+  },
+};
