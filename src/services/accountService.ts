@@ -1,0 +1,141 @@
+import { Mutex } from 'async-mutex';
+import { type Account, BACKEND_TIMEOUT_MS, isSignedOutRefusal } from '../platform/backend';
+import type { Platform } from '../platform/platform';
+import {
+  readAccountEmail,
+  readDeviceRegistration,
+  removeAccountEmail,
+  writeAccountEmail,
+} from '../storage/accountStorage';
+import type { RecordStorage } from '../storage/recordStorage';
+import { createAccountStore } from '../store/accountStore';
+import type { EntitlementService } from './entitlementService';
+import { createPushRegistrationService } from './pushRegistrationService';
+import { rejectAfterTimeout } from './rejectAfterTimeout';
+import type { SettingsService } from './settingsService';
+
+type Dependencies = {
+  platform: Platform;
+  records: RecordStorage;
+  settings: SettingsService;
+  entitlement: EntitlementService;
+};
+
+export class AccountStorageError extends Error {
+  constructor(cause: unknown) {
+    super('Failed to store the account', { cause });
+    this.name = 'AccountStorageError';
+  }
+}
+
+export function createAccountService({ platform, records, settings, entitlement }: Dependencies) {
+  const { backend, clock } = platform;
+  const store = createAccountStore();
+  const isSignedIn = () => store.getState().email !== null;
+  const pushRegistration = createPushRegistrationService({ platform, records, settings, isSignedIn });
+  const signInMutex = new Mutex();
+  /** A code is single-use, so its token is kept for a retry of the steps after verification. */
+  let customToken: string | null = null;
+
+  async function saveAccount(account: Account | null): Promise<void> {
+    const expiresAtMs = account?.grantExpiresAtMs;
+    try {
+      await (account ? writeAccountEmail(records, account.email) : removeAccountEmail(records));
+      await entitlement.saveGrant(
+        expiresAtMs ? { active: clock.getNowMs() < expiresAtMs, expiresAtMs } : null,
+      );
+    } catch (cause) {
+      throw new AccountStorageError(cause);
+    }
+    store.setState({ status: 'ready', email: account?.email ?? null, emailDraft: '', codeRequest: null });
+  }
+
+  /** Updates the device record, then ends the session if signed out. Removing the record needs the session. */
+  async function synchronizeSession(): Promise<void> {
+    const status = await pushRegistration.synchronizeRegistration();
+    if (status !== 'pending' && !isSignedIn()) await backend.signOut();
+  }
+
+  async function startSession(email: string, code: string): Promise<Account> {
+    // A new session replaces the old one, which an offline sign-out may still need.
+    await retryPendingRequests();
+    customToken ??= await backend.verifyCode(email, code);
+    return backend.signIn(customToken);
+  }
+
+  async function retryPendingRequests(): Promise<void> {
+    const isSignOutPending = !isSignedIn() && (await readDeviceRegistration(records)) !== null;
+    await (isSignOutPending ? synchronizeSession() : pushRegistration.synchronizeRegistration());
+  }
+
+  /** Fetches the grant again, and signs out if the session has ended. Rejects when unreachable. */
+  async function refreshAccount(): Promise<void> {
+    const { email } = store.getState();
+    if (email === null) return;
+    const account = await rejectAfterTimeout(backend.refreshAccount(), BACKEND_TIMEOUT_MS).catch(
+      (error: unknown) => {
+        if (isSignedOutRefusal(error)) return null;
+        throw error;
+      },
+    );
+    // The walker can sign out while the request is in flight.
+    if (store.getState().email === email) await saveAccount(account);
+  }
+
+  /** Signs out at once, even offline. */
+  async function signOut(): Promise<void> {
+    await saveAccount(null);
+    synchronizeSession().catch(() => undefined);
+  }
+
+  return {
+    store,
+    pushRegistration,
+    refreshAccount,
+    signOut,
+
+    async loadAccount(): Promise<void> {
+      try {
+        store.setState({ status: 'ready', email: await readAccountEmail(records) });
+      } catch {
+        store.setState({ status: 'failed' });
+      }
+    },
+
+    /** Runs the launch work. It makes no request for a walker who is signed out. */
+    async startSynchronization(): Promise<void> {
+      if (store.getState().status !== 'ready') return;
+      platform.lifecycle.subscribe((state) => {
+        if (state === 'active') retryPendingRequests().catch(() => undefined);
+      });
+      await Promise.allSettled([refreshAccount(), retryPendingRequests()]);
+    },
+
+    async requestCode(email: string): Promise<void> {
+      await rejectAfterTimeout(backend.requestCode(email), BACKEND_TIMEOUT_MS);
+      customToken = null;
+      store.setState({ codeRequest: { email, sentAtMs: clock.getNowMs() } });
+    },
+
+    /** Changes the address being entered, and abandons any code sent to the previous one. */
+    editEmail: (emailDraft: string) => store.setState({ emailDraft, codeRequest: null }),
+
+    async signIn(email: string, code: string): Promise<void> {
+      await signInMutex.runExclusive(async () => {
+        const session = startSession(email, code);
+        try {
+          await saveAccount(await rejectAfterTimeout(session, BACKEND_TIMEOUT_MS));
+          customToken = null;
+        } finally {
+          // Registers the device or, after a timeout or a failed save, discards the unused session.
+          session.then(() => signInMutex.runExclusive(synchronizeSession)).catch(() => undefined);
+        }
+      });
+    },
+
+    async deleteAccount(): Promise<void> {
+      await rejectAfterTimeout(backend.deleteAccount(), BACKEND_TIMEOUT_MS);
+      await signOut();
+    },
+  };
+}

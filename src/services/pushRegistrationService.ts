@@ -1,0 +1,81 @@
+import { Mutex } from 'async-mutex';
+import { BACKEND_TIMEOUT_MS, isSignedOutRefusal } from '../platform/backend';
+import type { Platform } from '../platform/platform';
+import {
+  readDeviceRegistration,
+  removeDeviceRegistration,
+  writeDeviceRegistration,
+} from '../storage/accountStorage';
+import type { RecordStorage } from '../storage/recordStorage';
+import { createPushRegistrationStore, type PushRegistrationStatus } from '../store/pushRegistrationStore';
+import { rejectAfterTimeout } from './rejectAfterTimeout';
+import type { SettingsService } from './settingsService';
+
+type Dependencies = {
+  platform: Platform;
+  records: RecordStorage;
+  settings: SettingsService;
+  isSignedIn: () => boolean;
+};
+
+/** Keeps a device record on the server exactly while the walker is signed in with notifications on and allowed. */
+export function createPushRegistrationService({ platform, records, settings, isSignedIn }: Dependencies) {
+  const store = createPushRegistrationStore();
+  const mutex = new Mutex();
+
+  async function unregisterDevice(): Promise<void> {
+    const registration = await readDeviceRegistration(records);
+    if (!registration) return;
+    try {
+      await rejectAfterTimeout(
+        platform.backend.unregisterDevice(registration.device.token),
+        BACKEND_TIMEOUT_MS,
+      );
+    } catch (error) {
+      // Without a session no retry can succeed.
+      if (!isSignedOutRefusal(error)) throw error;
+    }
+    await removeDeviceRegistration(records);
+  }
+
+  async function registerDevice(): Promise<void> {
+    const { model, appVersion } = platform.device;
+    const token = await rejectAfterTimeout(platform.push.getToken(), BACKEND_TIMEOUT_MS);
+    const previous = await readDeviceRegistration(records);
+    if (previous?.device.token !== token) await unregisterDevice();
+    else if (previous.isConfirmed && previous.device.appVersion === appVersion) return;
+
+    const device = { token, model, appVersion };
+    // Stored first: a request that times out can still reach the server, and must then be undone.
+    await writeDeviceRegistration(records, { device, isConfirmed: false });
+    await rejectAfterTimeout(platform.backend.registerDevice(device), BACKEND_TIMEOUT_MS);
+    await writeDeviceRegistration(records, { device, isConfirmed: true });
+  }
+
+  async function applySetting(): Promise<PushRegistrationStatus> {
+    const { notificationsOn } = settings.store.getState().settings;
+    const isDenied = notificationsOn && !(await platform.push.hasPermission());
+    if (notificationsOn && !isDenied && isSignedIn()) await registerDevice();
+    else await unregisterDevice();
+    return isDenied ? 'denied' : 'synchronized';
+  }
+
+  /** Makes a request only when the server's record differs. A failure resolves to 'pending'. */
+  async function synchronizeRegistration(): Promise<PushRegistrationStatus> {
+    const status = await mutex.runExclusive(applySetting).catch(() => 'pending' as const);
+    store.setState({ status });
+    return status;
+  }
+
+  return {
+    store,
+    synchronizeRegistration,
+
+    /** Asks for permission before turning on. Rejects, changing nothing, if the setting cannot be stored. */
+    async setNotificationsOn(notificationsOn: boolean): Promise<void> {
+      if (notificationsOn) await platform.push.requestPermission();
+      await settings.updateSettings({ notificationsOn });
+      await synchronizeRegistration();
+    },
+  };
+}
