@@ -21,6 +21,7 @@ export function createGpxCollector(): XmlHandler & { getGpx(): Gpx } {
   const waypoints: GpxWaypoint[] = [];
   const namesByParent = new Map<string | undefined, string>();
   const path: string[] = [];
+  let creator: string | null = null;
   let segment: GpxPoint[] = [];
   let point: PointElement | null = null;
   let pointDepth = 0;
@@ -40,9 +41,12 @@ export function createGpxCollector(): XmlHandler & { getGpx(): Gpx } {
   }
 
   return {
-    openElement(name, { lat, lon }, lineNumber) {
-      if (path.length === 0 && name !== 'gpx') throw new GpxError({ code: 'notGpx' });
-      if (!point && POINT_ELEMENTS.has(name) && !path.includes('extensions')) {
+    openElement(name, attributes, lineNumber) {
+      if (path.length === 0) {
+        if (name !== 'gpx') throw new GpxError({ code: 'notGpx' });
+        creator = attributes.creator ?? null;
+      } else if (!point && POINT_ELEMENTS.has(name) && !path.includes('extensions')) {
+        const { lat, lon } = attributes;
         point = { lineNumber, values: new Map<string, string | undefined>().set('lat', lat).set('lon', lon) };
         pointDepth = path.length;
       }
@@ -66,7 +70,7 @@ export function createGpxCollector(): XmlHandler & { getGpx(): Gpx } {
     getGpx() {
       clearZeroHeights(waypoints);
       const names = ['trk', 'rte', 'metadata', 'gpx'].map((parent) => namesByParent.get(parent));
-      return { name: names.find(Boolean) ?? null, segments, trackSegments, waypoints };
+      return { creator, name: names.find(Boolean) ?? null, segments, trackSegments, waypoints };
     },
   };
 }

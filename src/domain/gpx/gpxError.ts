@@ -3,17 +3,21 @@ export type GpxField = 'lat' | 'lon' | 'ele' | 'time';
 export type OtherFormat = 'fit' | 'html' | 'kml' | 'tcx' | 'zip';
 
 export type GpxProblem =
-  | { code: 'empty' | 'notGpx' | 'utf16' | 'truncated' }
+  | { code: 'tooLarge'; sizeBytes: number; maxSizeBytes: number }
+  | { code: 'unreadable' | 'empty' | 'notGpx' | 'utf16' | 'truncated' }
   | { code: 'otherFormat'; format: OtherFormat }
   | { code: 'malformed'; lineNumber: number }
-  | { code: 'invalidValue'; lineNumber: number; field: GpxField; value: string };
+  | { code: 'invalidValue'; lineNumber: number; field: GpxField; value: string }
+  | { code: 'noSegments'; waypointCount: number }
+  | { code: 'tooManyWaypoints'; maxWaypointCount: number }
+  | { code: 'noTimes' | 'noDistance' };
 
-/** Reports a file that is not valid GPX. The screen turns `problem` into the walker's message. */
+/** Reports a file that cannot be used. The screen turns `problem` into the walker's message. */
 export class GpxError extends Error {
   readonly problem: GpxProblem;
 
   constructor(problem: GpxProblem) {
-    super(`xml is not valid GPX: ${JSON.stringify(problem)}`);
+    super(`Unusable GPX file: ${JSON.stringify(problem)}`);
     this.name = 'GpxError';
     this.problem = problem;
   }

@@ -7,12 +7,14 @@ const ASSUMED_H_ACC_M = 5;
 type TimedPoint = GpxPoint & { timestampMs: number };
 
 const hasTimestamp = (point: GpxPoint): point is TimedPoint => point.timestampMs !== null;
+const getStartMs = (segment: TimedPoint[]) => segment[0]?.timestampMs ?? 0;
 
-/** Returns the recording in `gpx`, one section per `trkseg`. A point without a time is left out. */
-export function convertGpxToFixes({ trackSegments }: Gpx): LocationFix[] {
+/** Returns the recording in `gpx`, one section per `trkseg`, oldest first. Points without a time are omitted. */
+export function convertGpxToFixes({ trackSegments }: Gpx): Required<LocationFix>[] {
   return trackSegments
     .map((segment) => segment.filter(hasTimestamp))
     .filter((segment) => segment.length > 0)
+    .sort((first, second) => getStartMs(first) - getStartMs(second))
     .flatMap((segment, sectionIndex) =>
       segment.map((point) => ({
         lat: point.lat,

@@ -16,6 +16,8 @@ export type GpxWaypoint = GpxPoint & {
 };
 
 export type Gpx = {
+  /** The app that wrote the file. */
+  creator: string | null;
   name: string | null;
   /** One entry per non-empty `trkseg` or `rte`, in document order. */
   segments: GpxPoint[][];

@@ -133,7 +133,7 @@ describe('values', () => {
 });
 
 test('yields increasing progress through a long file', () => {
-  const xml = buildGpx(buildTrackElement({ stepCount: 1000 }));
+  const xml = buildGpx(buildTrackElement({ stepCount: 2000 }));
 
   const fractions = [...parseGpxIncrementally(xml)];
 

@@ -9,7 +9,7 @@ export type XmlHandler = {
   closeElement(text: string): void;
 };
 
-const SLICE_LENGTH = 16_384;
+const SLICE_LENGTH = 32_768;
 
 const CDATA_OR_LITERAL_AMPERSAND =
   /<!\[CDATA\[[^]*?(?:\]\]>|$)|&(?!(?:amp|lt|gt|quot|apos|#\d+|#x[\da-fA-F]+);)/g;

@@ -1,0 +1,29 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { buildGpx, buildTrackElement } from '../support/gpxDocuments';
+import { test } from './support/appDriver';
+import { importGpxFile } from './support/gpxSteps';
+
+const TITLE = `Tom & Jo's <3 / "Pike"`;
+const WAYPOINT = '<wpt lat="54.565" lon="-3.17"><name>Broken stile</name></wpt>';
+
+test('a deleted walk is restored by importing its export', async ({ app }) => {
+  await importGpxFile(app, buildGpx(WAYPOINT + buildTrackElement({ name: `<![CDATA[${TITLE}]]>` })));
+  await app.pressButton('Open walk');
+  const download = app.page.waitForEvent('download');
+  await app.pressButton('More');
+  await app.pressButton(/^Export GPX/);
+  const exportedXml = await readFile(await (await download).path(), 'utf8');
+  await app.pressButton('More');
+  await app.pressButton('Delete walk');
+  await app.waitForText('Delete this walk?');
+  await app.pressButton('Delete walk');
+
+  await importGpxFile(app, exportedXml);
+  await app.waitForText('Added to your history');
+  await app.pressButton('Open walk');
+
+  await expect(app.getLabelled(/^Highest.*: 200\sm$/)).toBeVisible();
+  await app.waitForText(TITLE);
+  await app.waitForText('Broken stile');
+});

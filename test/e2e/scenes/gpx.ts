@@ -1,0 +1,50 @@
+import { buildGpx, buildTrackElement, RECORDING_GPX, UNTIMED_GPX } from '../../support/gpxDocuments';
+import type { AppDriver } from '../support/appDriver';
+import { importGpxFile } from '../support/gpxSteps';
+import type { Scenes } from '../support/scenes';
+
+const LONG_TITLE = 'Ben Nevis by the Càrn Mòr Dearg Arête from the North Face car park';
+
+async function importUntilText(app: AppDriver, xml: string, expectedText: string) {
+  await importGpxFile(app, xml);
+  await app.waitForText(expectedText);
+}
+
+export const scenes: Scenes = {
+  'gpx-import-progress': async (app) => {
+    await app.pressButton('History');
+    // A real import would finish between the screenshots of this scene.
+    await app.page.evaluate(
+      (fileName) =>
+        fellmarkDev.services.gpx.store.setState({ step: { status: 'reading', fileName, fraction: 0.62 } }),
+      `${LONG_TITLE}.gpx`,
+    );
+    await app.waitForText('62%');
+  },
+  'gpx-import-saved': (app) =>
+    importUntilText(
+      app,
+      buildGpx(buildTrackElement({ name: LONG_TITLE, stepCount: 1245 })),
+      'Added to your history',
+    ),
+  'gpx-import-duplicate': async (app) => {
+    await importGpxFile(app, RECORDING_GPX);
+    await app.pressButton('Done');
+    await importUntilText(app, RECORDING_GPX, 'You already have this walk');
+  },
+  'gpx-import-no-times': (app) => importUntilText(app, UNTIMED_GPX, 'This is a route, not a recorded walk'),
+  'gpx-import-damaged': (app) =>
+    importUntilText(app, RECORDING_GPX.replace('54.560000', '54,56'), 'This file is damaged'),
+  'gpx-import-save-failed': async (app) => {
+    await app.runDevAction('Storage', 'Full');
+    await importUntilText(app, RECORDING_GPX, 'Couldn’t save this walk');
+  },
+  'gpx-export-failed': async (app) => {
+    await importGpxFile(app, RECORDING_GPX);
+    await app.pressButton('Open walk');
+    await app.pressButton('More');
+    await app.runDevAction('Storage', 'Unreadable');
+    await app.pressButton(/^Export GPX/);
+    await app.waitForText(/^Couldn’t export this walk/);
+  },
+};
