@@ -1,0 +1,94 @@
+import { useStore } from 'zustand';
+import { formatAccuracy, formatDate, formatTime } from '../../domain/format';
+import { assessFix } from '../../domain/position/position';
+import { formatFixAge } from '../../domain/position/positionText';
+import type { LocationFix } from '../../domain/track';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useServices } from '../../hooks/useServices';
+import { useUnits } from '../../hooks/useUnits';
+import { hasPreciseAccess } from '../../platform/location';
+import type { Recording } from '../../store/recordingStore';
+import { Notice } from '../ui';
+import { LocationAccessMessage } from './LocationAccessMessage';
+
+const AGE_REFRESH_INTERVAL_MS = 5000;
+
+/** Gives the most serious reason why the walk is not being recorded or saved, if there is one. */
+export function RecordingNotice({
+  recording: { walk, bestFix, hasUnsavedData, interruptedAtMs },
+}: {
+  recording: Recording;
+}) {
+  const { store, refreshRecording } = useServices().recording;
+  const haveUpdatesFailed = useStore(store, (state) => state.haveUpdatesFailed);
+  const access = useLocationAccess();
+  const units = useUnits();
+  const retryAction = { label: 'Try again', onPress: refreshRecording };
+
+  if (hasUnsavedData) {
+    return (
+      <Notice
+        tone="danger"
+        title="Your walk isn’t being saved"
+        message="Free some space, and leave Fellmark running."
+        action={retryAction}
+      />
+    );
+  }
+  if (!hasPreciseAccess(access)) return <LocationAccessMessage access={access} isCompact />;
+  if (interruptedAtMs !== null) {
+    const stopTime = `${formatTime(interruptedAtMs, units)} on ${formatDate(interruptedAtMs, 'short')}`;
+    return (
+      <Notice
+        title={`Recording stopped at ${stopTime}`}
+        message="Finish to save the walk up to then, or resume from here."
+      />
+    );
+  }
+  if (walk.status === 'paused')
+    return <Notice icon="pause-circle" message="Nothing is recorded until you resume." />;
+  if (haveUpdatesFailed) {
+    return (
+      <Notice
+        tone="danger"
+        title="GPS wouldn’t start"
+        message="Your route may not be recording."
+        action={retryAction}
+      />
+    );
+  }
+  return <SignalNotice fix={bestFix} />;
+}
+
+function SignalNotice({ fix }: { fix: LocationFix | null }) {
+  const nowMs = useNowMs(AGE_REFRESH_INTERVAL_MS);
+  const units = useUnits();
+  if (!fix)
+    return (
+      <Notice
+        tone="accent"
+        icon="locate"
+        message="Your route starts with the first GPS fix. A clear view of the sky helps."
+      />
+    );
+
+  const { ageS, isOld, isPoor } = assessFix(fix, nowMs);
+  if (isOld) {
+    return (
+      <Notice
+        title="No GPS signal"
+        message={`The last fix was ${formatFixAge(ageS)}. Recording carries on when it returns.`}
+      />
+    );
+  }
+  if (isPoor) {
+    return (
+      <Notice
+        title="GPS is too weak to record"
+        message={`Accuracy is ${formatAccuracy(fix.hAccM, units)}. A clear view of the sky helps.`}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+import type { Recording } from '../store/recordingStore';
+import { useServices } from './useServices';
+
+/** Returns the walk in progress, or null. The calling component renders again with every batch of fixes. */
+export function useRecording(): Recording | null {
+  return useStore(useServices().recording.store, (state) => state.recording);
+}
