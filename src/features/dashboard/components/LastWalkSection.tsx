@@ -1,0 +1,47 @@
+import { useStore } from 'zustand';
+import { IllustratedCard } from '../../../components/shared/IllustratedCard';
+import { WalkCard } from '../../../components/shared/WalkCard';
+import { Button, Section, StateMessage } from '../../../components/ui';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useServices } from '../../../hooks/useServices';
+
+export function LastWalkSection() {
+  const { recording, walks } = useServices();
+  const navigation = useRootNavigation();
+  const isLoaded = useStore(walks.store, (state) => state.latestStatus === 'ready');
+  const lastWalk = useStore(walks.store, (state) => state.walks[0]);
+  const isWalkInProgress = useStore(recording.store, (state) => state.recording !== null);
+
+  if (!isLoaded) return null;
+  if (lastWalk) {
+    const historyAction = {
+      label: 'All walks',
+      onPress: () => navigation.navigate('Tabs', { screen: 'History' }),
+    };
+    return (
+      <Section title="Last walk" action={historyAction}>
+        <WalkCard walk={lastWalk} />
+      </Section>
+    );
+  }
+  return (
+    <IllustratedCard>
+      <StateMessage
+        // The no-break spaces keep "one." from wrapping alone.
+        title={
+          isWalkInProgress
+            ? 'Your first walk is under way.'
+            : 'No walks yet — start one or\u00A0plan\u00A0one.'
+        }
+        message="Your walks stay on this phone."
+      >
+        <Button
+          label="Plan a walk"
+          variant="outline"
+          icon="calendar-outline"
+          onPress={() => navigation.navigate('PlanEditor')}
+        />
+      </StateMessage>
+    </IllustratedCard>
+  );
+}

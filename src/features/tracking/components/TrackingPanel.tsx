@@ -1,0 +1,72 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useServices } from '../../../hooks/useServices';
+import type { Recording } from '../../../store/recordingStore';
+import { SPACING } from '../../../theme/layout';
+import type { Palette } from '../../../theme/palettes';
+import { useThemedStyles } from '../../../theme/ThemeContext';
+import { useIsShortScreen } from '../useIsShortScreen';
+import { LiveStats } from './LiveStats';
+import { MarkGrid } from './MarkGrid';
+
+export const PANEL_CORNER_RADIUS = 24;
+
+/** The figures and controls. With large text the figures and marks scroll, and Pause and Finish stay put. */
+export function TrackingPanel({ recording, onFinish }: { recording: Recording; onFinish: () => void }) {
+  const { platform, recording: recordingService } = useServices();
+  const styles = useThemedStyles(createStyles);
+  const safeAreaInsets = useSafeAreaInsets();
+  const areIconsShown = !useIsLargeText();
+  const gap = useIsShortScreen() ? 10 : 14;
+  const isPaused = recording.walk.status === 'paused';
+  const pauseIcon = isPaused ? 'play' : 'pause';
+
+  function togglePause(): Promise<void> {
+    platform.haptics.playFeedback('selection');
+    return isPaused ? recordingService.resumeWalk() : recordingService.pauseWalk();
+  }
+
+  return (
+    <View style={[styles.panel, { gap, paddingTop: gap, paddingBottom: safeAreaInsets.bottom + gap }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, { gap }]}
+      >
+        <LiveStats recording={recording} />
+        <MarkGrid />
+      </ScrollView>
+      <View style={[styles.content, styles.actions]}>
+        <Button
+          label={isPaused ? 'Resume' : 'Pause'}
+          variant={isPaused ? 'accent' : 'outline'}
+          icon={areIconsShown ? pauseIcon : undefined}
+          onPress={togglePause}
+          style={styles.action}
+        />
+        <Button
+          label="Finish"
+          icon={areIconsShown ? 'flag' : undefined}
+          onPress={onFinish}
+          style={styles.action}
+        />
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    panel: {
+      flexShrink: 1,
+      borderTopLeftRadius: PANEL_CORNER_RADIUS,
+      borderTopRightRadius: PANEL_CORNER_RADIUS,
+      backgroundColor: colors.card,
+    },
+    scrollView: { flexGrow: 0 },
+    content: { paddingHorizontal: SPACING.gutter },
+    actions: { flexDirection: 'row', gap: 8 },
+    action: { flex: 1, paddingHorizontal: 8 },
+  });
