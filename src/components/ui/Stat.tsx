@@ -9,7 +9,12 @@ type StatValue = { label: string; value: string };
 /** A figure above its label. A screen reader hears one item: "Distance: 16.6 km". */
 export function Stat({ label, value, size, align }: StatValue & { size?: FigureSize; align?: 'right' }) {
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={align && styles.alignedRight}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.stat, align && styles.alignedRight]}
+    >
       <Figure value={value} size={size} />
       <AppText variant="label">{label}</AppText>
     </View>
@@ -31,8 +36,9 @@ export function StatGrid({ stats, size }: { stats: StatValue[]; size?: FigureSiz
 }
 
 const styles = StyleSheet.create({
+  stat: { flexShrink: 1, justifyContent: 'space-between' },
   alignedRight: { alignItems: 'flex-end' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
-  thirdCell: { width: '33.33%' },
-  halfCell: { width: '50%' },
+  thirdCell: { flexDirection: 'row', width: '33.33%' },
+  halfCell: { flexDirection: 'row', width: '50%' },
 });
