@@ -1,0 +1,98 @@
+import type { FirstAidContent } from '../firstAidTopic';
+import { CPR_STEP, PARACETAMOL_STEP, splitKeywords } from './sharedText';
+
+export const COLD_WATER_AND_STORMS: FirstAidContent[] = [
+  {
+    id: 'hypothermia',
+    title: 'Hypothermia',
+    summary: 'Shivering, stumbling, confused',
+    signs: [
+      'Shivering and pale',
+      'Stumbling, fumbling, mumbling, irritable',
+      'Body temperature below 35°C',
+      'Severe: confused, drowsy, breathing slowly. Shivering may stop',
+    ],
+    do: [
+      'Get them into shelter.',
+      'Call 999 whenever you suspect hypothermia.',
+      'Put a mat or rucksack underneath them.',
+      'Change them into dry clothes, or put waterproofs over the wet ones. Cover their head.',
+      'If they are fully alert, give a warm drink and sugary food. Have them sit or lie for at least 30 minutes before moving.',
+      'If it is severe, keep them lying flat and give nothing by mouth. Handle them gently: a jolt can stop the heart.',
+      'If they are not breathing, start CPR. Full recovery is possible even after a long time.',
+    ],
+    dont: [
+      'Don’t rub their arms or legs.',
+      'Don’t give alcohol.',
+      'Don’t use direct heat, a hot-water bottle or a hot bath.',
+      'Don’t let them walk if it is severe.',
+      'Don’t assume they are better because the shivering has stopped.',
+    ],
+    keywords: splitKeywords(`cold, too cold, cold and wet, cold and confused, cold and sleepy, freezing,
+      shivering, stopped shivering, shivers, exposure, hypothermic, chilled, wind chill, teeth chattering,
+      shaking, can’t get warm, warm up, soaked, low temperature`),
+  },
+  {
+    id: 'frostbite',
+    title: 'Frostbite',
+    summary: 'Numb, white fingers or toes',
+    signs: ['Numb, white fingers, toes, nose or ears', 'Later, blisters'],
+    do: [
+      'Get into shelter.',
+      'Take off rings. Put cold hands into armpits.',
+      'Call 999 if it is severe or they cannot move. Otherwise call 111.',
+      'Only when it cannot freeze again, warm the part in water at 37–39°C for at least 30 minutes.',
+      'Then cover it with a light dressing and raise it.',
+      PARACETAMOL_STEP,
+    ],
+    dont: [
+      'Don’t rub it.',
+      'Don’t use direct heat.',
+      'Don’t let them smoke or drink alcohol.',
+      'Don’t let them walk on a frostbitten foot unless there is no choice.',
+    ],
+    keywords: splitKeywords(`frostnip, frostbitten, frozen, numb fingers, numb toes, numb hands, numb feet,
+      white fingers, cold fingers, cold toes, cold hands, cold feet, can’t feel fingers, feel toes,
+      feel hands`),
+  },
+  {
+    id: 'drowning',
+    title: 'Drowning and cold-water immersion',
+    summary: 'Gasping, or pulled from water',
+    signs: ['Gasping or panicking in the water', 'Drowning is often silent'],
+    do: [
+      'If you fall in, float on your back for 60–90 seconds.',
+      'If someone else is in the water, call 999. At the coast ask for the Coastguard. Inland ask for Fire and Rescue, or in Scotland the Police.',
+      'Shout to them to float. Throw them something that floats.',
+      'Once they are ashore, if they are unresponsive and not breathing normally, give 5 rescue breaths first. Then carry on with CPR: 30 compressions to 2 breaths.',
+      'If they vomit, roll them onto their side.',
+      'Treat them for hypothermia.',
+      'Call 999 even if they seem to have recovered.',
+    ],
+    dont: [
+      'Don’t go in after them.',
+      'Don’t swim hard straight after falling in.',
+      'Don’t try to squeeze water out of them.',
+    ],
+    keywords: splitKeywords(`drowned, river, loch, lake, tarn, stream, beck, reservoir, sea, fell in water,
+      fell in river, fell in burn, through ice, swept away, underwater, swimming, cold water shock`),
+  },
+  {
+    id: 'lightning',
+    title: 'Lightning',
+    summary: 'Caught in a storm, or struck',
+    signs: ['Warning: any thunder, or hair standing on end', 'If struck: collapse, burns, deafness'],
+    do: [
+      'Get off summits and ridges. Spread out.',
+      'If you are trapped, crouch with your heels together.',
+      'Call 999 for anyone who is struck. They are safe to touch straight away.',
+      'Help anyone who is unresponsive first.',
+      CPR_STEP,
+      'Wait 30 minutes after the last flash or thunder before you resume the walk.',
+    ],
+    dont: ['Don’t lie flat.', 'Don’t shelter under trees or overhangs.', 'Don’t stay near fences or water.'],
+    keywords: splitKeywords(
+      `thunder, storm, thunderstorm, struck, strike, hit by lightning, electrical storm`,
+    ),
+  },
+];
