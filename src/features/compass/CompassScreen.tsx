@@ -1,0 +1,76 @@
+import { useEffect, useState } from 'react';
+import { IllustratedCard } from '../../components/shared/IllustratedCard';
+import { LocationAccessMessage } from '../../components/shared/LocationAccessMessage';
+import { Card, Notice, StateMessage, TabScreen } from '../../components/ui';
+import type { Position } from '../../domain/position/position';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { usePosition } from '../../hooks/usePosition';
+import { useServices } from '../../hooks/useServices';
+import { hasPreciseAccess } from '../../platform/location';
+import { BearingTiles } from './components/BearingTiles';
+import { CompassDial } from './components/CompassDial';
+import { PositionCorners } from './components/PositionCorners';
+import { PostcodeRow } from './components/PostcodeRow';
+import { TargetSheet } from './components/TargetSheet';
+import { TurnPrompt } from './components/TurnPrompt';
+import { useCompass } from './useCompass';
+
+export function CompassScreen() {
+  const { compass } = useServices();
+  const { access, position } = usePosition();
+  const isScreenVisible = useIsScreenVisible();
+  const hasSensors = useCompass((state) => state.hasSensors);
+  const fix = position?.fix ?? null;
+
+  useEffect(() => {
+    if (isScreenVisible) compass.setPosition(fix);
+  }, [compass, fix, isScreenVisible]);
+
+  useEffect(() => {
+    if (isScreenVisible) return compass.watchHeading();
+  }, [compass, isScreenVisible]);
+
+  return (
+    <TabScreen title="Compass">
+      {hasSensors ? <CompassPanel position={position} /> : <MissingSensorPanel position={position} />}
+      <LocationAccessMessage isCompact access={access} />
+      {position === null && hasPreciseAccess(access) && (
+        <Notice
+          tone="accent"
+          icon="locate"
+          title="Bearings are magnetic for now"
+          message="They match your map once GPS finds you. A clear view of the sky helps."
+        />
+      )}
+      <PostcodeRow position={position} />
+    </TabScreen>
+  );
+}
+
+function CompassPanel({ position }: { position: Position | null }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <PositionCorners position={position} dial={<CompassDial />} />
+      <TurnPrompt onSetTarget={() => setIsSheetOpen(true)} />
+      <BearingTiles onEditTarget={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <TargetSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+function MissingSensorPanel({ position }: { position: Position | null }) {
+  return (
+    <>
+      <IllustratedCard>
+        <StateMessage
+          title="This phone has no compass"
+          message="It has no magnetic sensor, so take your bearings with a map and compass. Your position still works."
+        />
+      </IllustratedCard>
+      <Card>
+        <PositionCorners position={position} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { createFakePlatform } from '../../test/fakes/createFakePlatform';
+import { createCompassService } from './compassService';
+
+/** Long enough for the smoothed heading to converge. */
+const SETTLING_TIME_MS = 2000;
+
+beforeEach(() => jest.useFakeTimers());
+
+/** Points the phone at each of `headingsDeg` in turn, with a target of 90°, and returns the haptics played. */
+async function recordHaptics(headingsDeg: number[], fieldUt?: number) {
+  const platform = createFakePlatform();
+  const compass = createCompassService({ platform });
+  compass.setTarget(90);
+  const unsubscribe = compass.watchHeading();
+  for (const magneticHeadingDeg of headingsDeg) {
+    platform.motionSensors.conditions = { magneticHeadingDeg, fieldUt };
+    await jest.advanceTimersByTimeAsync(SETTLING_TIME_MS);
+  }
+  unsubscribe();
+  return platform.haptics.playedKinds;
+}
+
+test('plays no haptic short of the bearing', async () => {
+  expect(await recordHaptics([40, 84])).toEqual([]);
+});
+
+test('plays one haptic on reaching the bearing', async () => {
+  expect(await recordHaptics([40, 86, 90])).toEqual(['success']);
+});
+
+test('does not repeat the haptic for jitter across the tolerance', async () => {
+  expect(await recordHaptics([86, 83, 86, 83, 86])).toEqual(['success']);
+});
+
+test('plays the haptic again after turning well away and back', async () => {
+  expect(await recordHaptics([90, 60, 90])).toEqual(['success', 'success']);
+});
+
+test('plays no haptic during interference', async () => {
+  expect(await recordHaptics([40, 90], 140)).toEqual([]);
+});
+
+test('discards the reading when the sensors stop', async () => {
+  const compass = createCompassService({ platform: createFakePlatform() });
+  const unsubscribe = compass.watchHeading();
+  await jest.advanceTimersByTimeAsync(SETTLING_TIME_MS);
+
+  unsubscribe();
+
+  expect(compass.store.getState().reading).toBeNull();
+});
