@@ -32,7 +32,7 @@ export function describeGpxProblem(problem: GpxProblem): ProblemText {
     case 'tooLarge':
       return {
         title: 'This file is too large',
-        message: `It’s ${formatFileSize(problem.sizeBytes)}, over the limit of ${formatFileSize(problem.maxSizeBytes)}. Export one walk at a time.`,
+        message: `Fellmark reads GPX files of up to ${formatFileSize(problem.maxSizeBytes)}. Export one walk at a time.`,
       };
     case 'unreadable':
       return {
@@ -85,9 +85,9 @@ export function describeGpxProblem(problem: GpxProblem): ProblemText {
       };
     case 'noTimes':
       return {
-        title: 'This is a route, not a recorded walk',
+        title: 'This is a planned route',
         message:
-          'It doesn’t say when it was walked. To follow it, plan a walk from Home and attach this file to the plan.',
+          'It has no recorded times, so it can’t go in your history. To follow it, plan a walk from Home and attach this file to the plan.',
       };
     case 'noDistance':
       return {

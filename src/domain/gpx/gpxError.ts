@@ -3,7 +3,7 @@ export type GpxField = 'lat' | 'lon' | 'ele' | 'time';
 export type OtherFormat = 'fit' | 'html' | 'kml' | 'tcx' | 'zip';
 
 export type GpxProblem =
-  | { code: 'tooLarge'; sizeBytes: number; maxSizeBytes: number }
+  | { code: 'tooLarge'; maxSizeBytes: number }
   | { code: 'unreadable' | 'empty' | 'notGpx' | 'utf16' | 'truncated' }
   | { code: 'otherFormat'; format: OtherFormat }
   | { code: 'malformed'; lineNumber: number }

@@ -1,11 +1,17 @@
-import { buildGpx, buildTrackElement, RECORDING_GPX, UNTIMED_GPX } from '../../support/gpxDocuments';
+import { writeGpx } from '../../../src/domain/gpx/writeGpx';
+import { processFixes } from '../../../src/domain/track';
+import { RECORDING_GPX, UNTIMED_GPX } from '../../support/gpxDocuments';
+import { simulateWalk } from '../../support/simulateWalk';
 import type { AppDriver } from '../support/appDriver';
 import { importGpxFile } from '../support/gpxSteps';
 import type { Scenes } from '../support/scenes';
 
 const LONG_TITLE = 'Ben Nevis by the Càrn Mòr Dearg Arête from the North Face car park';
 
-async function importUntilText(app: AppDriver, xml: string, expectedText: string) {
+const buildMountainGpx = () =>
+  writeGpx(LONG_TITLE, processFixes(simulateWalk({ scenario: 'mountain' }).fixes), []);
+
+async function importAndWaitForText(app: AppDriver, xml: string, expectedText: string) {
   await importGpxFile(app, xml);
   await app.waitForText(expectedText);
 }
@@ -21,23 +27,18 @@ export const scenes: Scenes = {
     );
     await app.waitForText('62%');
   },
-  'gpx-import-saved': (app) =>
-    importUntilText(
-      app,
-      buildGpx(buildTrackElement({ name: LONG_TITLE, stepCount: 1245 })),
-      'Added to your history',
-    ),
+  'gpx-import-saved': (app) => importAndWaitForText(app, buildMountainGpx(), 'Added to your history'),
   'gpx-import-duplicate': async (app) => {
     await importGpxFile(app, RECORDING_GPX);
     await app.pressButton('Done');
-    await importUntilText(app, RECORDING_GPX, 'You already have this walk');
+    await importAndWaitForText(app, RECORDING_GPX, 'You already have this walk');
   },
-  'gpx-import-no-times': (app) => importUntilText(app, UNTIMED_GPX, 'This is a route, not a recorded walk'),
+  'gpx-import-no-times': (app) => importAndWaitForText(app, UNTIMED_GPX, 'This is a planned route'),
   'gpx-import-damaged': (app) =>
-    importUntilText(app, RECORDING_GPX.replace('54.560000', '54,56'), 'This file is damaged'),
+    importAndWaitForText(app, RECORDING_GPX.replace('54.560000', '54,56'), 'This file is damaged'),
   'gpx-import-save-failed': async (app) => {
     await app.runDevAction('Storage', 'Full');
-    await importUntilText(app, RECORDING_GPX, 'Couldn’t save this walk');
+    await importAndWaitForText(app, RECORDING_GPX, 'Couldn’t save this walk');
   },
   'gpx-export-failed': async (app) => {
     await importGpxFile(app, RECORDING_GPX);

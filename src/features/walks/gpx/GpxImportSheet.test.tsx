@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createFakePlatform } from '../../../../test/fakes/createFakePlatform';
 import { buildPickedFile } from '../../../../test/fakes/fakeFiles';
 import {
   buildGpx,
@@ -8,14 +9,15 @@ import {
   UNTIMED_GPX,
 } from '../../../../test/support/gpxDocuments';
 import { advanceTime, pressButton, renderApp } from '../../../../test/support/renderApp';
+import { grantSubscription } from '../../../../test/support/subscription';
 
 const LONG_GPX = buildGpx(buildTrackElement({ stepCount: 3000 }));
 
 /** Runs the timers between the slices of an import. */
 const waitForImport = () => advanceTime(100);
 
-async function openHistory(text: string) {
-  const app = await renderApp();
+async function openHistory(text: string, platform = createFakePlatform()) {
+  const app = await renderApp(platform);
   app.platform.files.pickedFile = buildPickedFile('catbells.gpx', text);
   await pressButton('History');
   return app;
@@ -43,6 +45,18 @@ describe('a recording', () => {
     await pressButton('Open walk');
 
     expect(screen.getByLabelText(/^Highest.*: 200\sm$/)).toBeVisible();
+  });
+
+  test('shows a subscriber its Naismith comparison', async () => {
+    const platform = createFakePlatform();
+    await grantSubscription(platform);
+    await openHistory(RECORDING_GPX, platform);
+    await importPickedFile();
+
+    await pressButton('Open walk');
+
+    // 1.112 km / 5 + 100 m / 600 gives 23 min, against 17 min of walking.
+    expect(screen.getByText(/6\smin faster/)).toBeVisible();
   });
 
   test('shows its progress while it is read', async () => {

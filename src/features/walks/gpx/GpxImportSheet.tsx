@@ -64,7 +64,7 @@ function StepSheet({ step }: { step: GpxImportStep }) {
         <Sheet
           controller={sheet}
           title="You already have this walk"
-          message="This one in your history was walked at the same time."
+          message="The file covers the same day and time as this walk in your history."
         >
           <WalkSummaryCard walk={step.existingWalk} />
           <Button label="Open walk" onPress={() => openWalk(step.existingWalk.id)} />
