@@ -38,10 +38,10 @@ export function createPinService({ platform, records }: Dependencies) {
   }
 
   /** Reads the attempts. A damaged record, or a clock set back since it was written, costs one lockout. */
-  async function restoreAttempts(): Promise<PinAttempts> {
+  async function restoreAttempts(): Promise<PinAttempts | null> {
     try {
-      const attempts = (await storage.readAttempts()) ?? NO_FAILED_ATTEMPTS;
-      if (getWallClockWaitMs(attempts, clock.getNowMs()) <= LOCKOUT_DURATION_MS) return attempts;
+      const attempts = await storage.readAttempts();
+      if (!attempts || getWallClockWaitMs(attempts, clock.getNowMs()) <= LOCKOUT_DURATION_MS) return attempts;
     } catch (error) {
       if (!(error instanceof InvalidRecordError)) throw error;
     }
@@ -51,10 +51,12 @@ export function createPinService({ platform, records }: Dependencies) {
   }
 
   /** Returns whether this install set a PIN, removing one that an earlier install left in the iOS keychain. */
-  async function detectPin(): Promise<boolean> {
+  async function restorePin(): Promise<boolean> {
     if ((await storage.readCredential()) === null) return false;
-    const isFirstRun = (await records.listKeys('')).length === 0;
+    const attempts = await restoreAttempts();
+    const isFirstRun = attempts === null && (await records.listKeys('')).length === 0;
     if (isFirstRun) await storage.removeCredential();
+    applyAttempts(attempts ?? NO_FAILED_ATTEMPTS);
     return !isFirstRun;
   }
 
@@ -77,8 +79,7 @@ export function createPinService({ platform, records }: Dependencies) {
     /** Loads the lock state. After a failure the app stays locked, and this can be called again. */
     async loadPin(): Promise<void> {
       try {
-        const hasPin = await detectPin();
-        if (hasPin) applyAttempts(await restoreAttempts());
+        const hasPin = await restorePin();
         store.setState({ status: 'ready', hasPin, isLocked: hasPin });
       } catch {
         store.setState({ status: 'failed' });
