@@ -5,9 +5,6 @@ import type { Rectangle } from '../../domain/drawing/geometry';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { SPACING } from '../../theme/layout';
 
-/** Keeps strokes from being clipped at the edges. */
-const STROKE_MARGIN = 3;
-
 /** Without `width`, a drawing is as wide as its parent. */
 export type DrawingSize = { width?: number; height: number };
 
@@ -17,19 +14,19 @@ export function useDrawingSize({ width, height }: DrawingSize) {
   return useLayoutSize({ width: width ?? cardContentWidth, height });
 }
 
-type Props = DrawingSize & { children: (frame: Rectangle) => ReactNode };
+type Props = DrawingSize & { padding: number; children: (frame: Rectangle) => ReactNode };
 
 /** A decorative SVG drawing, whose content is rendered to fit `frame`. */
-export function Drawing({ width, height, children }: Props) {
+export function Drawing({ width, height, padding, children }: Props) {
   const { size, onLayout } = useDrawingSize({ width, height });
   return (
     <View aria-hidden onLayout={onLayout} style={{ width, height }}>
       <Svg {...size} style={StyleSheet.absoluteFill}>
         {children({
-          x: STROKE_MARGIN,
-          y: STROKE_MARGIN,
-          width: size.width - 2 * STROKE_MARGIN,
-          height: size.height - 2 * STROKE_MARGIN,
+          x: padding,
+          y: padding,
+          width: size.width - 2 * padding,
+          height: size.height - 2 * padding,
         })}
       </Svg>
     </View>

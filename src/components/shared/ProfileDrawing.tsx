@@ -3,12 +3,15 @@ import type { ProfileVertex } from '../../domain/walks/walk';
 import { Drawing, type DrawingSize } from './Drawing';
 import { ProfileShape } from './ProfileShape';
 
+/** Keeps the line from being clipped at the edges. */
+const STROKE_PADDING = 2;
+
 /** A band-colored elevation profile with no axes. */
 export function ProfileDrawing({ profile, ...size }: DrawingSize & { profile: readonly ProfileVertex[] }) {
   const extent = getProfileExtent(profile);
   if (!extent) return null;
   return (
-    <Drawing {...size}>
+    <Drawing {...size} padding={STROKE_PADDING}>
       {(frame) => (
         <ProfileShape profile={profile} toPoint={createProfileScale(extent, frame)} baselineY={size.height} />
       )}

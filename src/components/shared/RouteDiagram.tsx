@@ -68,7 +68,7 @@ export function RouteDiagram({ lines, markers, bounds, insets, onPressCoordinate
           <>
             <View aria-hidden style={StyleSheet.absoluteFill}>
               <Svg {...size}>
-                <DiagramGrid viewport={viewport} size={size} insets={insets} />
+                <DiagramGrid viewport={viewport} size={size} {...insets} />
                 {lines.map((line) => (
                   <DiagramLine key={line.id} line={line} viewport={viewport} />
                 ))}

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getBounds } from '../../domain/drawing/bounds';
 import type { Coordinate } from '../../domain/geo/coordinate';
+import { getDistanceM } from '../../domain/geo/distance';
 import { useServices } from '../../hooks/useServices';
 import type { MapInsets } from '../../platform/maps';
 import { PALETTES } from '../../theme/palettes';
@@ -23,6 +24,14 @@ type Props = LineOptions &
 
 const NO_INSETS: MapInsets = { top: 0, bottom: 0 };
 
+/** A live route lags the walker by less than this, and the diagram's margins keep the dot in view. */
+const ROUTE_END_RADIUS_M = 50;
+
+function isAtRouteEnd(position: Coordinate, route: readonly Coordinate[] = []): boolean {
+  const end = route.at(-1);
+  return end !== undefined && getDistanceM(position, end) <= ROUTE_END_RADIUS_M;
+}
+
 /** A route on the platform's map, or on a RouteDiagram whenever there is no map or it has no style. */
 export function RouteMap(props: Props) {
   const { route, plannedRoute, isColoredByBand, highlightedBand, pins, walkerPosition } = props;
@@ -38,9 +47,11 @@ export function RouteMap(props: Props) {
     () => buildMapLines({ route, plannedRoute, isColoredByBand, highlightedBand }, lineColors),
     [route, plannedRoute, isColoredByBand, highlightedBand, lineColors],
   );
+  // A walker at the end of the route is left out of the bounds, so that a fix alone does not redraw it.
+  const offRoutePosition = walkerPosition && !isAtRouteEnd(walkerPosition, route) ? walkerPosition : null;
   const bounds = useMemo(
-    () => getBounds([route ?? [], plannedRoute ?? [], pins ?? [], walkerPosition ?? []].flat()),
-    [route, plannedRoute, pins, walkerPosition],
+    () => getBounds([route ?? [], plannedRoute ?? [], pins ?? [], offRoutePosition ?? []].flat()),
+    [route, plannedRoute, pins, offRoutePosition],
   );
   const content = { lines, markers: buildMapMarkers(props), bounds, insets, onPressCoordinate };
 

@@ -1,4 +1,4 @@
-import { Circle, Path } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 import { getBounds } from '../../domain/drawing/bounds';
 import { buildPathData } from '../../domain/drawing/geometry';
 import { splitIntoPolylines } from '../../domain/drawing/polylines';
@@ -8,8 +8,10 @@ import { useTheme } from '../../theme/ThemeContext';
 import { Drawing, type DrawingSize } from './Drawing';
 
 const MIN_METRES_PER_PIXEL = 2;
+const TILE_PADDING = 7;
+const TILE_RADIUS = 10;
 
-/** The shape of a route in one color, with a dot at its start. */
+/** The shape of a route in one color on a tile of the diagram's background, with a dot at its start. */
 export function RouteOutline({ route, ...size }: DrawingSize & { route: readonly OutlineVertex[] }) {
   const { colors } = useTheme();
   const bounds = getBounds(route);
@@ -17,13 +19,14 @@ export function RouteOutline({ route, ...size }: DrawingSize & { route: readonly
   if (!bounds || !start) return null;
 
   return (
-    <Drawing {...size}>
+    <Drawing {...size} padding={TILE_PADDING}>
       {(frame) => {
         const { toPoint } = fitViewport(bounds, frame, MIN_METRES_PER_PIXEL);
         const paths = splitIntoPolylines(route).map(({ vertices }) => buildPathData(vertices.map(toPoint)));
         const startPoint = toPoint(start);
         return (
           <>
+            <Rect width="100%" height="100%" rx={TILE_RADIUS} fill={colors.diagramBackground} />
             <Path
               d={paths.join('')}
               fill="none"

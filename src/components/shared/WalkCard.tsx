@@ -17,7 +17,7 @@ export function WalkSummaryCard({ walk }: { walk: Walk }) {
         </AppText>
         <AppText variant="secondary">{formatDate(walk.startedAtMs, 'short')}</AppText>
       </View>
-      <WalkThumbnail walk={walk} height={72} />
+      <WalkThumbnail walk={walk} height={80} />
       <StatGrid
         stats={[
           { label: 'Distance', value: figures.distance },

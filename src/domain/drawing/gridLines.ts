@@ -18,7 +18,7 @@ function formatLineLabel(valueM: number, spacingM: number): string {
 
 /** Returns the National Grid lines in view: none outside Great Britain, or when they would crowd. */
 export function getGridLines(
-  { gridOrigin, metresPerPixel }: Viewport,
+  { gridOrigin, metresPerPixel }: Pick<Viewport, 'gridOrigin' | 'metresPerPixel'>,
   { width, height }: Size,
 ): { eastings: GridLine[]; northings: GridLine[] } {
   const spacingM = GRID_SPACINGS_M.find((valueM) => valueM / metresPerPixel >= MIN_LINE_SPACING_PX);

@@ -6,7 +6,7 @@ import { Stat } from '../../ui';
 export function BandDetails({ details }: { details: { label: string; value: string }[] }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.panel, { backgroundColor: colors.page }]}>
+    <View style={[styles.panel, { backgroundColor: colors.inset }]}>
       {details.map((detail) => (
         <View key={detail.label} style={styles.cell}>
           <Stat {...detail} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import type { Size } from '../../../domain/drawing/geometry';
 import { getGridLines } from '../../../domain/drawing/gridLines';
@@ -13,10 +14,10 @@ const LABEL_GAP = 4;
 /** The space that a label needs from an edge, an inset or the scale bar. */
 const LABEL_CLEARANCE = 24;
 
-type Props = { viewport: Viewport; size: Size; insets: MapInsets };
+type Props = { viewport: Viewport; size: Size } & MapInsets;
 
 /** The National Grid lines, their labels and the scale bar of a RouteDiagram. */
-export function DiagramGrid({ viewport, size, insets }: Props) {
+export const DiagramGrid = memo(function DiagramGrid({ viewport, size, ...insets }: Props) {
   const { colors } = useTheme();
   const { eastings, northings } = getGridLines(viewport, size);
   const scaleBar = getScaleBar(viewport.metresPerPixel, useUnits().distanceUnit);
@@ -50,4 +51,4 @@ export function DiagramGrid({ viewport, size, insets }: Props) {
       <ChartLabel x={SPACING.gutter} y={baselineY - 9} text={scaleBar.label} />
     </>
   );
-}
+});

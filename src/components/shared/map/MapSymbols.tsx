@@ -31,11 +31,11 @@ function Disc({ label, size, style, children }: DiscProps) {
   );
 }
 
-export function PinSymbol({ name, icon, size = 30 }: { name: string; icon: IconName; size?: number }) {
+export function PinSymbol({ name, icon, size = 26 }: { name: string; icon: IconName; size?: number }) {
   const styles = useThemedStyles(createStyles);
   return (
     <Disc label={`${name} pin`} size={size} style={styles.pin}>
-      <Icon name={icon} size={Math.round(size * 0.52)} color="onPrimaryButton" />
+      <Icon name={icon} size={Math.round(size * 0.55)} color="onPrimaryButton" />
     </Disc>
   );
 }
@@ -48,8 +48,8 @@ export function StartSymbol() {
 export function FinishSymbol() {
   const styles = useThemedStyles(createStyles);
   return (
-    <Disc label="End of the route" size={24} style={styles.finish}>
-      <Icon name={{ material: 'flag-checkered' }} size={14} />
+    <Disc label="End of the route" size={22} style={styles.finish}>
+      <Icon name={{ material: 'flag-checkered' }} size={13} />
     </Disc>
   );
 }

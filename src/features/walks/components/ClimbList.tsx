@@ -1,20 +1,22 @@
 import { Figure, IconBadge, ListGroup, ListRow, Section } from '../../../components/ui';
-import { formatDistance, formatHeight, formatPercent } from '../../../domain/format';
+import { formatDistance, formatHeight, formatPercent, type Units } from '../../../domain/format';
 import type { TrackAnalysis, TrackStretch } from '../../../domain/track';
 import { useUnits } from '../../../hooks/useUnits';
 
+function formatExtent({ startDistanceM, endDistanceM }: TrackStretch, units: Units): string {
+  const start = startDistanceM === 0 ? 'the start' : formatDistance(startDistanceM, units);
+  return `From ${start} to ${formatDistance(endDistanceM, units)}`;
+}
+
 export function ClimbList({ analysis: { longestClimb, steepestStretch } }: { analysis: TrackAnalysis }) {
   const units = useUnits();
-  const formatExtent = ({ startDistanceM, endDistanceM }: TrackStretch) =>
-    `From ${formatDistance(startDistanceM, units)} to ${formatDistance(endDistanceM, units)}`;
-
   return (
     <Section title="Climbs">
       <ListGroup>
         {longestClimb && (
           <ListRow
             title="Longest climb"
-            subtitle={formatExtent(longestClimb)}
+            subtitle={formatExtent(longestClimb, units)}
             leading={<IconBadge icon={{ material: 'slope-uphill' }} />}
             trailing={<Figure value={formatHeight(longestClimb.riseM, units)} />}
           />
@@ -22,7 +24,7 @@ export function ClimbList({ analysis: { longestClimb, steepestStretch } }: { ana
         {steepestStretch && (
           <ListRow
             title="Steepest stretch"
-            subtitle={formatExtent(steepestStretch)}
+            subtitle={formatExtent(steepestStretch, units)}
             leading={<IconBadge icon={{ material: 'angle-acute' }} />}
             trailing={<Figure value={formatPercent(steepestStretch.gradient)} />}
           />

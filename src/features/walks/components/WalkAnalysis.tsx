@@ -33,7 +33,7 @@ export function WalkAnalysis({ analysis, marks, highlightedBand, onHighlightBand
         <StateMessage
           icon="footsteps-outline"
           title="A very short walk"
-          message="Go a little farther next time to see the profile, the gradient bands and your time against Naismith’s rule."
+          message="Go a little further next time to see the profile, the gradient bands and your time against Naismith’s rule."
         />
       </Card>
     );

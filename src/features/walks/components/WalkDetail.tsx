@@ -22,11 +22,12 @@ import { WalkOverview } from './WalkOverview';
 
 /** Leaves room for the profile on the same screen, so that its cursor is visible on the map. */
 const MAP_HEIGHT_RATIO = 0.44;
+const MIN_MAP_HEIGHT = 320;
 
 export function WalkDetail({ walk }: { walk: Walk }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const mapHeight = Math.max(MIN_MAP_HEIGHT, Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO));
   const { walks } = useServices();
   const { isSubscriber } = useEntitlement();
   const { status, analysis, marks, loadContent, saveMark, deleteMark } = useWalkContent(walk.id);

@@ -35,7 +35,7 @@ export function WalkMap({ walk, analysis, marks, highlightedBand, cursorStore, h
       highlightedBand={highlightedBand}
       pins={marks}
       cursorPosition={distanceM === null ? null : interpolateVertex(route, 'distanceM', distanceM)}
-      // The header covers only its corners, so the route needs no margin below it.
+      // The header's buttons cover only the corners, so the route needs no margin below them.
       insets={{ top: top + WALK_HEADER_HEIGHT - MAP_MARGINS.top, bottom: 0 }}
       style={{ height }}
     />

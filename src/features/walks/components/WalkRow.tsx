@@ -30,7 +30,7 @@ export const WalkRow = memo(function WalkRow({ walk, isFirst, isLast }: Props) {
           </AppText>
           <AppText variant="secondary">{`${formatDate(walk.startedAtMs, 'weekdayAndDay')} · ${figures}`}</AppText>
         </View>
-        <WalkThumbnail walk={walk} width={84} height={44} />
+        <WalkThumbnail walk={walk} width={84} height={46} />
       </WalkLink>
     </View>
   );
