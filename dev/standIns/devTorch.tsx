@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     backgroundColor: '#5C120E',
     pointerEvents: 'none',
   },
-  litLamp: { backgroundColor: '#FFFFFF', boxShadow: '0 0 90px 70px #FFF6D6' },
+  litLamp: { backgroundColor: '#FFFFFF', boxShadow: '0 0 60px 36px #FFF6D6' },
   label: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 18, textAlign: 'center', color: '#FFFFFF' },
   litLabel: { color: '#111113' },
 });

@@ -1,6 +1,6 @@
+import { readFileSync } from 'node:fs';
 import * as turf from '@turf/turf';
 import type { Feature, Point, Polygon, Position } from 'geojson';
-import { readFileSync } from 'node:fs';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import { SMALL_ISLANDS } from './smallIslands';

@@ -2,24 +2,17 @@ import type { FlashFrame } from '../domain/distress/flashPattern';
 import { type LightSource, SIGNAL_MODES, type SignalMode } from '../domain/distress/signalMode';
 import { type LifecycleState, waitUntilActive } from '../platform/appLifecycle';
 import type { Platform } from '../platform/platform';
-import type { CameraAccess } from '../platform/torch';
 import type { Unsubscribe } from '../platform/unsubscribe';
 import { createDistressStore } from '../store/distressStore';
 import { startFlashTimer } from './flashTimer';
 
 const CAMERA_TIMEOUT_MS = 4000;
 
-const MODES_BY_ACCESS: Record<CameraAccess, SignalMode> = {
-  granted: 'startingCamera',
-  undetermined: 'awaitingAccess',
-  denied: 'accessDenied',
-};
-
 /** The distress signal's state machine. The screen renders the store: it mounts the camera and shows the light. */
 export function createDistressService({ platform }: { platform: Platform }) {
-  const { clock, haptics, keepAwake, lifecycle, torch } = platform;
+  const { clock, device, haptics, keepAwake, lifecycle, torch } = platform;
   const store = createDistressStore();
-  let preferredSource: LightSource = 'torch';
+  let chosenSource: LightSource | null = null;
   let stopFlashTimer: Unsubscribe | undefined;
   let cameraTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -52,7 +45,13 @@ export function createDistressService({ platform }: { platform: Platform }) {
   }
 
   async function checkTorch(): Promise<SignalMode> {
-    return (await torch.hasTorch()) ? MODES_BY_ACCESS[await torch.getAccess()] : 'noTorch';
+    if (!(await torch.hasTorch())) return 'noTorch';
+    const access = await torch.getAccess();
+    if (access === 'granted') return 'startingCamera';
+    if (access === 'denied') return 'accessDenied';
+    // Android's prompt pauses the activity, and React Native then stops drawing, which would freeze the
+    // screen flash. On Android, therefore, the prompt waits until the walker asks for the torch.
+    return device.os === 'ios' || chosenSource === 'torch' ? 'awaitingAccess' : 'accessNotRequested';
   }
 
   async function requestAccess(): Promise<SignalMode> {
@@ -62,9 +61,8 @@ export function createDistressService({ platform }: { platform: Platform }) {
     return access === 'granted' ? 'startingCamera' : 'accessDenied';
   }
 
-  function selectLightSource(source: LightSource): void {
-    preferredSource = source;
-    enterMode(source === 'torch' ? 'checkingTorch' : 'screenChosen');
+  function startLightSource(): void {
+    enterMode(chosenSource === 'screen' ? 'screenChosen' : 'checkingTorch');
   }
 
   function handleLifecycleChange(state: LifecycleState): void {
@@ -74,25 +72,30 @@ export function createDistressService({ platform }: { platform: Platform }) {
       enterMode('paused');
     } else if (getMode() === 'paused') {
       store.setState({ wasInterrupted: true });
-      selectLightSource(preferredSource);
+      startLightSource();
     }
   }
 
   return {
     store,
-    selectLightSource,
 
     /** Signals, with the screen kept awake, until the result is called. */
     startSignal(): Unsubscribe {
       const unsubscribe = lifecycle.subscribe(handleLifecycleChange);
       keepAwake.setEnabled(true);
-      selectLightSource('torch');
+      chosenSource = null;
+      startLightSource();
       return () => {
         unsubscribe();
         keepAwake.setEnabled(false);
         enterMode('stopped');
         store.setState({ wasInterrupted: false });
       };
+    },
+
+    selectLightSource(source: LightSource): void {
+      chosenSource = source;
+      startLightSource();
     },
 
     handleCameraReady(): void {

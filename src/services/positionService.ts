@@ -12,10 +12,7 @@ export function createPositionService({ platform }: { platform: Platform }) {
   let stopSystemWatch: Unsubscribe | undefined;
 
   function handleFix(fix: LocationFix): void {
-    const nowMs = clock.getNowMs();
-    // GPS time can be ahead of the phone's clock. Such a fix ages from its arrival.
-    const candidate = { ...fix, timestampMs: Math.min(fix.timestampMs, nowMs) };
-    store.setState(({ bestFix }) => ({ bestFix: selectBestFix(bestFix, candidate, nowMs) }));
+    store.setState(({ bestFix }) => ({ bestFix: selectBestFix(bestFix, fix, clock.getNowMs()) }));
   }
 
   return {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatAccuracy } from '../../domain/format';
 import type { Position } from '../../domain/position/position';
-import { formatDegrees, formatFixWarning } from '../../domain/position/positionText';
+import { formatDegrees, formatFixAge, formatFixWarning } from '../../domain/position/positionText';
 import { usePosition } from '../../hooks/usePosition';
 import { useUnits } from '../../hooks/useUnits';
 import { canWatchPosition } from '../../platform/location';
@@ -21,7 +21,7 @@ const FALLBACK_SIZES = {
 
 type Props = {
   size: keyof typeof FALLBACK_SIZES;
-  /** Shown above a reliable position. */
+  /** Shown above a reliable position. An old or poor one has its warning and age there. */
   label?: string;
   align?: 'center';
   isAccuracyShown?: boolean;
@@ -63,11 +63,16 @@ function FixStatus({ position, label }: { position: Position; label?: string }) 
 
   if (warning !== null) {
     return (
-      <View style={[styles.row, styles.warning]}>
-        <Icon name="warning" size={14} color="warning" />
-        <AppText variant="secondaryBold" color="warning" style={styles.shrinkable}>
-          {warning}
-        </AppText>
+      <View style={styles.row}>
+        <View style={[styles.row, styles.warning]}>
+          <Icon name="warning" size={14} color="page" />
+          <AppText variant="secondaryBold" color="page" style={styles.shrinkable}>
+            {warning}
+          </AppText>
+        </View>
+        {label !== undefined && !position.isOld && (
+          <AppText variant="label">{formatFixAge(position.ageS)}</AppText>
+        )}
       </View>
     );
   }
@@ -93,6 +98,6 @@ const createStyles = (colors: Palette) =>
       paddingHorizontal: 10,
       paddingVertical: 2,
       borderRadius: RADII.control,
-      backgroundColor: colors.warningTint,
+      backgroundColor: colors.warning,
     },
   });

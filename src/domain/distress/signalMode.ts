@@ -11,6 +11,7 @@ export const SIGNAL_MODES = {
   startingCamera: { lightSource: null, isCameraMounted: true },
   torchReady: { lightSource: 'torch', isCameraMounted: true },
   screenChosen: { lightSource: 'screen', isCameraMounted: false },
+  accessNotRequested: { lightSource: 'screen', isCameraMounted: false },
   awaitingAccess: { lightSource: 'screen', isCameraMounted: false },
   accessDenied: { lightSource: 'screen', isCameraMounted: false },
   noTorch: { lightSource: 'screen', isCameraMounted: false },

@@ -1,5 +1,5 @@
 // Helmert transformation between WGS84 and OSGB36, accurate to about 5 m in Great Britain.
-// Source: Ordnance Survey, "A Guide to Coordinate Systems in Great Britain", section 6.6 and annex B.
+// The parameters are those that Ordnance Survey publishes.
 import { toDegrees, toRadians } from './angles';
 import type { Coordinate } from './coordinate';
 

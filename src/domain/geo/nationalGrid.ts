@@ -1,5 +1,5 @@
 // The National Grid's Transverse Mercator projection of the Airy 1830 ellipsoid, by Redfearn's series.
-// Source: Ordnance Survey, "A Guide to Coordinate Systems in Great Britain", annex C.
+// These are the formulas that Ordnance Survey publishes, with common factors taken out.
 // The series are valid only near Great Britain: check `isInGreatBritain` first.
 import { toDegrees, toRadians } from './angles';
 import type { Coordinate } from './coordinate';
@@ -17,7 +17,7 @@ const { semiMajorAxisM, semiMinorAxisM, eccentricitySquared } = AIRY_1830;
 const SCALED_MAJOR_AXIS_M = semiMajorAxisM * CENTRAL_SCALE_FACTOR;
 const SCALED_MINOR_AXIS_M = semiMinorAxisM * CENTRAL_SCALE_FACTOR;
 
-/** Third flattening; `n` in the source. */
+/** Third flattening; `n` in the published formulas. */
 const N = (semiMajorAxisM - semiMinorAxisM) / (semiMajorAxisM + semiMinorAxisM);
 const ARC_COEFFICIENT_0 = 1 + N + (5 / 4) * N ** 2 + (5 / 4) * N ** 3;
 const ARC_COEFFICIENT_1 = 3 * N + 3 * N ** 2 + (21 / 8) * N ** 3;
@@ -48,7 +48,7 @@ function getFootpointLatRad(northingM: number): number {
   return latRad;
 }
 
-/** In the source, `normalRadiusM` is ν, and `radiusRatio` is ν/ρ, which equals 1 + η². */
+/** In the published formulas, `normalRadiusM` is ν, and `radiusRatio` is ν/ρ, which equals 1 + η². */
 function getCurvature(sinLat: number) {
   const factor = 1 - eccentricitySquared * sinLat * sinLat;
   return {

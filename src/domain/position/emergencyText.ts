@@ -20,13 +20,17 @@ export function buildEmergencyMessage(position: Position | null, units: Units): 
   return sentences.filter((sentence) => sentence !== null).join('. ');
 }
 
-/** Spells "NY 215 072" as "November Yankee, 2 1 5, 0 7 2". */
+const DIGIT_WORDS = ['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
+
+const spellDigits = (digits: string) => [...digits].map((digit) => DIGIT_WORDS[Number(digit)]).join(' ');
+
+/** Spells "NY 215 072" as "November Yankee, two one five, zero seven two". */
 function spellGridReference(gridReference: string): string {
   const [, ...figureGroups] = gridReference.split(' ');
-  return [spellSquareLetters(gridReference), ...figureGroups.map((group) => [...group].join(' '))].join(', ');
+  return [spellSquareLetters(gridReference), ...figureGroups.map(spellDigits)].join(', ');
 }
 
-/** Returns the sentences that give `position` to an emergency operator. */
+/** Returns the sentences that give `position` to an emergency operator, one on each line. */
 export function buildSpokenPosition(
   { fix, gridReference, ageS, isOld, isPoor }: Position,
   units: Units,
@@ -39,5 +43,5 @@ export function buildSpokenPosition(
     isPoor ? `It’s a poor fix and could be ${accuracy} out.` : `It’s accurate to ${accuracy}.`,
   ];
   if (isOld) sentences.push(`That’s where I was ${formatFixAge(ageS)}.`);
-  return sentences.join(' ');
+  return sentences.join('\n');
 }

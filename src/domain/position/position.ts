@@ -1,4 +1,5 @@
 import { getGridReference } from '../geo/gridReference';
+import { MAX_HORIZONTAL_ACCURACY_M } from '../track/fixes/fixValidity';
 import type { LocationFix } from '../track/locationFix';
 
 /** The best known fix, assessed at one moment. */
@@ -13,12 +14,11 @@ export type Position = {
 
 /** In this time a walker can leave the 100 m square that a six-figure reference names. */
 const OLD_FIX_AGE_S = 60;
-const MAX_GOOD_ACCURACY_M = 30;
 
 // The absolute value makes a fix old, not permanently fresh, after the clock is set back.
 const getAgeS = (fix: LocationFix, nowMs: number) => Math.abs(nowMs - fix.timestampMs) / 1000;
 const isFixOld = (fix: LocationFix, nowMs: number) => getAgeS(fix, nowMs) >= OLD_FIX_AGE_S;
-const isFixPoor = (fix: LocationFix) => fix.hAccM > MAX_GOOD_ACCURACY_M;
+const isFixPoor = (fix: LocationFix) => fix.hAccM > MAX_HORIZONTAL_ACCURACY_M;
 
 export function assessFix(fix: LocationFix, nowMs: number): Position {
   return {
@@ -31,11 +31,9 @@ export function assessFix(fix: LocationFix, nowMs: number): Position {
 }
 
 /** Prefers the more recent fix, except that a poor one does not replace a good one that is not yet old. */
-export function selectBestFix(
-  current: LocationFix | null,
-  candidate: LocationFix,
-  nowMs: number,
-): LocationFix {
+export function selectBestFix(current: LocationFix | null, newFix: LocationFix, nowMs: number): LocationFix {
+  // GPS time can be ahead of the phone's clock. Such a fix ages from its arrival.
+  const candidate = { ...newFix, timestampMs: Math.min(newFix.timestampMs, nowMs) };
   if (current === null) return candidate;
   if (getAgeS(candidate, nowMs) > getAgeS(current, nowMs)) return current;
   const isCurrentReliable = !isFixPoor(current) && !isFixOld(current, nowMs);

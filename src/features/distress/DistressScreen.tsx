@@ -48,8 +48,8 @@ export function DistressScreen() {
             </AppText>
             <AppText aria-live="polite" variant="secondaryBold" align="center">
               {wasInterrupted
-                ? 'The signal stopped while Fellmark was in the background. It’s flashing again now.'
-                : 'Keep Fellmark open: the signal stops if you switch apps or lock the phone.'}
+                ? 'It stopped in the background. Flashing again.'
+                : 'It stops if you switch apps or lock the phone.'}
             </AppText>
           </View>
         </ScrollView>
@@ -75,6 +75,6 @@ const createStyles = (colors: Palette) =>
       paddingHorizontal: SPACING.gutter,
       paddingTop: SPACING.gutter,
     },
-    advice: { gap: 6, maxWidth: 320 },
+    advice: { gap: 6 },
     flash: { backgroundColor: colors.onFill, pointerEvents: 'none' },
   });

@@ -16,10 +16,14 @@ async function showFirstFlash(app: AppDriver, torchAction: string) {
   await app.getText('Flashing').waitFor();
 }
 
-async function showCountdown(app: AppDriver, torchAction: string) {
-  await showFirstFlash(app, torchAction);
+async function advanceToCountdown(app: AppDriver) {
   await setMonotonicTime(app, 4000);
   await app.waitForText('Next flash in');
+}
+
+async function showCountdown(app: AppDriver, torchAction: string) {
+  await showFirstFlash(app, torchAction);
+  await advanceToCountdown(app);
 }
 
 export const scenes: Scenes = {
@@ -30,16 +34,20 @@ export const scenes: Scenes = {
   'distress-camera-denied': (app) => showCountdown(app, 'Denied'),
   'distress-camera-error': (app) => showCountdown(app, 'Camera error'),
   'distress-camera-timeout': (app) => showCountdown(app, 'Never ready'),
-  'distress-prompt-unanswered-no-fix': async (app) => {
+  'distress-camera-not-asked-no-fix': async (app) => {
     await app.runDevAction('GPS', 'No fix');
-    await showCountdown(app, 'Prompt unanswered');
+    await showCountdown(app, 'Not asked');
+  },
+  'distress-prompt-unanswered': async (app) => {
+    await showFirstFlash(app, 'Prompt unanswered');
+    await app.pressButton('Use torch');
+    await advanceToCountdown(app);
   },
   'distress-screen-chosen-old-fix': async (app) => {
     await app.runDevAction('GPS', 'Old fix');
     await showFirstFlash(app, 'Working');
     await app.pressButton('Use screen');
-    await setMonotonicTime(app, 4000);
-    await app.waitForText('Next flash in');
+    await advanceToCountdown(app);
   },
   'distress-paused': async (app) => {
     await showFirstFlash(app, 'Working');
@@ -49,6 +57,6 @@ export const scenes: Scenes = {
   'distress-resumed': async (app) => {
     await showFirstFlash(app, 'Working');
     await app.runDevAction('App', 'Return after 5 min');
-    await app.waitForText(/It’s flashing again now/);
+    await app.waitForText(/Flashing again/);
   },
 };

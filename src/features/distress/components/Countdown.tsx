@@ -6,7 +6,7 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { FONTS } from '../../../theme/typography';
 import { FlashRing } from './FlashRing';
 
-const MIN_RING_SIZE = 176;
+const MIN_RING_SIZE = 190;
 const MAX_RING_SIZE = 284;
 /** The height that the screen's text and buttons need. The ring takes the rest. */
 const RESERVED_HEIGHT = 456;

@@ -8,10 +8,10 @@ import { SPACING } from '../../../theme/layout';
 import type { Palette } from '../../../theme/palettes';
 import { useThemedStyles } from '../../../theme/ThemeContext';
 
-/** Returns the step that leads to the other light source, or null when there is no other. */
+/** Returns the step that leads to the other light source, or null when there is none to take. */
 function useLightSourceAction(mode: SignalMode): LinkAction | null {
   const { distress, platform } = useServices();
-  if (mode === 'noTorch') return null;
+  if (mode === 'noTorch' || mode === 'awaitingAccess') return null;
   if (mode === 'accessDenied')
     return { label: 'Open Settings', onPress: () => platform.links.openAppSettings() };
   return SIGNAL_MODES[mode].lightSource === 'screen'

@@ -3,21 +3,21 @@ import { AppText } from '../../../components/ui';
 import type { SignalMode } from '../../../domain/distress/signalMode';
 
 const TORCH_ADVICE = 'Six flashes a minute. Point the torch towards the valley or any searchers.';
-const SCREEN_ADVICE = 'Turn the brightness up and face it towards any searchers.';
+const SCREEN_ADVICE = 'so the screen flashes. Turn the brightness up.';
 
 const EXPLANATIONS: Record<SignalMode, string> = {
   stopped: TORCH_ADVICE,
   checkingTorch: TORCH_ADVICE,
   startingCamera: TORCH_ADVICE,
   torchReady: TORCH_ADVICE,
-  paused: 'The phone stops the signal while Fellmark is in the background. It carries on when you return.',
-  screenChosen: `The screen flashes six times a minute. ${SCREEN_ADVICE}`,
+  paused: 'The signal stops in the background. It carries on when you return.',
+  screenChosen: 'Six flashes a minute. Turn the brightness up and face the screen outwards.',
+  accessNotRequested: 'The screen is flashing. For more light, press Use torch and allow the camera.',
   awaitingAccess: 'Allow the camera so that Fellmark can use the torch. The screen flashes until you do.',
-  accessDenied:
-    'The torch needs camera access, which is off, so the screen flashes instead. Allow it in Settings.',
-  noTorch: `This phone has no torch, so the screen flashes instead. ${SCREEN_ADVICE}`,
-  cameraError: `The torch couldn’t start, so the screen flashes instead. ${SCREEN_ADVICE}`,
-  cameraTimeout: `The torch isn’t responding, so the screen flashes instead. ${SCREEN_ADVICE}`,
+  accessDenied: 'The torch needs camera access, which is off, so the screen flashes instead.',
+  noTorch: `This phone has no torch, ${SCREEN_ADVICE}`,
+  cameraError: `The torch couldn’t start, ${SCREEN_ADVICE}`,
+  cameraTimeout: `The torch isn’t responding, ${SCREEN_ADVICE}`,
 };
 
 export function SignalExplanation({ mode }: { mode: SignalMode }) {
@@ -33,4 +33,4 @@ export function SignalExplanation({ mode }: { mode: SignalMode }) {
   );
 }
 
-const styles = StyleSheet.create({ explanation: { gap: 2, maxWidth: 340 } });
+const styles = StyleSheet.create({ explanation: { gap: 2, maxWidth: 328 } });

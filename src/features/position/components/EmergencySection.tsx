@@ -62,7 +62,7 @@ function ServiceAdvice({ isAbroad }: { isAbroad: boolean }) {
           Call <AppText variant="bodyBold">112</AppText> and ask for{' '}
           <AppText variant="bodyBold">mountain rescue</AppText>.
         </AppText>
-        <AppText variant="secondary">Outside the UK, don’t rely on calling or texting 999.</AppText>
+        <AppText variant="secondary">Don’t rely on 999 outside the UK.</AppText>
       </View>
     );
   }

@@ -27,7 +27,7 @@ export function NoPositionCard({ access }: { access: LocationAccess }) {
         <PositionReadout size="hero" />
       </View>
       <AppText color="textSecondary">
-        Stand where you can see plenty of sky. It can take a minute, and needs no phone signal.
+        Stand under open sky. It can take a minute, and needs no phone signal.
       </AppText>
     </HeroCard>
   );

@@ -3,7 +3,7 @@ import { usePhone } from '../../../hooks/usePhone';
 import { type Step, StepList } from './StepList';
 
 const STEPS: Step[] = [
-  { title: 'Text “register” to 999', detail: 'Do it before you set out, while you have a signal.' },
+  { title: 'Text “register” to 999', detail: 'Do it now, while you have a signal.' },
   { title: 'Reply “yes”', detail: 'Read the message that comes back first.' },
   { title: 'Wait for the confirmation', detail: 'Don’t send a test. Register again if your number changes.' },
 ];

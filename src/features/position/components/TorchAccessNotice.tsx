@@ -29,7 +29,7 @@ export function TorchAccessNotice() {
       tone="accent"
       icon="flashlight"
       title="Get the torch ready"
-      message="The distress signal needs camera access to flash it. No pictures are taken."
+      message="Flashing it needs camera access. No pictures are taken."
       action={{ label: 'Allow', onPress: requestAccess }}
     />
   );

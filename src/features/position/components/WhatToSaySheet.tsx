@@ -12,7 +12,7 @@ import { type Step, StepList } from './StepList';
 const SERVICE_STEPS: Record<EmergencyNumber, Step> = {
   999: {
     title: '“Police, then Mountain Rescue.”',
-    detail: 'On sea cliffs and shores, ask for the Coastguard.',
+    detail: 'On sea cliffs and shores: “Coastguard.”',
   },
   112: { title: '“I need mountain rescue.”', detail: 'Ask for someone who speaks English if you need to.' },
 };
@@ -20,7 +20,7 @@ const SERVICE_STEPS: Record<EmergencyNumber, Step> = {
 const FINAL_STEPS: Step[] = [
   { title: 'Say what happened, and when', detail: 'Give the casualty’s name, age and injuries.' },
   { title: 'Say how many you are', detail: 'Add your phone numbers, the weather and what kit you have.' },
-  { title: 'Stay put until they contact you', detail: 'Rescue can take hours, so keep everyone warm.' },
+  { title: 'Stay put until they contact you', detail: 'Rescue can take hours, so keep warm.' },
 ];
 
 function buildPositionStep(position: Position | null, units: Units): Step {
