@@ -1,12 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import type { LoadStatus } from '../domain/loadStatus';
 import type { LocationFix } from '../domain/track/locationFix';
-import type { LiveTrack } from '../domain/track/trackTypes';
+import type { LiveTrack, TrackVertex } from '../domain/track/trackTypes';
 import type { CurrentWalk, Mark } from '../domain/walks/walk';
 
 export type Recording = {
   walk: CurrentWalk;
   track: LiveTrack;
+  /** `track.route` as it was when it last changed visibly. */
+  drawnRoute: TrackVertex[];
   marks: Mark[];
   /** The best fix that the background task has delivered. Fixes keep arriving during a manual pause. */
   bestFix: LocationFix | null;

@@ -7,10 +7,9 @@ import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useServices } from '../../hooks/useServices';
 import { useUnits } from '../../hooks/useUnits';
-import { hasPreciseAccess } from '../../platform/location';
 import type { Recording } from '../../store/recordingStore';
 import { Notice } from '../ui';
-import { LocationAccessMessage } from './LocationAccessMessage';
+import { useAccessProblem } from './LocationAccessMessage';
 
 const AGE_REFRESH_INTERVAL_MS = 5000;
 
@@ -22,7 +21,7 @@ export function RecordingNotice({
 }) {
   const { store, refreshRecording } = useServices().recording;
   const haveUpdatesFailed = useStore(store, (state) => state.haveUpdatesFailed);
-  const access = useLocationAccess();
+  const accessProblem = useAccessProblem(useLocationAccess());
   const units = useUnits();
   const retryAction = { label: 'Try again', onPress: refreshRecording };
 
@@ -36,7 +35,16 @@ export function RecordingNotice({
       />
     );
   }
-  if (!hasPreciseAccess(access)) return <LocationAccessMessage access={access} isCompact />;
+  if (accessProblem) {
+    return (
+      <Notice
+        tone="danger"
+        title="Not recording"
+        message={`${accessProblem.title}.`}
+        action={accessProblem.action}
+      />
+    );
+  }
   if (interruptedAtMs !== null) {
     const stopTime = `${formatTime(interruptedAtMs, units)} on ${formatDate(interruptedAtMs, 'short')}`;
     return (

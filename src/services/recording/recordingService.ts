@@ -149,5 +149,3 @@ export function createRecordingService({ platform, records, locationAccess, walk
     },
   };
 }
-
-export type RecordingService = ReturnType<typeof createRecordingService>;

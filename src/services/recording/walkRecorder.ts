@@ -1,6 +1,7 @@
 import { selectBestFix } from '../../domain/position/position';
 import { analyzePoints, createFixProcessor, createLiveAnalyzer, type TrackPoint } from '../../domain/track';
 import type { LocationFix } from '../../domain/track/locationFix';
+import { selectDrawnRoute } from '../../domain/walks/selectDrawnRoute';
 import { summarizeWalk } from '../../domain/walks/summarizeWalk';
 import type { CurrentWalk, Mark, Walk } from '../../domain/walks/walk';
 import { writeCurrentWalk } from '../../storage/currentWalkStorage';
@@ -10,6 +11,14 @@ import type { Recording } from '../../store/recordingStore';
 
 /** What storage already holds of a walk in progress. */
 export type StoredWalk = { walk: CurrentWalk; points: TrackPoint[]; marks: Mark[]; nextChunkIndex: number };
+
+/** The track engine detects older cached fixes by the gap after them, without relying on the phone's clock. */
+const CACHED_FIX_AGE_RANGE_MS = { min: 5000, max: 180_000 };
+
+function isJustBeforeStart(fix: LocationFix, { startedAtMs }: CurrentWalk): boolean {
+  const ageMs = startedAtMs - fix.timestampMs;
+  return ageMs > CACHED_FIX_AGE_RANGE_MS.min && ageMs < CACHED_FIX_AGE_RANGE_MS.max;
+}
 
 /** Holds one walk in progress. Each change applies in memory at once and queues its write for `saveChanges`. */
 export function createWalkRecorder(records: RecordStorage, stored: StoredWalk) {
@@ -28,6 +37,7 @@ export function createWalkRecorder(records: RecordStorage, stored: StoredWalk) {
   const state: Recording = {
     walk: stored.walk,
     track: analyzer.getSnapshot(),
+    drawnRoute: analyzer.getSnapshot().route,
     marks: stored.marks,
     bestFix: points.at(-1) ?? null,
     interruptedAtMs: null,
@@ -39,6 +49,7 @@ export function createWalkRecorder(records: RecordStorage, stored: StoredWalk) {
     for (const point of newPoints) points.push(point);
     analyzer.addPoints(newPoints);
     state.track = analyzer.getSnapshot();
+    state.drawnRoute = selectDrawnRoute(state.drawnRoute, state.track.route);
     pendingWrites.set('points', () => writePoints(points));
   }
 
@@ -73,8 +84,10 @@ export function createWalkRecorder(records: RecordStorage, stored: StoredWalk) {
     addFixes(fixes: LocationFix[], nowMs: number): void {
       for (const fix of fixes) state.bestFix = selectBestFix(state.bestFix, fix, nowMs);
       const { status, sectionIndex } = state.walk;
-      if (status === 'recording')
-        addPoints(fixProcessor.addFixes(fixes.map((fix) => ({ ...fix, sectionIndex }))));
+      if (status === 'paused') return;
+      const walkFixes =
+        points.length > 0 ? fixes : fixes.filter((fix) => !isJustBeforeStart(fix, state.walk));
+      addPoints(fixProcessor.addFixes(walkFixes.map((fix) => ({ ...fix, sectionIndex }))));
     },
 
     addMark(mark: Mark): void {

@@ -18,7 +18,7 @@ export function LiveStats({ recording }: { recording: Recording }) {
   const figures = formatWalkStats(stats, units);
   return (
     <>
-      <View>
+      <View style={styles.times}>
         <View style={styles.row}>
           <ElapsedClock recording={recording} />
           <StatusChip recording={recording} />
@@ -52,12 +52,12 @@ function LiveNaismith({ stats }: { stats: TrackStats }) {
 }
 
 const styles = StyleSheet.create({
+  times: { gap: 4, paddingTop: 2 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
-    paddingTop: 2,
   },
 });

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RecordingNotice } from '../../../components/shared/RecordingNotice';
@@ -12,33 +12,32 @@ import { SPACING } from '../../../theme/layout';
 import { TrackingHeader } from './TrackingHeader';
 import { PANEL_CORNER_RADIUS } from './TrackingPanel';
 
-/** Fixes arrive every second, but the route changes only with each stored point. */
-const MemoizedRouteMap = memo(RouteMap);
-
 /** The live route, under the header and any notices. */
 export function TrackingMap({ recording }: { recording: Recording }) {
-  const { walk, track, marks, bestFix } = recording;
+  const { drawnRoute, marks, bestFix } = recording;
   const { links } = useServices().platform;
   const { isSubscriber } = useEntitlement();
   const access = useLocationAccess();
-  const paddingTop = useSafeAreaInsets().top + SPACING.cardGap;
-  const [overlayHeight, setOverlayHeight] = useState(paddingTop + ICON_BUTTON_SIZE);
-  const insets = useMemo(() => ({ top: overlayHeight, bottom: PANEL_CORNER_RADIUS }), [overlayHeight]);
-  const routeEnd = walk.status === 'recording' ? track.route.at(-1) : undefined;
+  const marginTop = useSafeAreaInsets().top + SPACING.cardGap;
+  const [overlayHeight, setOverlayHeight] = useState(ICON_BUTTON_SIZE);
+  const insets = useMemo(
+    () => ({ top: marginTop + overlayHeight, bottom: PANEL_CORNER_RADIUS }),
+    [marginTop, overlayHeight],
+  );
 
   return (
     <View style={styles.container}>
-      <MemoizedRouteMap
-        route={track.route}
+      <RouteMap
+        route={drawnRoute}
         isColoredByBand={isSubscriber}
         pins={marks}
-        walkerPosition={routeEnd ?? bestFix}
+        walkerPosition={bestFix}
         insets={insets}
         style={styles.map}
       />
       <View
         onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
-        style={[styles.overlay, { paddingTop }]}
+        style={[styles.overlay, { marginTop }]}
       >
         <TrackingHeader />
         <RecordingNotice recording={recording} />

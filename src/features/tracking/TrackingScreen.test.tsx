@@ -1,0 +1,249 @@
+import { screen } from '@testing-library/react-native';
+import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { enterPin, returnFromBackground, TEST_PIN } from '../../../test/support/pin';
+import { getRecording } from '../../../test/support/recording';
+import { advanceTime, fillField, pressButton, runAndFlush } from '../../../test/support/renderApp';
+import { grantSubscription } from '../../../test/support/subscription';
+import { finishWalk, renderTracking } from '../../../test/support/tracking';
+import { simulateLegs, simulateLevelWalk } from '../../../test/support/walks';
+
+const TEN_MINUTES_MS = 600_000;
+const REFRESH_INTERVAL_MS = 5000;
+const LEVEL_FIXES = simulateLevelWalk(400);
+
+/** 1.2 km and 180 m in 20 min. Naismith allows 14.4 + 18 = 32 min. */
+const CLIMB_FIXES = simulateLegs([{ lengthM: 1200, gradient: 0.15, speedMps: 1 }], { altM: 100 });
+
+async function renderAfterWalking(fixes = LEVEL_FIXES.slice(0, 101), platform = createFakePlatform()) {
+  const app = await renderTracking(platform);
+  await app.receiveFixes(fixes);
+  return app;
+}
+
+describe('figures', () => {
+  test('shows a free walker the times, distance, ascent, altitude and current band', async () => {
+    await renderAfterWalking(CLIMB_FIXES);
+
+    expect(screen.getByText('0:20:00')).toBeVisible();
+    expect(screen.getByText('Moving 20 min')).toBeVisible();
+    expect(screen.getByLabelText('Distance: 1.2 km')).toBeVisible();
+    expect(screen.getByLabelText(/^Ascent: (179|180) m$/)).toBeVisible();
+    expect(screen.getByLabelText(/^Altitude: (279|280) m$/)).toBeVisible();
+    expect(screen.getByLabelText('Recording, Climbing 15%')).toBeVisible();
+  });
+
+  test('keeps the Naismith comparison from a free walker', async () => {
+    await renderAfterWalking(CLIMB_FIXES);
+
+    expect(screen.queryByText(/Naismith/)).toBeNull();
+  });
+
+  test('compares a subscriber with Naismith', async () => {
+    const platform = createFakePlatform();
+    await grantSubscription(platform);
+
+    await renderAfterWalking(CLIMB_FIXES, platform);
+
+    expect(screen.getByText('12 min ahead of Naismith')).toBeVisible();
+  });
+
+  test('a tick of the clock renders only the clock', async () => {
+    await renderAfterWalking(CLIMB_FIXES);
+    // React gives a host element a new props object each time it renders.
+    const getOtherProps = () =>
+      ['Distance: 1.2 km', 'Map', 'Gate', 'Finish', 'SOS'].map((label) => screen.getByLabelText(label).props);
+    const propsBeforeTick = getOtherProps();
+
+    await advanceTime(1000);
+
+    expect(screen.getByText('0:20:01')).toBeVisible();
+    expect(getOtherProps().filter((props) => !propsBeforeTick.includes(props))).toHaveLength(0);
+  });
+});
+
+describe('pausing', () => {
+  test('movement does not end a manual pause', async () => {
+    const { receiveFixes } = await renderAfterWalking();
+
+    await pressButton('Pause');
+    await receiveFixes(LEVEL_FIXES.slice(101));
+
+    expect(screen.getByText('Paused')).toBeVisible();
+    expect(screen.getByLabelText('Distance: 0.10 km')).toBeVisible();
+  });
+
+  test('Resume records from where it is tapped', async () => {
+    const { receiveFixes } = await renderAfterWalking();
+    await pressButton('Pause');
+
+    await pressButton('Resume');
+    await receiveFixes(LEVEL_FIXES.slice(297));
+
+    expect(screen.getByLabelText('Distance: 0.20 km')).toBeVisible();
+  });
+});
+
+describe('marks', () => {
+  test.each(['Summit', 'Viewpoint', 'Hazard', 'Gate', 'Water', 'Rest'])(
+    'one tap on %s pins it, with a haptic',
+    async (name) => {
+      const { platform } = await renderAfterWalking();
+
+      await pressButton(name);
+
+      expect(screen.getByRole('img', { name: `${name} pin` })).toBeVisible();
+      expect(platform.haptics.playedKinds).toEqual(['impact']);
+    },
+  );
+
+  test('Undo removes the pin', async () => {
+    await renderAfterWalking();
+    await pressButton('Gate');
+
+    await pressButton('Undo');
+
+    expect(screen.queryByRole('img', { name: 'Gate pin' })).toBeNull();
+  });
+
+  test('a note is pinned where Note was tapped, not where it was saved', async () => {
+    const { services, receiveFixes } = await renderAfterWalking();
+
+    await pressButton('Note');
+    await receiveFixes(LEVEL_FIXES.slice(101));
+    await fillField('Your note', 'Ring ouzel');
+    await pressButton('Save');
+
+    expect(getRecording(services).marks).toMatchObject([
+      { type: 'note', text: 'Ring ouzel', lat: LEVEL_FIXES[100]!.lat },
+    ]);
+  });
+
+  test('a mark before the first fix says so', async () => {
+    await renderTracking();
+
+    await pressButton('Gate');
+
+    expect(screen.getByText('Gate not added: there’s no GPS fix yet.')).toBeOnTheScreen();
+  });
+
+  test('a mark with an old fix gives its age and pins nothing', async () => {
+    const { platform } = await renderAfterWalking();
+    platform.clock.shiftNowMs(TEN_MINUTES_MS);
+
+    await pressButton('Gate');
+
+    expect(screen.getByText('Gate not added: the last GPS fix was 10 min ago.')).toBeOnTheScreen();
+    expect(screen.queryByRole('img', { name: 'Gate pin' })).toBeNull();
+  });
+
+  test('the walker can choose to use the old fix', async () => {
+    const { platform } = await renderAfterWalking();
+    platform.clock.shiftNowMs(TEN_MINUTES_MS);
+    await pressButton('Gate');
+
+    await pressButton('Use that fix');
+
+    expect(screen.getByRole('img', { name: 'Gate pin' })).toBeVisible();
+  });
+});
+
+describe('problems', () => {
+  test('waits for a first fix', async () => {
+    await renderTracking();
+
+    expect(screen.getByText('Waiting for GPS…')).toBeVisible();
+  });
+
+  test('says when fixes have stopped', async () => {
+    const { platform } = await renderAfterWalking();
+
+    platform.clock.shiftNowMs(TEN_MINUTES_MS);
+    await advanceTime(REFRESH_INTERVAL_MS);
+
+    expect(screen.getByText(/The last fix was 10 min ago/)).toBeVisible();
+  });
+
+  test('says when fixes are too poor to use', async () => {
+    const { receiveFixes } = await renderAfterWalking();
+
+    await receiveFixes(LEVEL_FIXES.slice(101).map((fix) => ({ ...fix, hAccM: 85 })));
+
+    expect(screen.getByText('GPS is too weak to record')).toBeVisible();
+  });
+
+  test('says when location is switched off mid-walk', async () => {
+    const { platform } = await renderAfterWalking();
+
+    platform.location.access = 'servicesOff';
+    await advanceTime(REFRESH_INTERVAL_MS);
+
+    expect(screen.getByText('Location is switched off.')).toBeVisible();
+  });
+
+  test('says when the system refuses to start updates', async () => {
+    const platform = createFakePlatform();
+    jest.spyOn(platform.location, 'startBackgroundUpdates').mockRejectedValue(new Error('Start refused'));
+
+    await renderTracking(platform);
+
+    expect(screen.getByText('GPS wouldn’t start')).toBeVisible();
+  });
+
+  test('says when the walk is not being saved', async () => {
+    const { platform, receiveFixes } = await renderAfterWalking();
+
+    platform.storage.failures.isWriteFailing = true;
+    await receiveFixes(LEVEL_FIXES.slice(101));
+
+    expect(screen.getByText('Your walk isn’t being saved')).toBeVisible();
+  });
+
+  test('SOS opens Where am I', async () => {
+    await renderTracking();
+
+    await pressButton('SOS');
+
+    expect(screen.getByRole('heading', { name: 'Where am I' })).toBeVisible();
+  });
+});
+
+describe('finishing', () => {
+  test('Keep walking leaves the recording running', async () => {
+    const { platform } = await renderAfterWalking();
+
+    await pressButton('Finish');
+    await pressButton('Keep walking');
+
+    expect(platform.location.areUpdatesRunning).toBe(true);
+  });
+
+  test('a walk with no distance can be discarded', async () => {
+    await renderTracking();
+
+    await pressButton('Finish');
+    await pressButton('Discard walk');
+
+    expect(screen.getByText(/^No walks yet/)).toBeVisible();
+  });
+
+  test('a Finish that cannot be saved says so and offers Resume', async () => {
+    const { platform } = await renderAfterWalking();
+    platform.storage.failures.isWriteFailing = true;
+
+    await finishWalk();
+
+    expect(screen.getByText(/Your walk couldn’t be saved/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeVisible();
+  });
+
+  test('a walk finished while locked opens after the PIN', async () => {
+    const { platform, services } = await renderAfterWalking();
+    await runAndFlush(() => services.pin.setPin(TEST_PIN));
+    await returnFromBackground(platform, TEN_MINUTES_MS);
+
+    await finishWalk();
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByText('Saturday 9 January · 09:00–09:01')).toBeVisible();
+  });
+});

@@ -1,0 +1,140 @@
+import type { FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { launchServices } from '../../../test/support/launchServices';
+import { getRecording, launchAndStartWalk, markGate } from '../../../test/support/recording';
+import { TEST_START_MS } from '../../../test/support/testTime';
+import { feedFixes, simulateLevelWalk } from '../../../test/support/walks';
+import { createServices } from '../createServices';
+
+const DAY_MS = 86_400_000;
+const FIXES = simulateLevelWalk(300);
+
+/** Records 100 fixes and a mark. The next services built on `platform` stand for a new process. */
+async function recordFirstProcess() {
+  const { platform, services } = await launchAndStartWalk();
+  await feedFixes(platform, FIXES.slice(0, 100));
+  return { platform, services, mark: await markGate(services) };
+}
+
+/** Does only what index.ts does when the system starts the app for a batch of fixes. */
+function startHeadless(platform: FakePlatform): void {
+  platform.location.defineBackgroundTask(createServices(platform).recording.recordFixes);
+}
+
+test('recovers the marks, and the points but for the open 5 s bin', async () => {
+  const { platform, mark } = await recordFirstProcess();
+
+  const { marks, track } = getRecording(await launchServices(platform));
+
+  expect(marks).toEqual([mark]);
+  expect(track.stats.distanceM).toBeGreaterThan(90);
+});
+
+test('restarts updates', async () => {
+  const { platform } = await recordFirstProcess();
+  platform.location.areUpdatesRunning = false;
+
+  await launchServices(platform);
+
+  expect(platform.location.areUpdatesRunning).toBe(true);
+});
+
+test('continues the walk with no distance lost', async () => {
+  const { platform } = await recordFirstProcess();
+  const { recording } = await launchServices(platform);
+
+  await feedFixes(platform, FIXES.slice(100));
+
+  expect((await recording.finishWalk())?.stats.distanceM).toBeCloseTo(300, 0);
+});
+
+test('keeps a manual pause', async () => {
+  const { platform, services } = await recordFirstProcess();
+  await services.recording.pauseWalk();
+
+  expect(getRecording(await launchServices(platform)).walk.status).toBe('paused');
+});
+
+test('does not bring back a mark that was undone', async () => {
+  const { platform, services, mark } = await recordFirstProcess();
+  await services.recording.removeMark(mark);
+
+  expect(getRecording(await launchServices(platform)).marks).toEqual([]);
+});
+
+test('records with no screen and a locked keychain, in a new process for each batch', async () => {
+  const { platform } = await recordFirstProcess();
+  platform.secureStorage.failures.isReadFailing = true;
+
+  for (const batch of [FIXES.slice(100, 200), FIXES.slice(200)]) {
+    startHeadless(platform);
+    await feedFixes(platform, batch);
+  }
+
+  expect(getRecording(await launchServices(platform)).track.stats.distanceM).toBeGreaterThan(290);
+});
+
+test('ends a walk that is finished at home next day at its last fix on the hill', async () => {
+  const { platform } = await recordFirstProcess();
+  platform.clock.setNowMs(TEST_START_MS + DAY_MS);
+  const { recording } = await launchServices(platform);
+  await feedFixes(
+    platform,
+    simulateLevelWalk(30, { timestampMs: TEST_START_MS + DAY_MS, lat: 53.48, lon: -2.24 }),
+  );
+
+  const walk = await recording.finishWalk();
+
+  expect(walk?.endedAtMs).toBeLessThanOrEqual(FIXES[99]!.timestampMs);
+  expect(walk?.stats.distanceM).toBeCloseTo(95, -1);
+});
+
+describe('when storage is unreadable at launch', () => {
+  async function launchWithUnreadableStorage() {
+    const { platform } = await recordFirstProcess();
+    platform.storage.failures.isReadFailing = true;
+    const storedItems = new Map(platform.storage.items);
+    return { platform, storedItems, services: await launchServices(platform) };
+  }
+
+  test('refuses to start a walk over the stored one', async () => {
+    const { platform, services, storedItems } = await launchWithUnreadableStorage();
+
+    await expect(services.recording.startWalk()).rejects.toThrow('unreadable');
+
+    expect(platform.storage.items).toEqual(storedItems);
+  });
+
+  test('keeps the fixes that arrive until it can be read', async () => {
+    const { platform, services } = await launchWithUnreadableStorage();
+    await feedFixes(platform, FIXES.slice(100, 300));
+
+    platform.storage.failures.isReadFailing = false;
+    await feedFixes(platform, FIXES.slice(300));
+
+    const { stats, route } = getRecording(services).track;
+    expect(stats.distanceM).toBeGreaterThan(290);
+    expect(route.filter(({ isGap }) => isGap)).toEqual([]);
+  });
+});
+
+describe('with a damaged record', () => {
+  test('rebuilds the current walk from its points', async () => {
+    const { platform, mark } = await recordFirstProcess();
+    platform.storage.items.set('currentWalk', '{"version":1,"da');
+
+    const recovered = getRecording(await launchServices(platform));
+
+    expect(recovered).toMatchObject({ walk: { id: mark.walkId, startedAtMs: TEST_START_MS }, marks: [mark] });
+  });
+
+  test('never writes over a damaged chunk of points', async () => {
+    const { platform, mark } = await recordFirstProcess();
+    const chunkKey = `walk/${mark.walkId}/points/0`;
+    platform.storage.items.set(chunkKey, 'damaged');
+    await launchServices(platform);
+
+    await feedFixes(platform, FIXES.slice(100));
+
+    expect(platform.storage.items.get(chunkKey)).toBe('damaged');
+  });
+});

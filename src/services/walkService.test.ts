@@ -1,0 +1,181 @@
+import { createFakePlatform } from '../../test/fakes/createFakePlatform';
+import { launchServices } from '../../test/support/launchServices';
+import { getRecording, launchAndStartWalk, listWalkKeys } from '../../test/support/recording';
+import { TEST_START_MS } from '../../test/support/testTime';
+import { buildFinishedWalk, feedFixes, simulateLevelWalk, storeWalk } from '../../test/support/walks';
+import type { Services } from './createServices';
+
+const DAY_MS = 86_400_000;
+
+const getTitles = ({ walks }: Services) => walks.store.getState().walks.map(({ title }) => title);
+
+/** Stores three walks, not in date order. */
+async function storeHistory() {
+  const platform = createFakePlatform();
+  const storeAgedWalk = (title: string, ageDays: number) =>
+    storeWalk(platform, {
+      title,
+      fixes: simulateLevelWalk(700, { timestampMs: TEST_START_MS - ageDays * DAY_MS }),
+      marks: [{ type: 'gate' }],
+    });
+  const middleWalk = await storeAgedWalk('Middle', 2);
+  const newestWalk = await storeAgedWalk('Newest', 1);
+  await storeAgedWalk('Oldest', 3);
+  return { platform, middleWalk, newestWalk };
+}
+
+describe('loading', () => {
+  test('a launch reads only the latest walk', async () => {
+    const { platform } = await storeHistory();
+
+    expect(getTitles(await launchServices(platform))).toEqual(['Newest']);
+  });
+
+  test('the history is newest first', async () => {
+    const services = await launchServices((await storeHistory()).platform);
+
+    await services.walks.loadHistory();
+
+    expect(getTitles(services)).toEqual(['Newest', 'Middle', 'Oldest']);
+  });
+
+  test('the history reads no points', async () => {
+    const { platform } = await storeHistory();
+    const multiGet = jest.spyOn(platform.storage, 'multiGet');
+
+    await (await launchServices(platform)).walks.loadHistory();
+
+    expect(multiGet.mock.calls.flat(2)).not.toContainEqual(expect.stringContaining('/points/'));
+  });
+
+  test('loading the history keeps the points of the walk in progress', async () => {
+    const { platform, services } = await launchAndStartWalk((await storeHistory()).platform);
+    await feedFixes(platform, simulateLevelWalk(100));
+
+    await services.walks.loadHistory();
+
+    expect(getRecording(await launchServices(platform)).track.stats.distanceM).toBeGreaterThan(90);
+  });
+
+  test('a failed read is a failure, not an empty history', async () => {
+    const { platform } = await storeHistory();
+    platform.storage.failures.isReadFailing = true;
+    const { walks } = await launchServices(platform);
+
+    await walks.loadHistory();
+
+    expect(walks.store.getState()).toMatchObject({ latestStatus: 'failed', historyStatus: 'failed' });
+  });
+
+  test('a damaged summary does not hide the other walks', async () => {
+    const { platform, newestWalk } = await storeHistory();
+    platform.storage.items.set(`walkSummary/${newestWalk.id}`, 'damaged');
+
+    expect(getTitles(await launchServices(platform))).toEqual(['Middle', 'Oldest']);
+  });
+
+  test('a damaged summary keeps its record, points and marks', async () => {
+    const { platform, newestWalk } = await storeHistory();
+    platform.storage.items.set(`walkSummary/${newestWalk.id}`, 'damaged');
+    const expectedKeys = listWalkKeys(platform);
+
+    await launchServices(platform);
+
+    expect(listWalkKeys(platform)).toEqual(expectedKeys);
+  });
+
+  test('content with a damaged chunk is flagged', async () => {
+    const { platform, newestWalk } = await storeHistory();
+    platform.storage.items.set(`walk/${newestWalk.id}/points/0`, 'damaged');
+    const { walks } = await launchServices(platform);
+
+    expect((await walks.readWalkContent(newestWalk.id)).isDamaged).toBe(true);
+  });
+});
+
+describe('adding', () => {
+  test('a walk of more than ten chunks is read back unchanged', async () => {
+    const platform = createFakePlatform();
+    const { walk, content } = buildFinishedWalk(platform, {
+      fixes: simulateLevelWalk(7000),
+      marks: [{ type: 'note', text: 'Tŷ “Coch”' }],
+    });
+    await (await launchServices(platform)).walks.addWalk(walk, content);
+
+    const { walks } = await launchServices(platform);
+
+    expect(await walks.listWalks()).toEqual([walk]);
+    expect(await walks.readWalkContent(walk.id)).toMatchObject(content);
+  });
+
+  test('an ID that is in use is refused', async () => {
+    const { platform, middleWalk } = await storeHistory();
+    const { walks } = await launchServices(platform);
+
+    await expect(walks.addWalk(middleWalk, { points: [], marks: [] })).rejects.toThrow('is in use');
+  });
+
+  test('a write that fails part-way leaves no key behind', async () => {
+    const platform = createFakePlatform();
+    const { walks } = await launchServices(platform);
+    const { walk, content } = buildFinishedWalk(platform);
+    const { setItem } = platform.storage;
+    jest
+      .spyOn(platform.storage, 'setItem')
+      .mockImplementationOnce(setItem)
+      .mockRejectedValue(new Error('Disk is full'));
+
+    await expect(walks.addWalk(walk, content)).rejects.toThrow('Disk is full');
+
+    expect(listWalkKeys(platform)).toEqual([]);
+  });
+});
+
+describe('editing', () => {
+  test('a new title survives a relaunch', async () => {
+    const { platform, newestWalk } = await storeHistory();
+
+    await (await launchServices(platform)).walks.renameWalk(newestWalk.id, 'Catbells');
+
+    expect(getTitles(await launchServices(platform))).toEqual(['Catbells']);
+  });
+
+  test('a rename that cannot be saved keeps the old title', async () => {
+    const { platform, newestWalk } = await storeHistory();
+    const services = await launchServices(platform);
+    platform.storage.failures.isWriteFailing = true;
+
+    await expect(services.walks.renameWalk(newestWalk.id, 'Catbells')).rejects.toThrow('disk is full');
+
+    expect(getTitles(services)).toEqual(['Newest']);
+  });
+});
+
+describe('deleting', () => {
+  test('the previous walk becomes the latest', async () => {
+    const { platform, newestWalk } = await storeHistory();
+
+    await (await launchServices(platform)).walks.deleteWalk(newestWalk.id);
+
+    expect(getTitles(await launchServices(platform))).toEqual(['Middle']);
+  });
+
+  test('no key is left behind', async () => {
+    const { platform } = await storeHistory();
+    const { walks } = await launchServices(platform);
+
+    for (const { id } of await walks.listWalks()) await walks.deleteWalk(id);
+
+    expect(listWalkKeys(platform)).toEqual([]);
+  });
+
+  test('it works when there is no space to write', async () => {
+    const { platform, newestWalk } = await storeHistory();
+    const { walks } = await launchServices(platform);
+    jest.spyOn(platform.storage, 'setItem').mockRejectedValue(new Error('Disk is full'));
+
+    await walks.deleteWalk(newestWalk.id);
+
+    expect(listWalkKeys(platform)).not.toContainEqual(expect.stringContaining(newestWalk.id));
+  });
+});
