@@ -1,10 +1,17 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../hooks/useServices';
 import { type ColorScheme, PALETTES } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeContext';
+import type { RootStackParamList } from '../types/navigation';
 import { RootNavigator } from './RootNavigator';
+import { useDueBackTaps } from './useDueBackTaps';
 
 function buildNavigationTheme(scheme: ColorScheme): Theme {
   const { accent, page, card, textPrimary, divider, danger } = PALETTES[scheme];
@@ -27,11 +34,19 @@ export function AppNavigation() {
   const { scheme } = useTheme();
   const theme = useMemo(() => buildNavigationTheme(scheme), [scheme]);
   const hasPin = useStore(pin.store, (state) => state.hasPin);
+  const navigation = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
 
+  useDueBackTaps(navigation, isReady);
   useEffect(() => platform.systemUi.setSnapshotHidden(hasPin), [platform, hasPin]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsReady(true)}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <RootNavigator />
     </NavigationContainer>
   );

@@ -16,6 +16,7 @@ import type { LocationProvider } from './location';
 import type { Maps } from './maps';
 import type { MotionSensors } from './motionSensors';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
 import type { Sms } from './sms';
@@ -42,6 +43,7 @@ export interface Platform {
   maps: Maps | null;
   motionSensors: MotionSensors;
   network: Network;
+  notifications: Notifications;
   push: Push;
   secureStorage: SecureStorage;
   sms: Sms;

@@ -8,10 +8,12 @@ import { createEntitlementService } from './entitlementService';
 import { createGpxService } from './gpxService';
 import { createLocationAccessService } from './locationAccessService';
 import { createPinService } from './pinService';
+import { createPlanService } from './planService';
 import { createPositionService } from './positionService';
 import { createPostcodeService } from './postcodeService';
 import { createPurchaseService } from './purchaseService';
 import { createRecordingService } from './recording/recordingService';
+import { createReminderService } from './reminders/reminderService';
 import { createSettingsService } from './settingsService';
 import { createWalkService } from './walkService';
 
@@ -37,6 +39,8 @@ export function createServices(platform: Platform) {
   const distress = createDistressService({ platform });
   const recording = createRecordingService({ platform, records, locationAccess, walks });
   const gpx = createGpxService({ platform, walks });
+  const plans = createPlanService({ platform, records, entitlement, recording, walks });
+  const reminders = createReminderService({ platform, entitlement, plans, recording, settings });
 
   return {
     platform,
@@ -54,6 +58,8 @@ export function createServices(platform: Platform) {
     distress,
     recording,
     gpx,
+    plans,
+    reminders,
   };
 }
 

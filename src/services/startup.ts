@@ -8,6 +8,7 @@ export async function loadStoredState(services: Services): Promise<void> {
     services.settings.loadSettings(),
     services.pin.loadPin(),
     services.recording.loadRecording(),
+    services.plans.loadPlans(),
     services.walks.loadLatestWalk(),
     services.account.loadAccount(),
     services.entitlement.loadEntitlements(),
@@ -21,6 +22,8 @@ export async function runStartupTasks(services: Services): Promise<void> {
   services.entitlement.startExpiryChecks();
   await Promise.allSettled([
     services.recording.startMonitoring(),
+    services.plans.startMonitoring(),
+    services.reminders.startReconciliation(),
     services.purchases.startSynchronization(),
     services.account.startSynchronization(),
   ]);

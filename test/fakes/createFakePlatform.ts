@@ -16,6 +16,7 @@ import { createFakeLinks } from './fakeLinks';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeMotionSensors } from './fakeMotionSensors';
 import { createFakeNetwork } from './fakeNetwork';
+import { createFakeNotifications } from './fakeNotifications';
 import { createFakePush } from './fakePush';
 import { createFakeSms } from './fakeSms';
 import { createFakeStorage } from './fakeStorage';
@@ -44,6 +45,7 @@ export function createFakePlatform() {
     maps: null as Maps | null,
     motionSensors: createFakeMotionSensors(),
     network,
+    notifications: createFakeNotifications(clock),
     push: createFakePush(),
     secureStorage: createFakeStorage(),
     sms: createFakeSms(),

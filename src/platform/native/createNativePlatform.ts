@@ -17,6 +17,7 @@ import { nativeLocation } from './location';
 import { createMapboxMaps } from './mapbox/createMapboxMaps';
 import { nativeMotionSensors } from './motionSensors';
 import { nativeNetwork } from './network';
+import { createNativeNotifications } from './notifications';
 import { nativePush } from './push';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeSms } from './sms';
@@ -42,6 +43,7 @@ export function createNativePlatform(): Platform {
     maps: createMapboxMaps(process.env.EXPO_PUBLIC_MAPBOX_TOKEN, nativeAppLifecycle),
     motionSensors: nativeMotionSensors,
     network: nativeNetwork,
+    notifications: createNativeNotifications(),
     push: nativePush,
     secureStorage: nativeSecureStorage,
     sms: nativeSms,
