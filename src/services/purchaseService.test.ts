@@ -89,6 +89,14 @@ describe('a purchase', () => {
     expect(platform.billing.purchases).toMatchObject([{ isFinished: true }]);
   });
 
+  test('stays unverified when the store fails during a retry', async () => {
+    platform.backend.availability = 'unavailable';
+    await services.purchases.purchaseProduct(MONTHLY);
+    platform.billing.availability = 'unavailable';
+
+    expect(await services.purchases.retryVerification()).toBe('unverified');
+  });
+
   test('gives access when storage is full', async () => {
     platform.storage.failures.isWriteFailing = true;
 

@@ -50,21 +50,24 @@ export function createPurchaseService({ platform, records, entitlement }: Depend
     return [...resultsByToken.values()].includes('unreachable') ? 'unverified' : 'inactive';
   }
 
+  /** Rejects when the store cannot list its purchases, which must not pass for an empty list. */
+  function verifyStorePurchases(): Promise<VerificationOutcome> {
+    return mutex.runExclusive(async () => verifyPurchases(await getPurchases()));
+  }
+
   /** Picks up unfinished purchases, renewals and refunds. Never rejects. */
-  function synchronizePurchases({ isForced }: { isForced: boolean }): Promise<VerificationOutcome> {
+  function synchronizePurchases({ isForced }: { isForced: boolean }): Promise<void> {
     return mutex.runExclusive(async () => {
       // The stored receipt can be verified even when the store on the phone fails.
       const purchases = await getPurchases().catch((): StorePurchase[] => []);
       const isDue =
         purchases.some(({ isFinished }) => !isFinished) ||
         isVerificationDue(entitlement.store.getState().subscription, platform.clock.getNowMs());
-      return isDue || isForced ? verifyPurchases(purchases) : 'active';
+      if (isDue || isForced) await verifyPurchases(purchases);
     });
   }
 
   return {
-    retryVerification: () => synchronizePurchases({ isForced: true }),
-
     /** Synchronizes now, on each return to the foreground, and whenever the store reports a change. */
     async startSynchronization(): Promise<void> {
       billing.subscribe(() => void synchronizePurchases({ isForced: true }));
@@ -89,10 +92,14 @@ export function createPurchaseService({ platform, records, entitlement }: Depend
       }
     },
 
+    retryVerification(): Promise<VerificationOutcome> {
+      return verifyStorePurchases().catch(() => 'unverified');
+    },
+
     async restorePurchases(): Promise<RestoreOutcome> {
       try {
         if ((await billing.restore()) === 'cancelled') return 'cancelled';
-        return await mutex.runExclusive(async () => verifyPurchases(await getPurchases()));
+        return await verifyStorePurchases();
       } catch {
         return 'failed';
       }

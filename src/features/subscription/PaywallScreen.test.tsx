@@ -76,8 +76,8 @@ test('says that prices are unavailable when the store has no products', async ()
 });
 
 test.each([
-  ['cancelled', 'Purchase cancelled. You haven’t been charged.'],
-  ['failed', /^The purchase didn’t go through/],
+  ['cancelled', 'Cancelled. You haven’t been charged.'],
+  ['failed', /^That didn’t go through/],
   ['pending', 'Waiting for approval'],
 ] as const)('explains a %s payment', async (paymentResult, expectedText) => {
   platform.billing.paymentResult = paymentResult;

@@ -16,9 +16,8 @@ export function PaywallScreen() {
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
       {isFocused && <StatusBar style="light" />}
-      <View style={{ height: insets.top, backgroundColor: colors.hero }} />
-      <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
-        <PaywallHeader />
+      <PaywallHeader />
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
         <View style={styles.body}>
           <BenefitList />
           <CheckoutPanel />

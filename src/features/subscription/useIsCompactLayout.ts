@@ -1,8 +1,11 @@
 import { useWindowDimensions } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
-const MIN_REGULAR_HEIGHT = 780;
+const MIN_REGULAR_HEIGHT = 820;
 
 /** Returns whether the Paywall must shrink its artwork to keep the prices and the button in view. */
 export function useIsCompactLayout(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  return isLargeText || height < MIN_REGULAR_HEIGHT;
 }

@@ -33,14 +33,19 @@ function createPurchaseScene(controlLabel: string, actionLabel: string, expected
 
 export const scenes: Scenes = {
   'subscription-trial': createSettingsScene('Trial', /^Free trial until/),
-  'subscription-paid': createSettingsScene('Subscriber', /^Quarterly/),
   'subscription-lapsed': createSettingsScene('Lapsed', 'Your subscription has ended'),
+  'subscription-granted': async (app) => {
+    const grant = { active: true, expiresAtMs: Date.parse('2028-09-30') };
+    await app.page.evaluate((value) => fellmarkDev.services.entitlement.saveGrant(value), grant);
+    await app.pressButton('Settings');
+    await app.waitForText('Access granted until 30 September 2028');
+  },
   'paywall-offer': createPaywallScene('Subscription', 'Free', 'Start free month'),
   'paywall-no-trial': createPaywallScene('Subscription', 'Lapsed', /^£2.99 a month/),
   'paywall-loading': createPaywallScene('App store', 'Slow', /^Getting prices/),
   'paywall-unavailable': createPaywallScene('App store', 'Down', 'Prices aren’t available'),
-  'paywall-cancelled': createPurchaseScene('Payment', 'Cancelled', /^Purchase cancelled/),
-  'paywall-failed': createPurchaseScene('Payment', 'Fails', /^The purchase didn’t go through/),
+  'paywall-cancelled': createPurchaseScene('Payment', 'Cancelled', /^Cancelled\. You/),
+  'paywall-failed': createPurchaseScene('Payment', 'Fails', /^That didn’t go through/),
   'paywall-pending': createPurchaseScene('Payment', 'Pending', 'Waiting for approval'),
   'paywall-unverified': createPurchaseScene('Network', 'Offline', 'Bought, but not confirmed yet'),
   'paywall-success': createPurchaseScene('Server', 'In memory', 'You have Fellmark Plus'),

@@ -25,7 +25,7 @@ export function BenefitList() {
 
 const styles = StyleSheet.create({
   list: { gap: 14, paddingVertical: 10 },
-  compactList: { gap: 4 },
+  compactList: { gap: 7, paddingVertical: 3 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, ContourBackdrop, IconButton } from '../../../components/ui';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { SPACING } from '../../../theme/layout';
@@ -9,9 +10,10 @@ import { ProfileIllustration } from './ProfileIllustration';
 export function PaywallHeader() {
   const navigation = useRootNavigation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const isCompact = useIsCompactLayout();
   return (
-    <View style={{ backgroundColor: colors.hero }}>
+    <View style={{ paddingTop: insets.top, backgroundColor: colors.hero }}>
       <ThemeContext value="dark">
         <ContourBackdrop />
         <View style={styles.row}>

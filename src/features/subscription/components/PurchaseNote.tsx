@@ -7,12 +7,12 @@ export function PurchaseNote({ outcome }: { outcome: PurchaseOutcome | null }) {
   const appStoreName = useAppStoreName();
   switch (outcome) {
     case 'cancelled':
-      return <Notice tone="accent" message="Purchase cancelled. You haven’t been charged." />;
+      return <Notice tone="accent" message="Cancelled. You haven’t been charged." />;
     case 'failed':
       return (
         <Notice
           tone="danger"
-          message="The purchase didn’t go through. Check your connection and payment method, then try again."
+          message="That didn’t go through. Check your signal and payment method, then retry."
         />
       );
     case 'inactive':

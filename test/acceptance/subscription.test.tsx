@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
+import { pressButton, renderApp } from '../support/renderApp';
+import { storeWalk } from '../support/walks';
+
+const CLIMBING_ROW = { name: /^Climbing, / };
+
+let platform: FakePlatform;
+
+beforeEach(async () => {
+  platform = createFakePlatform();
+  await storeWalk(platform, { title: 'Cat Bells' });
+  await renderApp(platform);
+});
+
+async function openPastWalk(): Promise<void> {
+  await pressButton(/^History/);
+  await pressButton(/^Cat Bells/);
+}
+
+async function buyMonthlyTrial(): Promise<void> {
+  await pressButton(/^Monthly/);
+  await pressButton('Start free month');
+  await pressButton('Done');
+}
+
+describe('acceptance check 12: trial purchase', () => {
+  test('a free walker sees no band table', async () => {
+    await openPastWalk();
+
+    expect(screen.getByRole('button', { name: 'See Fellmark Plus' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', CLIMBING_ROW)).toBeNull();
+  });
+
+  test('buying Monthly with the trial unlocks the band table of a past walk', async () => {
+    await openPastWalk();
+    await pressButton('See Fellmark Plus');
+
+    await buyMonthlyTrial();
+
+    expect(screen.getByRole('button', CLIMBING_ROW)).toBeOnTheScreen();
+  });
+
+  test('Settings shows when the trial ends', async () => {
+    await pressButton('Settings');
+    await pressButton('Subscribe');
+
+    await buyMonthlyTrial();
+
+    expect(screen.getByText('Free trial until 9 February')).toBeOnTheScreen();
+  });
+
+  test('Manage subscription opens the store’s subscription settings', async () => {
+    await pressButton('Settings');
+    await pressButton('Subscribe');
+    await buyMonthlyTrial();
+
+    await pressButton('Manage subscription');
+
+    expect(platform.billing.manageOpenCount).toBe(1);
+  });
+});
