@@ -5,6 +5,6 @@ export { isFixUsable } from './fixes/fixValidity';
 export { createLiveAnalyzer, type LiveAnalyzer } from './liveAnalyzer';
 export type { LocationFix } from './locationFix';
 export * from './naismith';
-export { analyzePoints, analyzeRoute } from './trackAnalysis';
+export { analyzePoints, analyzeRoute, createTrackAnalyzer } from './trackAnalysis';
 export type * from './trackTypes';
 export { getProfileThumbnail, getRouteThumbnail } from './vertices/reduceVertices';

@@ -5,8 +5,8 @@ import type { TrackStretch } from './trackTypes';
 /** A smaller rise is within the drift of a satellite altitude. */
 const MIN_CLIMB_RISE_M = 20;
 /** A climb continues through a dip or a level stretch of up to this size. */
-const MAX_DIP_M = 10;
-const MAX_INTERRUPTION_LENGTH_M = 300;
+const MAX_DIP_M = 15;
+const MAX_INTERRUPTION_LENGTH_M = 500;
 const MIN_SUSTAINED_LENGTH_M = 100;
 const MIN_SUSTAINED_RISE_M = 10;
 

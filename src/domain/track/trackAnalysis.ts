@@ -6,6 +6,7 @@ import {
   getPipelineStats,
 } from './stages/pipeline';
 import type { Segment } from './stages/segment';
+import { getStepLengthM } from './stepMeasures';
 import { findLongestClimb, findSteepestStretch } from './stretches';
 import type { RoutePoint, TrackAnalysis, TrackPoint, TrackStats } from './trackTypes';
 import { reduceProfile, reduceRoute } from './vertices/reduceVertices';
@@ -33,14 +34,27 @@ function buildAnalysis(stats: TrackStats, segments: readonly Segment[]): TrackAn
   };
 }
 
-/** Analyses a whole walk from its stored points. */
-export function analyzePoints(points: readonly TrackPoint[]): TrackAnalysis {
+/** Analyses a whole walk whose points arrive in slices. getAnalysis ends the walk. */
+export function createTrackAnalyzer() {
   const state = createPipelineState();
   const segments: Segment[] = [];
   const pipeline = createWalkPipeline(state, (segment) => segments.push(segment));
-  points.forEach(pipeline.push);
-  pipeline.flush();
-  return buildAnalysis(getPipelineStats(state), segments);
+  return {
+    addPoints(points: readonly TrackPoint[]) {
+      points.forEach(pipeline.push);
+    },
+    getAnalysis(): TrackAnalysis {
+      pipeline.flush();
+      return buildAnalysis(getPipelineStats(state), segments);
+    },
+  };
+}
+
+/** Analyses a whole walk from its stored points. */
+export function analyzePoints(points: readonly TrackPoint[]): TrackAnalysis {
+  const analyzer = createTrackAnalyzer();
+  analyzer.addPoints(points);
+  return analyzer.getAnalysis();
 }
 
 /** Analyses a planned route. It has no times, so movingS, totalS and the band seconds are 0. */
@@ -49,10 +63,11 @@ export function analyzeRoute(sections: readonly (readonly RoutePoint[])[]): Trac
   const segments: Segment[] = [];
   const pipeline = createTerrainPipeline(state, (segment) => segments.push(segment));
   sections.forEach((section, sectionIndex) => {
-    for (const { lat, lon, altM } of section) {
+    section.forEach(({ lat, lon, altM }, index) => {
       const point = { timestampMs: 0, lat, lon, altM, hAccM: 0, vAccM: null, speedMps: null, sectionIndex };
-      pipeline.push({ point, movingS: 0, isGap: false });
-    }
+      const stepM = getStepLengthM(section[index - 1] ?? point, point);
+      pipeline.push({ point, movingS: 0, isGap: false, stepM });
+    });
     pipeline.flush();
   });
   return buildAnalysis(getPipelineStats(state), segments);

@@ -1,64 +1,51 @@
-import type { LocationFix } from '../locationFix';
 import type { Stage } from '../stage';
+import { getAltitudeDifferenceM, getElapsedS } from '../stepMeasures';
+import type { TrackPoint } from '../trackTypes';
+import { OPENING_POINT_COUNT } from './binner';
 
-/** Just outside the lowest and the highest land on Earth. */
-const MIN_ALTITUDE_M = -500;
-const MAX_ALTITUDE_M = 9000;
-const MAX_VERTICAL_SPEED_MPS = 2;
+const MAX_VERTICAL_SPEED_MPS = 1;
 const ALTITUDE_TOLERANCE_M = 20;
-/** A section's reference altitude is the median of this many fixes, since the first can be the bad one. */
-const OPENING_FIX_COUNT = 3;
 
-type FixWithAltitude = LocationFix & { altM: number };
-
-/** Devices report a missing altitude as a negative vAccM, or as 0 for both altM and vAccM. */
-function hasAltitude(fix: LocationFix): fix is FixWithAltitude {
-  const { altM, vAccM } = fix;
-  if (altM === null || !(altM >= MIN_ALTITUDE_M && altM <= MAX_ALTITUDE_M)) return false;
-  return vAccM === null || !(vAccM < 0 || (vAccM === 0 && altM === 0));
+function isPlausibleChange(from: TrackPoint, to: TrackPoint): boolean {
+  const excessM = getAltitudeDifferenceM(from, to) - ALTITUDE_TOLERANCE_M;
+  return excessM <= 0 || excessM <= MAX_VERTICAL_SPEED_MPS * Math.abs(getElapsedS(from, to));
 }
 
-function isPlausibleChange(from: FixWithAltitude, to: FixWithAltitude): boolean {
-  const excessM = Math.abs(to.altM - from.altM) - ALTITUDE_TOLERANCE_M;
-  return (
-    excessM <= 0 || excessM <= (MAX_VERTICAL_SPEED_MPS * Math.abs(to.timestampMs - from.timestampMs)) / 1000
-  );
+function findMedianPoint(points: readonly TrackPoint[]): TrackPoint | undefined {
+  const sortedPoints = points
+    .filter(({ altM }) => altM !== null)
+    .sort((a, b) => (a.altM ?? 0) - (b.altM ?? 0));
+  return sortedPoints[Math.floor(sortedPoints.length / 2)];
 }
 
-function findMedianFix(fixes: readonly LocationFix[]): FixWithAltitude | undefined {
-  const sortedFixes = fixes.filter(hasAltitude).sort((a, b) => a.altM - b.altM);
-  return sortedFixes[Math.floor(sortedFixes.length / 2)];
-}
+/** Replaces an altitude that could not have been reached with null, and keeps the point's position. */
+export function createAltitudeFilter(next: Stage<TrackPoint>, lastPoint?: TrackPoint): Stage<TrackPoint> {
+  let referencePoint = lastPoint;
+  let openingPoints: TrackPoint[] | null = lastPoint ? null : [];
 
-/** Replaces missing and impossible altitudes with null, and keeps the position of those fixes. */
-export function createAltitudeFilter(next: Stage<LocationFix>, lastPoint?: LocationFix): Stage<LocationFix> {
-  let referenceFix = lastPoint && hasAltitude(lastPoint) ? lastPoint : undefined;
-  let openingFixes: LocationFix[] | null = lastPoint ? null : [];
-
-  function filterFix(fix: LocationFix) {
-    if (hasAltitude(fix) && (!referenceFix || isPlausibleChange(referenceFix, fix))) {
-      referenceFix = fix;
-      next.push(fix);
-    } else {
-      next.push({ ...fix, altM: null });
-    }
+  function filterPoint(point: TrackPoint) {
+    if (referencePoint && !isPlausibleChange(referencePoint, point))
+      return next.push({ ...point, altM: null });
+    if (point.altM !== null) referencePoint = point;
+    next.push(point);
   }
 
-  function emitOpeningFixes(fixes: readonly LocationFix[]) {
-    openingFixes = null;
-    referenceFix = findMedianFix(fixes);
-    fixes.forEach(filterFix);
+  /** The first altitude of a section can be the bad one, so the reference is the median. */
+  function emitOpeningPoints(points: readonly TrackPoint[]) {
+    openingPoints = null;
+    referencePoint = findMedianPoint(points);
+    points.forEach(filterPoint);
   }
 
   return {
-    push(fix) {
-      if (!openingFixes) return filterFix(fix);
-      openingFixes.push(fix);
-      if (openingFixes.length === OPENING_FIX_COUNT) emitOpeningFixes(openingFixes);
+    push(point) {
+      if (!openingPoints) return filterPoint(point);
+      openingPoints.push(point);
+      if (openingPoints.length === OPENING_POINT_COUNT) emitOpeningPoints(openingPoints);
     },
     flush() {
-      if (openingFixes) emitOpeningFixes(openingFixes);
-      openingFixes = [];
+      if (openingPoints) emitOpeningPoints(openingPoints);
+      openingPoints = [];
       next.flush();
     },
   };

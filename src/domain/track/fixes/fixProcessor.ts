@@ -20,39 +20,33 @@ export function createFixProcessor(storedPoints: readonly TrackPoint[] = []): Fi
   const completedPoints: TrackPoint[] = [];
   const correctClock = createClockCorrector(storedPoints);
   const sink = createSink<TrackPoint>((point) => completedPoints.push(point));
-  const pipeline = createJumpFilter(
-    createAltitudeFilter(createBinner(sink, storedPoints), lastPoint),
-    lastPoint,
-  );
-  let latestMs = lastPoint?.timestampMs ?? -Infinity;
-  let currentSectionIndex = lastPoint?.sectionIndex ?? 0;
+  const altitudeFilter = createAltitudeFilter(sink, lastPoint);
+  const jumpFilter = createJumpFilter(altitudeFilter, lastPoint);
+  const pipeline = createBinner(jumpFilter, lastPoint);
 
   function orderBatch(fixes: readonly LocationFix[]): LocationFix[] {
-    const batch: LocationFix[] = [];
+    // Overwriting a copy avoids the reallocations of an array that grows to a whole walk.
+    const batch = fixes.slice();
+    let fixCount = 0;
     let isSorted = true;
     let previousMs = -Infinity;
-    for (const rawFix of fixes) {
-      const fix = isFixUsable(rawFix) ? correctClock(rawFix) : null;
+    for (let index = 0; index < fixes.length; index += 1) {
+      const rawFix = fixes[index];
+      const fix = rawFix && isFixUsable(rawFix) ? correctClock(rawFix) : null;
       if (!fix) continue;
-      if (fix.timestampMs < previousMs) isSorted = false;
-      previousMs = fix.timestampMs;
-      batch.push(fix);
+      const { timestampMs } = fix;
+      if (timestampMs < previousMs) isSorted = false;
+      previousMs = timestampMs;
+      batch[fixCount] = fix;
+      fixCount += 1;
     }
+    batch.length = fixCount;
     return isSorted ? batch : batch.sort((a, b) => a.timestampMs - b.timestampMs);
-  }
-
-  function pushFix(fix: LocationFix) {
-    const { timestampMs, sectionIndex = 0 } = fix;
-    if (timestampMs <= latestMs) return;
-    if (sectionIndex !== currentSectionIndex) pipeline.flush();
-    latestMs = timestampMs;
-    currentSectionIndex = sectionIndex;
-    pipeline.push(fix);
   }
 
   return {
     addFixes(fixes) {
-      orderBatch(fixes).forEach(pushFix);
+      orderBatch(fixes).forEach(pipeline.push);
       return completedPoints.splice(0);
     },
     flush() {

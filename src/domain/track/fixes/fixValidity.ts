@@ -1,6 +1,6 @@
 import type { LocationFix } from '../locationFix';
 
-const MAX_HORIZONTAL_ACCURACY_M = 30;
+export const MAX_HORIZONTAL_ACCURACY_M = 30;
 /** The range of a JavaScript Date. */
 const MAX_TIMESTAMP_MS = 8.64e15;
 

@@ -1,79 +1,76 @@
-import { toRadians } from '../../geo/angles';
-import { EARTH_RADIUS_M, getDistanceM } from '../../geo/distance';
-import type { LocationFix } from '../locationFix';
 import type { Stage } from '../stage';
+import { getElapsedS, isWithinDistance } from '../stepMeasures';
+import type { TrackPoint } from '../trackTypes';
+import { OPENING_POINT_COUNT } from './binner';
 
-/** Faster than a fell runner's descent. */
-const MAX_SPEED_MPS = 10;
-/** Two fixes at the accuracy limit can differ by this much with no movement. */
-const POSITION_TOLERANCE_M = 60;
-const METRES_PER_DEGREE = toRadians(EARTH_RADIUS_M);
+/** A fell runner's descent. */
+const MAX_SPEED_MPS = 6;
+/** Two fixes near the accuracy limit can differ by this much with no movement. */
+const POSITION_TOLERANCE_M = 45;
 
-const CONFIRMATION_FIX_COUNT = 3;
-/** Reflected signals give short runs of fixes that agree with each other, so a jump must also last. */
-const JUMP_CONFIRMATION_MS = 30_000;
-const MAX_CANDIDATE_COUNT = 64;
+/** Reflected signals give short runs of points that agree with each other, so a jump must also last. */
+const JUMP_CONFIRMATION_S = 30;
+const MAX_CANDIDATE_COUNT = 16;
 
-/** A leading fix is cached if the gap after it exceeds both this and the later intervals by the ratio. */
-const CACHED_FIX_AGE_MS = 120_000;
-const CACHED_FIX_INTERVAL_RATIO = 10;
+/** A leading point is cached if the gap after it exceeds both this and the later points' span by the ratio. */
+const CACHED_POINT_AGE_S = 120;
+const CACHED_POINT_GAP_RATIO = 10;
 
-function isPlausibleStep(from: LocationFix, to: LocationFix): boolean {
-  const limitM = POSITION_TOLERANCE_M + (MAX_SPEED_MPS * (to.timestampMs - from.timestampMs)) / 1000;
-  // This upper bound needs no trigonometry and settles nearly every fix.
-  const upperBoundM = (Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon)) * METRES_PER_DEGREE;
-  return upperBoundM <= limitM || getDistanceM(from, to) <= limitM;
+function isPlausibleStep(from: TrackPoint, to: TrackPoint): boolean {
+  return (
+    isWithinDistance(from, to, POSITION_TOLERANCE_M) ||
+    isWithinDistance(from, to, POSITION_TOLERANCE_M + MAX_SPEED_MPS * getElapsedS(from, to))
+  );
 }
 
 /** Returns the last candidate and, before it, each one from which the rest can be reached. */
-function findConsistentRun(candidates: readonly LocationFix[]): LocationFix[] {
-  return candidates.reduceRight<LocationFix[]>((run, candidate) => {
-    if (!run[0] || isPlausibleStep(candidate, run[0])) run.unshift(candidate);
-    return run;
-  }, []);
+function findConsistentRun(candidates: readonly TrackPoint[]): TrackPoint[] {
+  return candidates.reduceRight<TrackPoint[]>(
+    (run, candidate) => (!run[0] || isPlausibleStep(candidate, run[0]) ? [candidate, ...run] : run),
+    [],
+  );
 }
 
-function getDurationMs(run: readonly LocationFix[]): number {
-  return (run.at(-1)?.timestampMs ?? 0) - (run[0]?.timestampMs ?? 0);
+function getDurationS([first, ...rest]: readonly TrackPoint[]): number {
+  return first ? getElapsedS(first, rest.at(-1) ?? first) : 0;
 }
 
-function dropCachedFix(run: LocationFix[]): LocationFix[] {
-  if (run.length < CONFIRMATION_FIX_COUNT) return run;
-  const laterFixes = run.slice(1);
-  const maxGapMs = Math.max(CACHED_FIX_AGE_MS, CACHED_FIX_INTERVAL_RATIO * getDurationMs(laterFixes));
-  return getDurationMs(run.slice(0, 2)) > maxGapMs ? laterFixes : run;
+function dropCachedPoint(run: TrackPoint[]): TrackPoint[] {
+  const laterPoints = run.slice(1);
+  const maxGapS = Math.max(CACHED_POINT_AGE_S, CACHED_POINT_GAP_RATIO * getDurationS(laterPoints));
+  return getDurationS(run.slice(0, 2)) > maxGapS ? laterPoints : run;
 }
 
 /**
- * Drops impossible jumps in position and cached fixes ahead of the first real one. A fix with no
- * plausible predecessor is a candidate until later fixes agree with it, so no bad fix blocks the rest.
+ * Drops impossible jumps in position and a cached fix ahead of the first real one. A point with no
+ * plausible predecessor is a candidate until later points agree with it, so no bad point blocks the rest.
  */
-export function createJumpFilter(next: Stage<LocationFix>, lastPoint?: LocationFix): Stage<LocationFix> {
-  let acceptedFix = lastPoint;
-  let candidates: LocationFix[] = [];
+export function createJumpFilter(next: Stage<TrackPoint>, lastPoint?: TrackPoint): Stage<TrackPoint> {
+  let acceptedPoint = lastPoint;
+  let candidates: TrackPoint[] = [];
 
-  function acceptFix(fix: LocationFix) {
+  function acceptPoint(point: TrackPoint) {
     if (candidates.length > 0) candidates = [];
-    acceptedFix = fix;
-    next.push(fix);
+    acceptedPoint = point;
+    next.push(point);
   }
 
-  function addCandidate(fix: LocationFix) {
-    candidates = [...candidates, fix].slice(-MAX_CANDIDATE_COUNT);
+  function addCandidate(point: TrackPoint) {
+    candidates = [...candidates, point].slice(-MAX_CANDIDATE_COUNT);
     const consistentRun = findConsistentRun(candidates);
-    const run = acceptedFix ? consistentRun : dropCachedFix(consistentRun);
-    const hasLasted = getDurationMs(run) >= JUMP_CONFIRMATION_MS || run.length === MAX_CANDIDATE_COUNT;
-    if (run.length >= CONFIRMATION_FIX_COUNT && (hasLasted || !acceptedFix)) run.forEach(acceptFix);
+    const run = acceptedPoint ? consistentRun : dropCachedPoint(consistentRun);
+    const minDurationS = acceptedPoint ? JUMP_CONFIRMATION_S : 0;
+    if (run.length >= OPENING_POINT_COUNT && getDurationS(run) >= minDurationS) run.forEach(acceptPoint);
   }
 
   return {
-    push(fix) {
-      if (acceptedFix && isPlausibleStep(acceptedFix, fix)) acceptFix(fix);
-      else addCandidate(fix);
+    push(point) {
+      if (acceptedPoint && isPlausibleStep(acceptedPoint, point)) acceptPoint(point);
+      else addCandidate(point);
     },
     flush() {
-      if (!acceptedFix) findConsistentRun(candidates).forEach(acceptFix);
-      acceptedFix = undefined;
+      if (!acceptedPoint) findConsistentRun(candidates).forEach(acceptPoint);
+      acceptedPoint = undefined;
       candidates = [];
       next.flush();
     },

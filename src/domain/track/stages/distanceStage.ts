@@ -1,5 +1,5 @@
-import { getDistanceM } from '../../geo/distance';
 import type { Stage } from '../stage';
+import { getStepLengthM } from '../stepMeasures';
 import type { TrackPoint } from '../trackTypes';
 import type { MovingPoint, Sample } from './sample';
 
@@ -29,7 +29,7 @@ export function createDistanceStage(state: DistanceState, next: Stage<Sample>): 
   return {
     push(input) {
       if (!state.countedPoint) return emitSample(input);
-      const stepM = getDistanceM(state.countedPoint, input.point);
+      const stepM = state.skippedInput ? getStepLengthM(state.countedPoint, input.point) : input.stepM;
       if (stepM < MIN_STEP_M) {
         state.skippedInput = input;
       } else {

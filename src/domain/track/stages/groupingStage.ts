@@ -7,26 +7,42 @@ import {
   type SampleWithAltitude,
 } from './sample';
 
-const GROUP_LENGTH_M = 15;
+const NOISY_GROUP_LENGTH_M = 18;
+const LEVEL_GROUP_LENGTH_M = 12;
+
+/** The ground is level while the altitude stays this close to its mean over the last MEAN_LENGTH_M. */
+const LEVEL_RANGE_M = 1.5;
+const MEAN_LENGTH_M = 100;
 
 export type GroupingState = {
-  /** Where the previous group ended; null before the first sample of a section. */
-  startDistanceM: number | null;
+  /** null at the start of a section and after a sample without altitude. */
+  previousSample: SampleWithAltitude | null;
+  /** An exponential moving average over distance. */
+  meanAltM: number;
+  /** Where the previous group ended. */
+  startDistanceM: number;
   samples: SampleWithAltitude[];
 };
 
-export const createGroupingState = (): GroupingState => ({ startDistanceM: null, samples: [] });
+export const createGroupingState = (): GroupingState => ({
+  previousSample: null,
+  meanAltM: 0,
+  startDistanceM: 0,
+  samples: [],
+});
 
 /**
- * Averages noisy altitudes into one sample every 15 m, which widens the moving average that follows.
- * Precise altitudes, the ends of a section and the ends of a signal gap pass through unchanged.
+ * Averages neighbouring samples into one, which widens the moving average that follows. It does so where
+ * altitudes are noisy, and on level ground, where there is no summit to flatten. The ends of a section
+ * and of a long step pass through unchanged.
  */
 export function createGroupingStage(state: GroupingState, next: Stage<Sample>): Stage<Sample> {
   function emitGroup() {
-    const samples = state.samples.splice(0);
+    const { samples } = state;
     const middleSample = samples[Math.floor(samples.length / 2)];
     if (!middleSample) return;
     const altitudeSumM = samples.reduce((sumM, sample) => sumM + sample.altM, 0);
+    state.samples = [];
     next.push(replaceAltitude(middleSample, altitudeSumM / samples.length));
   }
 
@@ -37,21 +53,40 @@ export function createGroupingStage(state: GroupingState, next: Stage<Sample>): 
     next.push(lastSample);
   }
 
+  function emitUngrouped(sample: Sample) {
+    if (state.samples.length > 0) emitGroupKeepingEnd();
+    state.startDistanceM = sample.distanceM;
+    next.push(sample);
+  }
+
+  function getGroupLengthM(sample: SampleWithAltitude): number {
+    if (isAltitudeNoisy(sample)) return NOISY_GROUP_LENGTH_M;
+    return Math.abs(sample.altM - state.meanAltM) < LEVEL_RANGE_M ? LEVEL_GROUP_LENGTH_M : 0;
+  }
+
+  function groupSample(sample: SampleWithAltitude, stepM: number) {
+    state.meanAltM += (sample.altM - state.meanAltM) * Math.min(1, stepM / MEAN_LENGTH_M);
+    const groupLengthM = getGroupLengthM(sample);
+    if (stepM >= groupLengthM) return emitUngrouped(sample);
+    state.samples.push(sample);
+    if (sample.distanceM - state.startDistanceM < groupLengthM) return;
+    emitGroup();
+    state.startDistanceM = sample.distanceM;
+  }
+
   return {
     push(sample) {
-      if (state.startDistanceM !== null && isAltitudeNoisy(sample) && hasAltitude(sample) && !sample.isGap) {
-        state.samples.push(sample);
-        if (sample.distanceM - state.startDistanceM < GROUP_LENGTH_M) return;
-        emitGroup();
-      } else {
-        emitGroupKeepingEnd();
-        next.push(sample);
-      }
-      state.startDistanceM = sample.distanceM;
+      const { previousSample } = state;
+      const currentSample = hasAltitude(sample) ? sample : null;
+      state.previousSample = currentSample;
+      if (previousSample && currentSample)
+        return groupSample(currentSample, sample.distanceM - previousSample.distanceM);
+      if (currentSample) state.meanAltM = currentSample.altM;
+      emitUngrouped(sample);
     },
     flush() {
       emitGroupKeepingEnd();
-      state.startDistanceM = null;
+      state.previousSample = null;
       next.flush();
     },
   };

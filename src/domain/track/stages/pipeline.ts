@@ -6,6 +6,7 @@ import { createAscentStage, createAscentState } from './ascentStage';
 import { createDistanceStage, createDistanceState } from './distanceStage';
 import { createGroupingStage, createGroupingState } from './groupingStage';
 import { createInterpolationStage, createInterpolationState } from './interpolationStage';
+import { createMotionStage, createMotionState } from './motionStage';
 import { createPauseStage, createPauseState } from './pauseStage';
 import type { MovingPoint } from './sample';
 import type { Segment } from './segment';
@@ -22,6 +23,7 @@ export function createPipelineState() {
   const bands: Record<GradientBand, BandStat> = mapBands(() => ({ metres: 0, seconds: 0 }));
   return {
     endpoints,
+    motion: createMotionState(),
     pause: createPauseState(),
     distance: createDistanceState(),
     interpolation: createInterpolationState(),
@@ -40,7 +42,8 @@ export function copyPipelineState(state: PipelineState): PipelineState {
   const { pause, interpolation, grouping, smoothing, segment } = state;
   return {
     endpoints: { ...state.endpoints },
-    pause: { ...pause, pendingPoints: pause.pendingPoints.slice() },
+    motion: { ...state.motion },
+    pause: { ...pause, pendingSteps: pause.pendingSteps.slice() },
     distance: { ...state.distance },
     interpolation: { ...interpolation, pendingSamples: interpolation.pendingSamples.slice() },
     grouping: { ...grouping, samples: grouping.samples.slice() },
@@ -69,7 +72,8 @@ export function createTerrainPipeline(state: PipelineState, onSegment?: SegmentL
 /** Chains every stage, and flushes them between sections so that nothing across a manual pause counts. */
 export function createWalkPipeline(state: PipelineState, onSegment?: SegmentListener): Stage<TrackPoint> {
   const { endpoints } = state;
-  const firstStage = createPauseStage(state.pause, createTerrainPipeline(state, onSegment));
+  const pauseStage = createPauseStage(state.pause, createTerrainPipeline(state, onSegment));
+  const firstStage = createMotionStage(state.motion, pauseStage);
   return {
     push(point) {
       if (endpoints.last && endpoints.last.sectionIndex !== point.sectionIndex) firstStage.flush();

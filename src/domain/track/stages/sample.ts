@@ -12,8 +12,8 @@ export type Sample = {
   readonly altM: number | null;
 };
 
-/** A sample before its distance is measured. */
-export type MovingPoint = Pick<Sample, 'point' | 'movingS' | 'isGap'>;
+/** A sample before its distance is counted. stepM is the distance from the previous moving point. */
+export type MovingPoint = Pick<Sample, 'point' | 'movingS' | 'isGap'> & { readonly stepM: number };
 
 export type SampleWithAltitude = Sample & { readonly altM: number };
 

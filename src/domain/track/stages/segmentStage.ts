@@ -1,117 +1,87 @@
-import { classifyGradient } from '../bands';
 import type { Stage } from '../stage';
-import { hasAltitude, isAltitudeNoisy, type Sample } from './sample';
-import { MIN_SEGMENT_LENGTH_M, type Segment } from './segment';
+import { isAltitudeNoisy, type Sample } from './sample';
+import { buildSegment, MIN_SEGMENT_LENGTH_M, type Segment } from './segment';
 
-const MAX_SEGMENT_LENGTH_M = 1000;
-/** How far a sample may lie above or below the straight line of its segment. */
-const PRECISE_TOLERANCE_M = 4;
-const NOISY_TOLERANCE_M = 7;
+const MAX_SEGMENT_LENGTH_M = 1500;
+
+/** How far a sample may lie from the straight line of its segment: minM + ratio × recentLengthM. */
+const PRECISE_TOLERANCE = { minM: 2, ratio: 0.003 };
+const NOISY_TOLERANCE = { minM: 3.5, ratio: 0.009 };
+const INITIAL_RECENT_LENGTH_M = 600;
+/** Weight of the latest segment in the exponential moving average `recentLengthM`. */
+const LENGTH_WEIGHT = 0.25;
 
 export type SegmentState = {
   start: Sample | null;
-  /** The samples of the open segment, after `start`. */
+  /** The samples after `start` that belong to no segment yet. */
   samples: Sample[];
-  /** Every line from `start` with a gradient in this range passes within tolerance of all the samples. */
-  minGradient: number;
-  maxGradient: number;
   previousGradient: number | null;
+  recentLengthM: number;
 };
 
 export const createSegmentState = (): SegmentState => ({
   start: null,
   samples: [],
-  minGradient: -Infinity,
-  maxGradient: Infinity,
   previousGradient: null,
+  recentLengthM: INITIAL_RECENT_LENGTH_M,
 });
 
-function getRiseM(from: Sample, to: Sample): number | null {
-  return from.altM === null || to.altM === null ? null : to.altM - from.altM;
+/** After long, even slopes a deviation is more likely to be noise; on broken ground, to be real. */
+function getToleranceM(sample: Sample, recentLengthM: number): number {
+  const { minM, ratio } = isAltitudeNoisy(sample) ? NOISY_TOLERANCE : PRECISE_TOLERANCE;
+  return minM + ratio * recentLengthM;
 }
 
-/** Rounding to 0.1% keeps a slope that is exactly on a band boundary in one band. */
-const roundGradient = (gradient: number) => Math.round(gradient * 1000) / 1000 + 0;
-
-function buildSegment(start: Sample, samples: Sample[], previousGradient: number | null): Segment {
-  const end = samples.at(-1) ?? start;
-  const lengthM = end.distanceM - start.distanceM;
-  const riseM = getRiseM(start, end);
-  let gradient: number | null = null;
-  // A remainder under the minimum length continues the slope before it.
-  if (riseM !== null)
-    gradient = lengthM < MIN_SEGMENT_LENGTH_M ? previousGradient : roundGradient(riseM / lengthM);
-  return {
-    start,
-    samples,
-    lengthM,
-    movingS: end.movingS - start.movingS,
-    riseM,
-    gradient,
-    band: classifyGradient(gradient),
-  };
-}
-
-/** Returns the index of the sample farthest from the line, among those that can end a segment. */
-function findSlopeChangeIndex(start: Sample, samples: readonly Sample[], gradient: number): number {
-  let farthestIndex = samples.length - 1;
-  let maxDeviationM = 0;
-  samples.forEach((sample, index) => {
-    const lengthM = sample.distanceM - start.distanceM;
-    const deviationM = Math.abs((getRiseM(start, sample) ?? 0) - gradient * lengthM);
-    if (deviationM > maxDeviationM && lengthM >= MIN_SEGMENT_LENGTH_M) {
+/** Returns the leading samples that lie on one slope: the first edge of a Douglas-Peucker simplification. */
+function findEvenSlope(start: Sample, samples: Sample[], toleranceM: number): Sample[] {
+  const end = samples.at(-1);
+  if (!end || end.altM === null || start.altM === null) return samples;
+  const gradient = (end.altM - start.altM) / (end.distanceM - start.distanceM);
+  const interceptM = start.altM - gradient * start.distanceM;
+  let slopeSampleCount = samples.length;
+  let maxDeviationM = toleranceM;
+  for (let index = 0; index < samples.length; index += 1) {
+    const { distanceM, altM } = samples[index] ?? end;
+    const deviationM = Math.abs((altM ?? 0) - interceptM - gradient * distanceM);
+    if (deviationM > maxDeviationM && distanceM - start.distanceM >= MIN_SEGMENT_LENGTH_M) {
       maxDeviationM = deviationM;
-      farthestIndex = index;
+      slopeSampleCount = index + 1;
     }
-  });
-  return farthestIndex;
+  }
+  if (slopeSampleCount === samples.length) return samples;
+  return findEvenSlope(start, samples.slice(0, slopeSampleCount), toleranceM);
 }
 
 /** Splits a section into segments of at least 20 m that end where the slope changes. */
 export function createSegmentStage(state: SegmentState, next: Stage<Segment>): Stage<Sample> {
-  /** Emits the first `sampleCount` samples as a segment, and opens the next one with the others. */
-  function closeSegment(start: Sample, sampleCount: number) {
-    const { samples } = state;
-    const remainingSamples = samples.splice(sampleCount);
+  function emitSegment(start: Sample) {
+    const middleSample = state.samples[Math.floor(state.samples.length / 2)] ?? start;
+    const samples = findEvenSlope(start, state.samples, getToleranceM(middleSample, state.recentLengthM));
     const segment = buildSegment(start, samples, state.previousGradient);
-    Object.assign(state, createSegmentState(), {
-      start: samples.at(-1) ?? start,
-      previousGradient: segment.gradient,
-    });
+    state.start = samples.at(-1) ?? start;
+    state.samples = state.samples.slice(samples.length);
+    state.previousGradient = segment.gradient;
+    if (segment.gradient !== null)
+      state.recentLengthM += LENGTH_WEIGHT * (segment.lengthM - state.recentLengthM);
     next.push(segment);
-    remainingSamples.forEach(pushSample);
   }
 
-  function extendSegment(start: Sample, sample: Sample) {
-    state.samples.push(sample);
-    const lengthM = sample.distanceM - start.distanceM;
-    const riseM = getRiseM(start, sample);
-    if (riseM !== null && lengthM >= MIN_SEGMENT_LENGTH_M) {
-      const gradient = riseM / lengthM;
-      if (gradient < state.minGradient || gradient > state.maxGradient) {
-        return closeSegment(start, findSlopeChangeIndex(start, state.samples, gradient) + 1);
-      }
-      const tolerance = (isAltitudeNoisy(sample) ? NOISY_TOLERANCE_M : PRECISE_TOLERANCE_M) / lengthM;
-      state.minGradient = Math.max(state.minGradient, gradient - tolerance);
-      state.maxGradient = Math.min(state.maxGradient, gradient + tolerance);
-    }
-    const isAltitudeRestored = riseM === null && hasAltitude(sample);
-    if (isAltitudeRestored || lengthM >= MAX_SEGMENT_LENGTH_M) closeSegment(start, state.samples.length);
-  }
-
-  function pushSample(sample: Sample) {
-    const { start, samples } = state;
-    if (!start) return closeSegment(sample, 0);
-    const isAltitudeLost = sample.altM === null && (samples.at(-1)?.altM ?? null) !== null;
-    if (!isAltitudeLost) return extendSegment(start, sample);
-    closeSegment(start, samples.length);
-    pushSample(sample);
+  function emitAllSegments() {
+    while (state.start && state.samples.length > 0) emitSegment(state.start);
   }
 
   return {
-    push: pushSample,
+    push(sample) {
+      if (!state.start) return emitSegment(sample);
+      // A run without altitudes is a segment of its own, from the last known altitude to the next.
+      const previousAltM = (state.samples[state.samples.length - 1] ?? state.start).altM;
+      if (previousAltM !== null && sample.altM === null) emitAllSegments();
+      state.samples.push(sample);
+      if (previousAltM === null && sample.altM !== null) emitAllSegments();
+      while (sample.distanceM - state.start.distanceM >= MAX_SEGMENT_LENGTH_M) emitSegment(state.start);
+    },
     flush() {
-      if (state.start && state.samples.length > 0) closeSegment(state.start, state.samples.length);
+      emitAllSegments();
       Object.assign(state, createSegmentState());
       next.flush();
     },

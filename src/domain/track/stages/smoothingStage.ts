@@ -25,16 +25,18 @@ export type SmoothingState = {
 
 export const createSmoothingState = (): SmoothingState => ({ samples: [] });
 
+const getLimits = (sample: Sample) => (isAltitudeNoisy(sample) ? NOISY_LIMITS : PRECISE_LIMITS);
+
 /** Returns the mean over the widest centred window that fits in `samples` and keeps the ground's shape. */
-function getSmoothedAltitudeM(
+function getCenteredMeanM(
   samples: readonly SampleWithAltitude[],
   center: SampleWithAltitude,
   centerIndex: number,
 ): number {
-  const { denseLengthM, noiseM } = isAltitudeNoisy(center) ? NOISY_LIMITS : PRECISE_LIMITS;
+  const { denseLengthM, noiseM } = getLimits(center);
   let sumM = center.altM;
   let smoothedM = center.altM;
-  for (let radius = 1; radius <= WINDOW_RADIUS && radius <= centerIndex; radius += 1) {
+  for (let radius = 1; radius <= WINDOW_RADIUS; radius += 1) {
     const before = samples[centerIndex - radius];
     const after = samples[centerIndex + radius];
     if (!before || !after) break;
@@ -44,6 +46,29 @@ function getSmoothedAltitudeM(
     smoothedM = meanM;
   }
   return smoothedM;
+}
+
+/** An end has no centred window, so it is averaged with the line through its two neighbours. */
+function getEndAltitudeM(
+  end: SampleWithAltitude,
+  near?: SampleWithAltitude,
+  far?: SampleWithAltitude,
+): number {
+  const { denseLengthM, noiseM } = getLimits(end);
+  if (!near || !far || Math.abs(far.distanceM - end.distanceM) > denseLengthM) return end.altM;
+  const gradient = (far.altM - near.altM) / (far.distanceM - near.distanceM);
+  const correctionM = (near.altM + gradient * (end.distanceM - near.distanceM) - end.altM) / 2;
+  return Math.abs(correctionM) <= noiseM ? end.altM + correctionM : end.altM;
+}
+
+function getSmoothedAltitudeM(
+  samples: readonly SampleWithAltitude[],
+  sample: SampleWithAltitude,
+  index: number,
+): number {
+  if (index === 0) return getEndAltitudeM(sample, samples[1], samples[2]);
+  if (index === samples.length - 1) return getEndAltitudeM(sample, samples[index - 1], samples[index - 2]);
+  return getCenteredMeanM(samples, sample, index);
 }
 
 /** Applies a centred 5-point moving average, which shrinks at both ends and on sparse points. */

@@ -1,9 +1,12 @@
 import simplify from 'simplify-js';
+import { findHighestVertex } from '../../drawing/profileSummary';
 import { toRadians } from '../../geo/angles';
-import { EARTH_RADIUS_M } from '../../geo/distance';
+import { METRES_PER_DEGREE } from '../stepMeasures';
 import type { TrackVertex } from '../trackTypes';
 
 const THUMBNAIL_VERTEX_COUNT = 40;
+/** The share of the vertices that may be spent on boundaries. */
+const MAX_BOUNDARY_SHARE = 0.6;
 const INITIAL_TOLERANCE_M = 0.25;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 
@@ -38,13 +41,17 @@ function splitIntoRuns(points: PlanePoint[], isBoundary: BoundaryTest): PlanePoi
   return runs;
 }
 
-/** Splits at the most detailed kind of boundary that leaves a quarter of `maxCount` for the shape. */
+/** Splits at the summit and at the most detailed kind of boundary that leaves room for the shape. */
 function splitWithinLimit(points: PlanePoint[], maxCount: number): PlanePoint[][] {
+  const highestVertex = findHighestVertex(points.map(({ vertex }) => vertex));
   for (const isBoundary of [isBandBoundary, isLineBoundary, isSectionBoundary]) {
-    const runs = splitIntoRuns(points, isBoundary);
-    if (runs.length <= 0.75 * maxCount) return runs;
+    const runs = splitIntoRuns(
+      points,
+      (vertex, nextVertex) => vertex === highestVertex || isBoundary(vertex, nextVertex),
+    );
+    if (runs.length <= MAX_BOUNDARY_SHARE * maxCount) return runs;
   }
-  return [points];
+  return splitIntoRuns(points, (vertex) => vertex === highestVertex);
 }
 
 /** Returns the vertex that ends one edge in place of the edges that end at `vertices`. */
@@ -86,11 +93,10 @@ function reduceVertices(
 
 /** Keeps the shape of the line on a map. */
 export function reduceRoute(vertices: readonly TrackVertex[], maxCount: number): TrackVertex[] {
-  const metresPerLatDegree = toRadians(EARTH_RADIUS_M);
-  const metresPerLonDegree = metresPerLatDegree * Math.cos(toRadians(vertices[0]?.lat ?? 0));
+  const metresPerLonDegree = METRES_PER_DEGREE * Math.cos(toRadians(vertices[0]?.lat ?? 0));
   return reduceVertices(vertices, maxCount, (vertex, index) => ({
     x: vertex.lon * metresPerLonDegree,
-    y: vertex.lat * metresPerLatDegree,
+    y: vertex.lat * METRES_PER_DEGREE,
     index,
     vertex,
   }));

@@ -1,0 +1,73 @@
+import type { LocationFix } from '../locationFix';
+import { getAltitudeDifferenceM, getStepLengthM, isWithinDistance } from '../stepMeasures';
+import type { TrackPoint } from '../trackTypes';
+
+/** Values beyond these are not measurements. */
+const MIN_ALTITUDE_M = -500;
+const MAX_ALTITUDE_M = 9000;
+const MAX_SPEED_MPS = 100;
+const MAX_VERTICAL_ACCURACY_M = 1000;
+
+/** If the mean of a bin is farther than this from its last fix, one of its fixes is an outlier. */
+const MAX_POSITION_SPREAD_M = 15;
+const MAX_ALTITUDE_SPREAD_M = 4;
+
+/** Returns the mean of `fixes`, rounded as it is stored, with the accuracies of `lastFix`. */
+function getMeanPoint(fixes: readonly LocationFix[], lastFix: LocationFix): TrackPoint {
+  const fixCount = fixes.length;
+  let timestampSumMs = 0;
+  let latSum = 0;
+  let lonSum = 0;
+  let altitudeSumM = 0;
+  let altitudeCount = 0;
+  let speedSumMps = 0;
+  let speedCount = 0;
+  // An interpreter runs an indexed loop much faster than for...of, and this one visits every fix.
+  for (let index = 0; index < fixCount; index += 1) {
+    const { timestampMs, lat, lon, altM, vAccM, speedMps } = fixes[index] ?? lastFix;
+    timestampSumMs += timestampMs;
+    latSum += lat;
+    lonSum += lon;
+    // Devices report a missing altitude as a negative vAccM, or as 0 for both altM and vAccM.
+    const isMarkedMissing = vAccM !== null && vAccM <= 0 && (vAccM < 0 || altM === 0);
+    if (altM !== null && altM >= MIN_ALTITUDE_M && altM <= MAX_ALTITUDE_M && !isMarkedMissing) {
+      altitudeSumM += altM;
+      altitudeCount += 1;
+    }
+    if (speedMps !== null && speedMps >= 0 && speedMps <= MAX_SPEED_MPS) {
+      speedSumMps += speedMps;
+      speedCount += 1;
+    }
+  }
+  const { vAccM } = lastFix;
+  // `|| 0` replaces -0, which does not survive storage.
+  return {
+    timestampMs: Math.floor(timestampSumMs / (fixCount * 1000)) * 1000,
+    lat: Math.round((latSum / fixCount) * 1e6) / 1e6 || 0,
+    lon: Math.round((lonSum / fixCount) * 1e6) / 1e6 || 0,
+    altM: altitudeCount > 0 ? Math.round((altitudeSumM / altitudeCount) * 10) / 10 || 0 : null,
+    hAccM: Math.ceil(lastFix.hAccM) || 0,
+    vAccM: vAccM !== null && vAccM > 0 && vAccM <= MAX_VERTICAL_ACCURACY_M ? Math.ceil(vAccM) : null,
+    speedMps: speedCount > 0 ? Math.round((speedSumMps / speedCount) * 100) / 100 : null,
+    sectionIndex: lastFix.sectionIndex ?? 0,
+  };
+}
+
+function findNearestPoint(points: TrackPoint[], target: TrackPoint): TrackPoint {
+  const getOffsetM = (point: TrackPoint) =>
+    getStepLengthM(point, target) + getAltitudeDifferenceM(point, target);
+  return points.reduce((nearest, point) => (getOffsetM(point) < getOffsetM(nearest) ? point : nearest));
+}
+
+export function roundFix(fix: LocationFix): TrackPoint {
+  return getMeanPoint([fix], fix);
+}
+
+/** Returns the mean of a bin or, if an outlier has displaced the mean, the fix nearest to it. */
+export function averageFixes(fixes: readonly LocationFix[], lastFix: LocationFix): TrackPoint {
+  const meanPoint = getMeanPoint(fixes, lastFix);
+  const hasOutlier =
+    !isWithinDistance(meanPoint, lastFix, MAX_POSITION_SPREAD_M) ||
+    getAltitudeDifferenceM(meanPoint, lastFix) > MAX_ALTITUDE_SPREAD_M;
+  return hasOutlier ? findNearestPoint(fixes.map(roundFix), meanPoint) : meanPoint;
+}
