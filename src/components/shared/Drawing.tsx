@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
-import type { Rectangle } from '../../domain/drawing/geometry';
+import type { Rectangle, Size } from '../../domain/drawing/geometry';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { SPACING } from '../../theme/layout';
 
@@ -14,20 +14,21 @@ export function useDrawingSize({ width, height }: DrawingSize) {
   return useLayoutSize({ width: width ?? cardContentWidth, height });
 }
 
-type Props = DrawingSize & { padding: number; children: (frame: Rectangle) => ReactNode };
+type Props = DrawingSize & { padding: number; children: (frame: Rectangle, size: Size) => ReactNode };
 
-/** A decorative SVG drawing, whose content is rendered to fit `frame`. */
+/** A decorative SVG drawing, whose content gets its measured `size` and the `frame` inside `padding`. */
 export function Drawing({ width, height, padding, children }: Props) {
   const { size, onLayout } = useDrawingSize({ width, height });
+  const frame = {
+    x: padding,
+    y: padding,
+    width: size.width - 2 * padding,
+    height: size.height - 2 * padding,
+  };
   return (
     <View aria-hidden onLayout={onLayout} style={{ width, height }}>
       <Svg {...size} style={StyleSheet.absoluteFill}>
-        {children({
-          x: padding,
-          y: padding,
-          width: size.width - 2 * padding,
-          height: size.height - 2 * padding,
-        })}
+        {children(frame, size)}
       </Svg>
     </View>
   );

@@ -1,17 +1,19 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 import { getBounds } from '../../domain/drawing/bounds';
 import { buildPathData } from '../../domain/drawing/geometry';
+import { getGridLines } from '../../domain/drawing/gridLines';
 import { splitIntoPolylines } from '../../domain/drawing/polylines';
 import { fitViewport } from '../../domain/drawing/viewport';
 import type { OutlineVertex } from '../../domain/walks/walk';
 import { useTheme } from '../../theme/ThemeContext';
 import { Drawing, type DrawingSize } from './Drawing';
+import { GridPath } from './map/GridPath';
 
 const MIN_METRES_PER_PIXEL = 2;
 const TILE_PADDING = 7;
 const TILE_RADIUS = 10;
 
-/** The shape of a route in one color on a tile of the diagram's background, with a dot at its start. */
+/** The shape of a route in one color on a tile of the National Grid, with a dot at its start. */
 export function RouteOutline({ route, ...size }: DrawingSize & { route: readonly OutlineVertex[] }) {
   const { colors } = useTheme();
   const bounds = getBounds(route);
@@ -20,13 +22,15 @@ export function RouteOutline({ route, ...size }: DrawingSize & { route: readonly
 
   return (
     <Drawing {...size} padding={TILE_PADDING}>
-      {(frame) => {
-        const { toPoint } = fitViewport(bounds, frame, MIN_METRES_PER_PIXEL);
+      {(frame, tileSize) => {
+        const viewport = fitViewport(bounds, frame, MIN_METRES_PER_PIXEL);
+        const { toPoint } = viewport;
         const paths = splitIntoPolylines(route).map(({ vertices }) => buildPathData(vertices.map(toPoint)));
         const startPoint = toPoint(start);
         return (
           <>
             <Rect width="100%" height="100%" rx={TILE_RADIUS} fill={colors.diagramBackground} />
+            <GridPath {...getGridLines(viewport, tileSize)} size={tileSize} />
             <Path
               d={paths.join('')}
               fill="none"

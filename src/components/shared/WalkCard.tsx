@@ -1,21 +1,22 @@
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../domain/format';
-import { formatWalkStats } from '../../domain/walks/formatWalk';
+import { formatWalkDate, formatWalkStats } from '../../domain/walks/formatWalk';
 import type { Walk } from '../../domain/walks/walk';
+import { useServices } from '../../hooks/useServices';
 import { useUnits } from '../../hooks/useUnits';
 import { AppText, Card, StatGrid } from '../ui';
 import { WalkLink } from './WalkLink';
 import { WalkThumbnail } from './WalkThumbnail';
 
 export function WalkSummaryCard({ walk }: { walk: Walk }) {
+  const { clock } = useServices().platform;
   const figures = formatWalkStats(walk.stats, useUnits());
   return (
     <Card>
       <View style={styles.header}>
-        <AppText variant="heading" numberOfLines={2} style={styles.title}>
+        <AppText variant="heading" numberOfLines={2}>
           {walk.title}
         </AppText>
-        <AppText variant="secondary">{formatDate(walk.startedAtMs, 'short')}</AppText>
+        <AppText variant="secondary">{formatWalkDate(walk.startedAtMs, clock.getNowMs(), 'short')}</AppText>
       </View>
       <WalkThumbnail walk={walk} height={80} />
       <StatGrid
@@ -39,6 +40,11 @@ export function WalkCard({ walk }: { walk: Walk }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
 });

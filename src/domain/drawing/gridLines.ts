@@ -8,7 +8,9 @@ const GRID_SPACINGS_M = [100, 1000, 2000, 5000, 10_000, 20_000];
 const MIN_LINE_SPACING_PX = 28;
 
 /** `offset` is an easting's x or a northing's y. */
-export type GridLine = { offset: number; label: string };
+type GridLine = { offset: number; label: string };
+
+export type GridLines = { eastings: GridLine[]; northings: GridLine[] };
 
 /** Formats the digits that a grid reference gives the line: "37" for kilometres, "373" for 100 m. */
 function formatLineLabel(valueM: number, spacingM: number): string {
@@ -20,7 +22,7 @@ function formatLineLabel(valueM: number, spacingM: number): string {
 export function getGridLines(
   { gridOrigin, metresPerPixel }: Pick<Viewport, 'gridOrigin' | 'metresPerPixel'>,
   { width, height }: Size,
-): { eastings: GridLine[]; northings: GridLine[] } {
+): GridLines {
   const spacingM = GRID_SPACINGS_M.find((valueM) => valueM / metresPerPixel >= MIN_LINE_SPACING_PX);
   if (!gridOrigin || !spacingM) return { eastings: [], northings: [] };
 

@@ -24,13 +24,18 @@ export function formatWalkStats(stats: TrackStats, units: Units) {
   };
 }
 
+/** Formats in `style`, or with the year when it is not the year of `nowMs`. */
+export function formatWalkDate(startedAtMs: number, nowMs: number, style: 'short' | 'long'): string {
+  return formatDate(startedAtMs, isSameYear(startedAtMs, nowMs) ? style : 'dayMonthAndYear');
+}
+
 /** Formats as "Saturday 2 January · 09:05–15:48", naming the year or the last day where they are not implied. */
 export function formatWalkPeriod(
   { startedAtMs, endedAtMs }: Pick<Walk, 'startedAtMs' | 'endedAtMs'>,
   nowMs: number,
   units: Units,
 ): string {
-  const startDate = formatDate(startedAtMs, isSameYear(startedAtMs, nowMs) ? 'long' : 'dayMonthAndYear');
+  const startDate = formatWalkDate(startedAtMs, nowMs, 'long');
   const start = `${startDate} · ${formatTime(startedAtMs, units)}`;
   const endTime = formatTime(endedAtMs, units);
   return isSameDay(startedAtMs, endedAtMs)

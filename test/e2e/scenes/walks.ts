@@ -3,7 +3,7 @@ import { createFakePlatform } from '../../fakes/createFakePlatform';
 import { buildFinishedWalk, simulateLegs, simulateLevelWalk } from '../../support/walks';
 import { removeAltitudes } from '../../support/walkShapes';
 import type { AppDriver } from '../support/appDriver';
-import type { Scenes } from '../support/scenes';
+import { type Scenes, waitForTransitions } from '../support/scenes';
 import { dragOnProfile, openSampleWalk } from '../support/walkDetailSteps';
 
 const CHAMONIX = { lat: 45.9237, lon: 6.8694, altM: 1035 };
@@ -37,7 +37,7 @@ async function openWalk(app: AppDriver, title: string, fixes: LocationFix[]) {
   await app.waitForText(/^(Gradient|A very short walk)$/);
 }
 
-/** Makes every listing of storage wait for ever. */
+/** Makes `storage.getAllKeys` never settle. */
 function stallStorage(app: AppDriver) {
   return app.page.evaluate(() => {
     fellmarkDev.platform.storage.getAllKeys = () => new Promise(() => undefined);
@@ -90,6 +90,7 @@ export const scenes: Scenes = {
     await openSampleWalk(app);
     await app.runDevAction('Storage', 'Full');
     await app.pressButton('Rename walk');
+    await waitForTransitions(app);
     await app.fillField('Title', 'Fairfield in the snow');
     await app.pressButton('Save');
     await app.waitForText(/^That couldn’t be saved/);

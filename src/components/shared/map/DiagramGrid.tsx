@@ -9,6 +9,7 @@ import type { MapInsets } from '../../../platform/maps';
 import { SPACING } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeContext';
 import { ChartLabel } from '../ChartLabel';
+import { GridPath } from './GridPath';
 
 const LABEL_GAP = 4;
 /** The space that a label needs from an edge, an inset or the scale bar. */
@@ -23,10 +24,6 @@ export const DiagramGrid = memo(function DiagramGrid({ viewport, size, ...insets
   const scaleBar = getScaleBar(viewport.metresPerPixel, useUnits().distanceUnit);
   const baselineY = size.height - insets.bottom - 10;
 
-  const gridPathData = [
-    ...eastings.map(({ offset }) => `M${offset} 0V${size.height}`),
-    ...northings.map(({ offset }) => `M0 ${offset}H${size.width}`),
-  ].join('');
   const labels = [
     ...eastings
       .map(({ offset, label }) => ({ x: offset + LABEL_GAP, y: baselineY, text: label }))
@@ -38,7 +35,7 @@ export const DiagramGrid = memo(function DiagramGrid({ viewport, size, ...insets
 
   return (
     <>
-      {gridPathData !== '' && <Path d={gridPathData} stroke={colors.diagramGrid} strokeOpacity={0.22} />}
+      <GridPath eastings={eastings} northings={northings} size={size} />
       {labels.map((label, index) => (
         <ChartLabel key={index} {...label} color="diagramGrid" />
       ))}
