@@ -33,9 +33,9 @@ export function createAccountService({ platform, records, settings, entitlement 
   const store = createAccountStore();
   const isSignedIn = () => store.getState().email !== null;
   const pushRegistration = createPushRegistrationService({ platform, records, settings, isSignedIn });
-  const signInMutex = new Mutex();
+  const mutex = new Mutex();
   /** A code is single-use, so its token is kept for a retry of the steps after verification. */
-  let customToken: string | null = null;
+  let verification: { email: string; code: string; customToken: string } | null = null;
 
   async function saveAccount(account: Account | null): Promise<void> {
     const expiresAtMs = account?.grantExpiresAtMs;
@@ -59,8 +59,10 @@ export function createAccountService({ platform, records, settings, entitlement 
   async function startSession(email: string, code: string): Promise<Account> {
     // A new session replaces the old one, which an offline sign-out may still need.
     await retryPendingRequests();
-    customToken ??= await backend.verifyCode(email, code);
-    return backend.signIn(customToken);
+    if (verification?.email !== email || verification.code !== code) {
+      verification = { email, code, customToken: await backend.verifyCode(email, code) };
+    }
+    return backend.signIn(verification.customToken);
   }
 
   async function retryPendingRequests(): Promise<void> {
@@ -78,13 +80,15 @@ export function createAccountService({ platform, records, settings, entitlement 
         throw error;
       },
     );
-    // The walker can sign out while the request is in flight.
-    if (store.getState().email === email) await saveAccount(account);
+    await mutex.runExclusive(async () => {
+      // The walker can sign out while the request is in flight.
+      if (store.getState().email === email) await saveAccount(account);
+    });
   }
 
   /** Signs out at once, even offline. */
   async function signOut(): Promise<void> {
-    await saveAccount(null);
+    await mutex.runExclusive(() => saveAccount(null));
     synchronizeSession().catch(() => undefined);
   }
 
@@ -113,7 +117,6 @@ export function createAccountService({ platform, records, settings, entitlement 
 
     async requestCode(email: string): Promise<void> {
       await rejectAfterTimeout(backend.requestCode(email), BACKEND_TIMEOUT_MS);
-      customToken = null;
       store.setState({ codeRequest: { email, sentAtMs: clock.getNowMs() } });
     },
 
@@ -121,14 +124,14 @@ export function createAccountService({ platform, records, settings, entitlement 
     editEmail: (emailDraft: string) => store.setState({ emailDraft, codeRequest: null }),
 
     async signIn(email: string, code: string): Promise<void> {
-      await signInMutex.runExclusive(async () => {
+      await mutex.runExclusive(async () => {
         const session = startSession(email, code);
         try {
           await saveAccount(await rejectAfterTimeout(session, BACKEND_TIMEOUT_MS));
-          customToken = null;
+          verification = null;
         } finally {
           // Registers the device or, after a timeout or a failed save, discards the unused session.
-          session.then(() => signInMutex.runExclusive(synchronizeSession)).catch(() => undefined);
+          session.then(() => mutex.runExclusive(synchronizeSession)).catch(() => undefined);
         }
       });
     },

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import {
+  AppText,
+  Card,
+  LoadingMessage,
+  Notice,
+  Section,
+  showToast,
+  StackScreen,
+} from '../../../components/ui';
+import { CODE_LENGTH, CODE_LIFETIME_MIN } from '../../../domain/server/accountContract';
+import { useServices } from '../../../hooks/useServices';
+import type { CodeRequest } from '../../../store/accountStore';
+import { useAccountRequest } from '../useAccountRequest';
+import { AccountHero } from './AccountHero';
+import { CodeField } from './CodeField';
+import { ResendButton } from './ResendButton';
+
+export function CodeStep({ email, sentAtMs }: CodeRequest) {
+  const { editEmail, requestCode, signIn } = useServices().account;
+  const [code, setCode] = useState('');
+  const { pendingName, failure, runRequest, clearFailure } = useAccountRequest<'signIn' | 'resend'>();
+
+  const submitCode = (enteredCode: string) => runRequest('signIn', () => signIn(email, enteredCode));
+
+  function changeCode(nextCode: string) {
+    if (nextCode === code || pendingName === 'signIn') return;
+    setCode(nextCode);
+    clearFailure();
+    if (nextCode.length === CODE_LENGTH) void submitCode(nextCode);
+  }
+
+  const resendCode = () =>
+    runRequest('resend', async () => {
+      await requestCode(email);
+      setCode('');
+      showToast({ message: 'A new code is on its way.' });
+    });
+
+  const retryRequest = () => (failure?.name === 'resend' ? resendCode() : submitCode(code));
+
+  return (
+    <StackScreen title="Sign in">
+      <AccountHero
+        label="Code sent"
+        title="Check your email"
+        message={
+          <>
+            We sent a code to <AppText variant="bodyMedium">{email}</AppText>. It lasts {CODE_LIFETIME_MIN}{' '}
+            minutes.
+          </>
+        }
+      />
+      <CodeField
+        code={code}
+        error={failure?.isRetryable === false ? failure.message : null}
+        onChange={changeCode}
+      />
+      {pendingName === 'signIn' && <LoadingMessage message="Signing you in…" />}
+      {failure?.isRetryable && (
+        <Notice message={failure.message} action={{ label: 'Try again', onPress: retryRequest }} />
+      )}
+      {pendingName !== 'signIn' && (
+        <Section
+          title="Nothing arrived?"
+          action={{ label: 'Change address', onPress: () => editEmail(email) }}
+        >
+          <Card>
+            <AppText variant="secondary">
+              It can take a minute, and sometimes lands in your junk folder.
+            </AppText>
+            <ResendButton sentAtMs={sentAtMs} isBusy={pendingName === 'resend'} onPress={resendCode} />
+          </Card>
+        </Section>
+      )}
+    </StackScreen>
+  );
+}
