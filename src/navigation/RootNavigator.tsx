@@ -9,6 +9,7 @@ import { PinGateScreen } from '../features/pin/PinGateScreen';
 import { PinSettingsScreen } from '../features/pin/PinSettingsScreen';
 import { PlanDetailScreen } from '../features/plans/PlanDetailScreen';
 import { PlanEditorScreen } from '../features/plans/PlanEditorScreen';
+import { PlanMapPinScreen } from '../features/plans/PlanMapPinScreen';
 import { AboutScreen } from '../features/settings/AboutScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -42,6 +43,7 @@ export function RootNavigator() {
           <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
           <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
           <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
+          <Stack.Screen name="PlanMapPin" component={PlanMapPinScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="PinSettings" component={PinSettingsScreen} />
           <Stack.Screen name="PinEditor" component={PinEditorScreen} />

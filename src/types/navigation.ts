@@ -20,6 +20,7 @@ export type RootStackParamList = {
   WalkDetail: { walkId: string };
   PlanEditor: { planId?: string; isForToday?: boolean } | undefined;
   PlanDetail: { planId: string };
+  PlanMapPin: { draftKey: string };
   Settings: undefined;
   PinSettings: undefined;
   PinEditor: { action: 'set' | 'change' | 'clear' };

@@ -5,6 +5,7 @@ import type { RootScreenProps } from '../../types/navigation';
 import { AccountRow } from './components/AccountRow';
 import { DisplaySection } from './components/DisplaySection';
 import { NotificationsRow } from './components/NotificationsRow';
+import { ReminderRows } from './components/ReminderRows';
 import { RestorePurchasesRow } from './components/RestorePurchasesRow';
 import { SubscriptionCard } from './components/SubscriptionCard';
 
@@ -17,7 +18,22 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       <DisplaySection />
       <Section title="Reminders">
         <ListGroup>
+          <ReminderRows />
           <NotificationsRow />
+        </ListGroup>
+      </Section>
+      <Section title="On this phone">
+        <ListGroup>
+          <ListRow
+            title="Saved maps"
+            leading={<IconTile icon="map" />}
+            onPress={() => navigation.navigate('OfflineMaps')}
+          />
+          <ListRow
+            title="Back up and restore"
+            leading={<IconTile icon="archive" />}
+            onPress={() => navigation.navigate('Backup')}
+          />
         </ListGroup>
       </Section>
       <Section title="Privacy and account">
