@@ -17,6 +17,8 @@ type Dependencies = {
   walks: WalkService;
 };
 
+type PlanDetails = Pick<CurrentWalk, 'planId' | 'title'>;
+
 /** Records the walk in progress, with or without a screen. Its operations run one at a time. */
 export function createRecordingService({ platform, records, locationAccess, walks }: Dependencies) {
   const { clock, cryptography, lifecycle, location } = platform;
@@ -101,7 +103,7 @@ export function createRecordingService({ platform, records, locationAccess, walk
     },
 
     /** Does nothing while a walk is in progress. Rejects, starting nothing, when storage fails. */
-    startWalk(planDetails?: Pick<CurrentWalk, 'planId' | 'title'>): Promise<void> {
+    startWalk(planDetails?: PlanDetails): Promise<void> {
       return mutex.runExclusive(async () => {
         if (!(await loadOnce())) throw new Error('Cannot start a walk while the stored walk is unreadable');
         if (currentRecorder) return;
@@ -113,6 +115,7 @@ export function createRecordingService({ platform, records, locationAccess, walk
       });
     },
 
+    linkPlan: (planDetails: PlanDetails) => changeWalk((recorder) => recorder.updateWalk(planDetails)),
     pauseWalk: () => changeWalk((recorder) => recorder.pauseWalk()),
     // A Finish that failed leaves the walk paused with updates stopped.
     resumeWalk: () => changeWalk((recorder) => recorder.resumeWalk()).then(refreshRecording),
@@ -149,3 +152,5 @@ export function createRecordingService({ platform, records, locationAccess, walk
     },
   };
 }
+
+export type RecordingService = ReturnType<typeof createRecordingService>;

@@ -68,6 +68,7 @@ export function createWalkRecorder(records: RecordStorage, stored: StoredWalk) {
   return {
     getSnapshot: (): Recording => ({ ...state }),
     getLastRecordedAtMs,
+    updateWalk,
     pauseWalk,
 
     pauseAfterInterruption(): void {

@@ -42,7 +42,7 @@ export const scenes: Scenes = {
   'tracking-location-off': async (app) => {
     await walkForTwoHours(app);
     await app.runDevAction('Location access', 'Switched off');
-    await app.waitForText('Location is switched off');
+    await app.waitForText('Not recording');
   },
   'tracking-storage-full': async (app) => {
     await startWalk(app);
