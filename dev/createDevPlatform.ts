@@ -5,6 +5,7 @@ import type { Platform } from '../src/platform/platform';
 import { createFakePlatform } from '../test/fakes/createFakePlatform';
 import { browserFiles } from './standIns/browserFiles';
 import { createDevBackend } from './standIns/devBackend';
+import { createDevPhotos } from './standIns/devPhotos';
 import { createDevStorage } from './standIns/devStorage';
 import { createDevTorch } from './standIns/devTorch';
 
@@ -16,6 +17,7 @@ export function createDevPlatform() {
   fakes.sms.canText = false;
   return {
     ...fakes,
+    ...createDevPhotos(),
     backend: createDevBackend(fakes),
     clipboard: nativeClipboard,
     cryptography: nativeCryptography,

@@ -1,5 +1,6 @@
 import { createCompassControls } from '../controls/compassControls';
 import { createDeviceControls } from '../controls/deviceControls';
+import { createPhotoControls } from '../controls/photoControls';
 import { createSafetyControls } from '../controls/safetyControls';
 import { createServerControls } from '../controls/serverControls';
 import { createSubscriptionControls } from '../controls/subscriptionControls';
@@ -12,6 +13,7 @@ const CONTROL_FACTORIES = [
   createServerControls,
   createCompassControls,
   createSafetyControls,
+  createPhotoControls,
   createDeviceControls,
 ];
 

@@ -15,6 +15,7 @@ import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { PaywallScreen } from '../features/subscription/PaywallScreen';
 import { TrackingScreen } from '../features/tracking/TrackingScreen';
+import { PhotoViewerScreen } from '../features/walks/PhotoViewerScreen';
 import { WalkDetailScreen } from '../features/walks/WalkDetailScreen';
 import { useIsLocked } from '../hooks/useIsLocked';
 import type { RootStackParamList } from '../types/navigation';
@@ -41,6 +42,7 @@ export function RootNavigator() {
         <Stack.Group screenLayout={renderPrivateScreen}>
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={COVERING_SCREEN_OPTIONS} />
           <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
           <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
           <Stack.Screen name="PlanMapPin" component={PlanMapPinScreen} />

@@ -7,6 +7,7 @@ import { createDistressService } from './distressService';
 import { createEntitlementService } from './entitlementService';
 import { createGpxService } from './gpxService';
 import { createLocationAccessService } from './locationAccessService';
+import { createPhotoService } from './photoService';
 import { createPinService } from './pinService';
 import { createPlanService } from './planService';
 import { createPositionService } from './positionService';
@@ -31,7 +32,7 @@ export function createServices(platform: Platform) {
   const locationAccess = createLocationAccessService({ platform });
   const entitlement = createEntitlementService({ platform, records });
   const account = createAccountService({ platform, records, settings, entitlement });
-  const walks = createWalkService({ records });
+  const walks = createWalkService({ platform, records });
   const purchases = createPurchaseService({ platform, records, entitlement });
   const compass = createCompassService({ platform });
   const postcode = createPostcodeService({ platform });
@@ -41,6 +42,7 @@ export function createServices(platform: Platform) {
   const gpx = createGpxService({ platform, walks });
   const plans = createPlanService({ platform, records, entitlement, recording, walks });
   const reminders = createReminderService({ platform, entitlement, plans, recording, settings });
+  const photos = createPhotoService({ platform, records });
 
   return {
     platform,
@@ -60,6 +62,7 @@ export function createServices(platform: Platform) {
     gpx,
     plans,
     reminders,
+    photos,
   };
 }
 

@@ -18,6 +18,7 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
   WalkDetail: { walkId: string };
+  PhotoViewer: { walkId: string; index: number };
   PlanEditor: { planId?: string; isForToday?: boolean } | undefined;
   PlanDetail: { planId: string };
   PlanMapPin: { draftKey: string };

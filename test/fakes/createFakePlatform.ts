@@ -10,6 +10,7 @@ import { createFakeDeviceInfo } from './fakeDeviceInfo';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeGeocoder } from './fakeGeocoder';
 import { createFakeHaptics } from './fakeHaptics';
+import { createFakeImagePicker } from './fakeImagePicker';
 import { createFakeKeepAwake } from './fakeKeepAwake';
 import { fakeLegalUrls } from './fakeLegalUrls';
 import { createFakeLinks } from './fakeLinks';
@@ -17,6 +18,7 @@ import { createFakeLocation } from './fakeLocation';
 import { createFakeMotionSensors } from './fakeMotionSensors';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications } from './fakeNotifications';
+import { createFakePhotoFiles } from './fakePhotoFiles';
 import { createFakePush } from './fakePush';
 import { createFakeSms } from './fakeSms';
 import { createFakeStorage } from './fakeStorage';
@@ -37,6 +39,7 @@ export function createFakePlatform() {
     files: createFakeFiles(),
     geocoder: createFakeGeocoder(),
     haptics: createFakeHaptics(),
+    imagePicker: createFakeImagePicker(),
     keepAwake: createFakeKeepAwake(),
     legalUrls: fakeLegalUrls,
     lifecycle: createFakeAppLifecycle(),
@@ -46,6 +49,7 @@ export function createFakePlatform() {
     motionSensors: createFakeMotionSensors(),
     network,
     notifications: createFakeNotifications(clock),
+    photoFiles: createFakePhotoFiles(),
     push: createFakePush(),
     secureStorage: createFakeStorage(),
     sms: createFakeSms(),

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DeviceSupport } from '../../../modules/device-support';
 import type { Platform } from '../platform';
 import { nativeAppLifecycle } from './appLifecycle';
 import { nativeBackend } from './backend';
@@ -10,6 +11,7 @@ import { readDeviceInfo } from './deviceInfo';
 import { nativeFiles } from './files';
 import { nativeGeocoder } from './geocoder';
 import { nativeHaptics } from './haptics';
+import { nativeImagePicker } from './imagePicker';
 import { nativeKeepAwake } from './keepAwake';
 import { nativeLegalUrls } from './legalUrls';
 import { nativeLinks } from './links';
@@ -18,6 +20,7 @@ import { createMapboxMaps } from './mapbox/createMapboxMaps';
 import { nativeMotionSensors } from './motionSensors';
 import { nativeNetwork } from './network';
 import { createNativeNotifications } from './notifications';
+import { createNativePhotoFiles } from './photoFiles';
 import { nativePush } from './push';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeSms } from './sms';
@@ -35,6 +38,7 @@ export function createNativePlatform(): Platform {
     files: nativeFiles,
     geocoder: nativeGeocoder,
     haptics: nativeHaptics,
+    imagePicker: nativeImagePicker,
     keepAwake: nativeKeepAwake,
     legalUrls: nativeLegalUrls,
     lifecycle: nativeAppLifecycle,
@@ -44,6 +48,7 @@ export function createNativePlatform(): Platform {
     motionSensors: nativeMotionSensors,
     network: nativeNetwork,
     notifications: createNativeNotifications(),
+    photoFiles: createNativePhotoFiles(DeviceSupport),
     push: nativePush,
     secureStorage: nativeSecureStorage,
     sms: nativeSms,
