@@ -58,6 +58,11 @@ export function createRecordStorage(storage: KeyValueStorage, onInvalidRecord: (
       });
     },
 
+    /** Resolves to whether `key` holds a record, valid or not. */
+    async hasRecord(key: string): Promise<boolean> {
+      return (await storage.getItem(key)) !== null;
+    },
+
     writeRecord<Data>(key: string, format: RecordFormat<Data>, data: Data): Promise<void> {
       return storage.setItem(key, serializeRecord(format, data));
     },
