@@ -1,6 +1,7 @@
 import { createCompassControls } from '../controls/compassControls';
 import { createDeviceControls } from '../controls/deviceControls';
 import { createPhotoControls } from '../controls/photoControls';
+import { createPlanControls } from '../controls/planControls';
 import { createSafetyControls } from '../controls/safetyControls';
 import { createServerControls } from '../controls/serverControls';
 import { createSubscriptionControls } from '../controls/subscriptionControls';
@@ -9,6 +10,7 @@ import type { DevContext, DevControl } from './devControl';
 
 const CONTROL_FACTORIES = [
   createWalkControls,
+  createPlanControls,
   createSubscriptionControls,
   createServerControls,
   createCompassControls,
