@@ -6,7 +6,7 @@ import type { Position } from '../../domain/position/position';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { usePosition } from '../../hooks/usePosition';
 import { useServices } from '../../hooks/useServices';
-import { hasPreciseAccess } from '../../platform/location';
+import { hasPreciseAccess, type LocationAccess } from '../../platform/location';
 import { BearingTiles } from './components/BearingTiles';
 import { CompassDial } from './components/CompassDial';
 import { PositionCorners } from './components/PositionCorners';
@@ -32,7 +32,24 @@ export function CompassScreen() {
 
   return (
     <TabScreen title="Compass">
-      {hasSensors ? <CompassPanel position={position} /> : <MissingSensorPanel position={position} />}
+      {hasSensors ? (
+        <CompassPanel access={access} position={position} />
+      ) : (
+        <MissingSensorPanel access={access} position={position} />
+      )}
+      <PostcodeRow position={position} />
+    </TabScreen>
+  );
+}
+
+type PanelProps = { access: LocationAccess; position: Position | null };
+
+function CompassPanel({ access, position }: PanelProps) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <PositionCorners position={position} dial={<CompassDial />} />
+      <TurnPrompt onSetTarget={() => setIsSheetOpen(true)} />
       <LocationAccessMessage isCompact access={access} />
       {position === null && hasPreciseAccess(access) && (
         <Notice
@@ -42,24 +59,13 @@ export function CompassScreen() {
           message="They match your map once GPS finds you. A clear view of the sky helps."
         />
       )}
-      <PostcodeRow position={position} />
-    </TabScreen>
-  );
-}
-
-function CompassPanel({ position }: { position: Position | null }) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  return (
-    <>
-      <PositionCorners position={position} dial={<CompassDial />} />
-      <TurnPrompt onSetTarget={() => setIsSheetOpen(true)} />
       <BearingTiles onEditTarget={() => setIsSheetOpen(true)} />
       {isSheetOpen && <TargetSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
 
-function MissingSensorPanel({ position }: { position: Position | null }) {
+function MissingSensorPanel({ access, position }: PanelProps) {
   return (
     <>
       <IllustratedCard>
@@ -68,6 +74,7 @@ function MissingSensorPanel({ position }: { position: Position | null }) {
           message="It has no magnetic sensor, so take your bearings with a map and compass. Your position still works."
         />
       </IllustratedCard>
+      <LocationAccessMessage isCompact access={access} />
       <Card>
         <PositionCorners position={position} />
       </Card>

@@ -1,6 +1,6 @@
 import { POSTCODE_TIMEOUT_MS } from '../../../src/services/postcodeService';
 import type { AppDriver } from '../support/appDriver';
-import type { Scenes } from '../support/scenes';
+import { type Scenes, waitForTransitions } from '../support/scenes';
 
 async function openCompass(app: AppDriver) {
   await app.runDevAction('Position', 'Scafell Pike');
@@ -11,6 +11,7 @@ async function openCompass(app: AppDriver) {
 async function submitTarget(app: AppDriver, text: string) {
   await openCompass(app);
   await app.pressButton('Set a target bearing');
+  await waitForTransitions(app);
   await app.fillField('Bearing in degrees', text);
   await app.pressButton('Set target');
 }
@@ -39,6 +40,7 @@ function buildLookupScene(actionLabel: string, expectedText: string) {
   return async (app: AppDriver) => {
     await app.runDevAction('Postcode lookup', actionLabel);
     await openPostcodeSheet(app);
+    await waitForTransitions(app);
     await app.pressButton('Send my position');
     await app.waitForText(expectedText);
   };
@@ -53,7 +55,12 @@ export const scenes: Scenes = {
   'compass-upright': buildDevActionScene('Compass sensor', 'Held upright', 'Hold the phone flat'),
   'compass-no-sensor': buildDevActionScene('Compass sensor', 'Missing', 'This phone has no compass'),
   'compass-abroad': buildDevActionScene('Position', 'Paris', 'WSW · true'),
-  'compass-denied': buildDevActionScene('Location access', 'Denied', 'Location is off for Fellmark'),
+  'compass-denied': async (app) => {
+    await app.runDevAction('GPS', 'No fix');
+    await app.runDevAction('Location access', 'Denied');
+    await app.pressButton('Compass');
+    await app.waitForText('Location is off for Fellmark');
+  },
   'compass-no-fix': buildDevActionScene('GPS', 'No fix', 'Waiting for GPS…'),
   'compass-old-fix': buildDevActionScene('GPS', 'Old fix', /^Old fix,/),
   'postcode-consent': async (app) => {

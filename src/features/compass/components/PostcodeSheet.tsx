@@ -12,10 +12,10 @@ const FAILURE_NOTICES = {
     title: 'Needs a connection.',
     message: 'GPS and the compass still work.',
   },
-  noPosition: { title: 'No position yet.', message: 'Try again once the compass shows where you are.' },
+  noPosition: { title: 'No position yet.', message: 'Try again once GPS has found you.' },
   notFound: {
     title: 'No postcode nearby.',
-    message: 'Open hill often has none. Give your position instead.',
+    message: 'Give your position instead.',
   },
   timedOut: { title: 'That took too long.', message: 'The signal may be too weak here.' },
   failed: { title: 'The lookup didn’t work.', message: 'Try again, or give your position instead.' },
