@@ -37,7 +37,7 @@ const EMPTY_TRACK = { storedPointCount: 0, nextChunkIndex: 0 };
 const CONTENT_PREFIX = 'walk/';
 
 /** Every record under this prefix is removed with the walk. */
-const getWalkKeyPrefix = (walkId: string) => `${CONTENT_PREFIX}${walkId}/`;
+export const getWalkKeyPrefix = (walkId: string) => `${CONTENT_PREFIX}${walkId}/`;
 
 const getChunkPrefix = (walkId: string) => `${getWalkKeyPrefix(walkId)}points/`;
 const getMarkPrefix = (walkId: string) => `${getWalkKeyPrefix(walkId)}marks/`;
