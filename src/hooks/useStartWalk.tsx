@@ -1,11 +1,14 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccessProblem } from '../components/shared/LocationAccessMessage';
 import { LocationExplanationSheet } from '../components/shared/LocationExplanationSheet';
 import { ConfirmSheet, showToast } from '../components/ui';
+import type { CurrentWalk } from '../domain/walks/walk';
 import { hasPreciseAccess, type LocationAccess } from '../platform/location';
 import { useRootNavigation } from './useRootNavigation';
 import { useServices } from './useServices';
+
+type PlanLink = Pick<CurrentWalk, 'planId' | 'title'>;
 
 /** Takes the walker from a Start button, through location access, to Tracking. The caller renders `startSheets`. */
 export function useStartWalk() {
@@ -14,18 +17,20 @@ export function useStartWalk() {
   const isFirstWalk = useStore(walks.store, (state) => state.walks.length === 0);
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   const [refusedAccess, setRefusedAccess] = useState<LocationAccess | null>(null);
+  const planLinkRef = useRef<PlanLink>(undefined);
 
   async function startWithAccess(access: LocationAccess): Promise<void> {
     if (!hasPreciseAccess(access)) return setRefusedAccess(access);
     try {
-      await recording.startWalk();
+      await recording.startWalk(planLinkRef.current);
       navigation.navigate('Tracking');
     } catch {
       showToast({ tone: 'error', message: 'The walk couldn’t be started. Free some space and try again.' });
     }
   }
 
-  async function startWalk(): Promise<void> {
+  async function startWalk(planLink?: PlanLink): Promise<void> {
+    planLinkRef.current = planLink;
     const access = await locationAccess.refreshAccess();
     // "While using" may come from Where am I, which never asks for "Always".
     if (access === 'undetermined' || (access === 'whileUsing' && isFirstWalk)) setIsExplanationOpen(true);

@@ -1,6 +1,7 @@
 import { IconButton, TabScreen } from '../../components/ui';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { LastWalkSection } from './components/LastWalkSection';
+import { PlannedSection } from './components/PlannedSection';
 import { InvalidRecordsNotice, LoadFailureCard } from './components/StorageProblems';
 import { WalkHero } from './components/WalkHero';
 
@@ -18,6 +19,7 @@ export function DashboardScreen() {
       <WalkHero />
       <LoadFailureCard />
       <InvalidRecordsNotice />
+      <PlannedSection />
       <LastWalkSection />
     </TabScreen>
   );

@@ -1,0 +1,14 @@
+import { useServices } from '../../../hooks/useServices';
+import { Notice } from '../../ui';
+
+export function PlanLoadFailureNotice() {
+  const { loadPlans } = useServices().plans;
+  return (
+    <Notice
+      tone="danger"
+      title="Your plans couldn’t be loaded"
+      message="They and their reminders are unchanged."
+      action={{ label: 'Reload', onPress: loadPlans }}
+    />
+  );
+}

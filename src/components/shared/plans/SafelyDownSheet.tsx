@@ -1,0 +1,26 @@
+import { hasContact, type Plan } from '../../../domain/plans/plan';
+import { Button, Sheet, useSheet } from '../../ui';
+import { SafelyDownButtons, useConfirmSafelyDown } from './SafelyDownButtons';
+
+export function SafelyDownSheet({ plan, onClose }: { plan: Plan; onClose: () => void }) {
+  const sheet = useSheet(onClose);
+  const confirmSafelyDown = useConfirmSafelyDown(plan);
+  const contactNote = hasContact(plan)
+    ? ` Tell ${plan.contactName}, so that they don’t raise the alarm.`
+    : '';
+
+  async function closeAndConfirm(shouldText: boolean) {
+    if (await sheet.close()) await confirmSafelyDown(shouldText);
+  }
+
+  return (
+    <Sheet
+      controller={sheet}
+      title="Safely down?"
+      message={`This closes the plan and its reminder.${contactNote}`}
+    >
+      <SafelyDownButtons plan={plan} onConfirm={closeAndConfirm} />
+      <Button label="Not yet" variant="link" onPress={sheet.close} />
+    </Sheet>
+  );
+}

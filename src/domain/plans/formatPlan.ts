@@ -1,0 +1,52 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { formatDate, formatDuration, formatTime, type Units } from '../format';
+import type { Coordinate } from '../geo/coordinate';
+import { getGridReference } from '../geo/gridReference';
+import { formatDegrees } from '../position/positionText';
+import type { Difficulty, Plan } from './plan';
+import { isPlanOpen, isPlanOverdue, type PlanContext } from './planStatus';
+
+export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
+  easy: 'Easy',
+  moderate: 'Moderate',
+  hard: 'Hard',
+  severe: 'Severe',
+};
+
+/** Formats as "NY 342 151", or as degrees outside Great Britain. */
+export function formatCoordinate(coordinate: Coordinate): string {
+  return getGridReference(coordinate) ?? formatDegrees(coordinate);
+}
+
+/** Formats as "Sat 16 Jan, 08:30". */
+export function formatDateAndTime(timestampMs: number, units: Units): string {
+  return `${formatDate(timestampMs, 'short')}, ${formatTime(timestampMs, units)}`;
+}
+
+/** Formats as "17:00" on the day of `referenceMs`, and otherwise as "17:00 on Sun 17 Jan". */
+export function formatTimeRelativeTo(timestampMs: number, referenceMs: number, units: Units): string {
+  const time = formatTime(timestampMs, units);
+  return isSameDay(timestampMs, referenceMs) ? time : `${time} on ${formatDate(timestampMs, 'short')}`;
+}
+
+/** Formats as "in 6 h 49 min", "now" or "20 min overdue". */
+export function formatTimeLeft(dueBackAtMs: number, nowMs: number): string {
+  const remainingS = (dueBackAtMs - nowMs) / 1000;
+  if (Math.abs(remainingS) < 60) return 'now';
+  return remainingS > 0 ? `in ${formatDuration(remainingS)}` : `${formatDuration(-remainingS)} overdue`;
+}
+
+export function formatPlanState(plan: Plan, context: PlanContext): string {
+  if (plan.outcome === 'cancelled') return 'Cancelled';
+  if (plan.outcome === 'safelyDown') return 'Safely down';
+  if (!isPlanOpen(plan, context)) return 'Past';
+  if (isPlanOverdue(plan, context)) return 'Overdue';
+  if (plan.id === context.recordingPlanId) return 'Walking now';
+  if (plan.walkId !== null) return 'Walk finished';
+
+  const dayCount = differenceInCalendarDays(plan.startAtMs, context.nowMs);
+  if (dayCount < 0) return 'Under way';
+  if (dayCount === 0) return 'Today';
+  return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`;
+}

@@ -1,0 +1,212 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { buildJanuaryPlan } from '../../../test/support/buildPlan';
+import { enterPin, returnFromBackground, TEST_PIN } from '../../../test/support/pin';
+import { storePlans } from '../../../test/support/plans';
+import {
+  fillField,
+  pressAndroidBack,
+  pressButton,
+  renderApp,
+  runAndFlush,
+} from '../../../test/support/renderApp';
+
+async function openEditor(platform?: FakePlatform) {
+  const app = await renderApp(platform);
+  await pressButton('Plan a walk');
+  await fillField('Where', 'Catbells');
+  return app;
+}
+
+/** Android's picker reports the index of the item, which for hours is the hour. */
+const selectHour = (hour: number) =>
+  runAndFlush(() => fireEvent(screen.getByLabelText('Hour'), 'select', { nativeEvent: { position: hour } }));
+
+async function typeMapPin(text: string): Promise<void> {
+  await pressButton('Add a map pin');
+  await fillField('Grid reference or degrees', text);
+  await pressButton('Use this pin');
+}
+
+const storeThreeUpcomingPlans = () => storePlans(...[10, 11, 12].map((day) => buildJanuaryPlan(day)));
+
+describe('saving', () => {
+  test('stores every field', async () => {
+    const { services } = await openEditor();
+    await typeMapPin('54.56865, -3.17083');
+    await pressButton(/^Start:/);
+    await pressButton('Next month');
+    await pressButton('Saturday 6 February');
+    await selectHour(7);
+    await pressButton('Done');
+    await pressButton(/^Due back:/);
+    await pressButton('Sunday 7 February');
+    await pressButton('Done');
+    await pressButton('Severe');
+    await fillField('Who you’ll tell', ' Sam ');
+    await fillField('Their phone', '+44 (0)7700 900123');
+
+    await pressButton('Save plan');
+
+    expect(await services.plans.listPlans()).toMatchObject([
+      {
+        destination: 'Catbells',
+        destinationCoordinate: { lat: 54.56865, lon: -3.17083 },
+        startAtMs: Date.parse('2027-02-06T07:00Z'),
+        dueBackAtMs: Date.parse('2027-02-07T15:00Z'),
+        difficulty: 'severe',
+        contactName: 'Sam',
+        contactPhone: '+44 (0)7700 900123',
+      },
+    ]);
+  });
+
+  test('can draft the plan to the contact', async () => {
+    const { platform } = await openEditor();
+    await fillField('Who you’ll tell', 'Sam');
+    await fillField('Their phone', '07700 900123');
+
+    await pressButton('Save and text Sam');
+
+    expect(platform.sms.drafts).toEqual([
+      { phoneNumber: '07700900123', message: expect.stringContaining('My walk plan: Catbells') },
+    ]);
+  });
+
+  test('is when notification permission is first requested', async () => {
+    const { platform } = await openEditor();
+    expect(platform.push.permission).toBe('undetermined');
+
+    await pressButton('Save plan');
+
+    expect(platform.push.permission).toBe('granted');
+  });
+
+  test('says so when notifications are refused', async () => {
+    const platform = createFakePlatform();
+    platform.push.permission = 'denied';
+    await openEditor(platform);
+
+    await pressButton('Save plan');
+
+    expect(screen.getByText(/^Plan saved\. Notifications are blocked/)).toBeOnTheScreen();
+  });
+
+  test('keeps the form when storage is full', async () => {
+    const { platform } = await openEditor();
+    platform.storage.failures.isWriteFailing = true;
+
+    await pressButton('Save plan');
+
+    expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Where')).toHaveDisplayValue('Catbells');
+  });
+
+  test('a fourth upcoming plan opens the paywall', async () => {
+    await openEditor(await storeThreeUpcomingPlans());
+
+    await pressButton('Save plan');
+
+    expect(screen.getByText('Quarterly')).toBeOnTheScreen();
+  });
+
+  test('a plan for today succeeds beyond the free limit', async () => {
+    const { services } = await openEditor(await storeThreeUpcomingPlans());
+    await pressButton(/^Start:/);
+    await pressButton('Saturday 9 January');
+    await pressButton('Done');
+
+    await pressButton('Save plan');
+
+    expect(await services.plans.listPlans()).toHaveLength(4);
+  });
+});
+
+describe('feedback', () => {
+  test('a number that cannot be dialed is refused with its cause', async () => {
+    const { services } = await openEditor();
+    await fillField('Their phone', '07700 9001');
+
+    await pressButton('Save plan');
+
+    expect(screen.getByText(/too short/)).toBeOnTheScreen();
+    expect(await services.plans.listPlans()).toEqual([]);
+  });
+
+  test.each([
+    [8, 'Due back must be after the start.'],
+    [18, /due back after sunset/],
+  ])('a due-back hour of %d shows %s', async (hour, expectedText) => {
+    await openEditor();
+
+    await pressButton(/^Due back:/);
+    await selectHour(hour);
+    await pressButton('Done');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('the map pin', () => {
+  test.each([
+    ['ny342151', 'Pinned at NY 342 151'],
+    ['NY 3420 1510', 'Pinned at NY 342 151'],
+    ['NY 342 15', /This one has 5/],
+  ])('typed as %j shows %s', async (text, expectedText) => {
+    await openEditor();
+
+    await typeMapPin(text);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('can be removed', async () => {
+    await openEditor();
+    await typeMapPin('ny342151');
+
+    await pressButton(/^Pinned at/);
+    await pressButton('Remove pin');
+
+    expect(screen.getByText('Add a map pin')).toBeOnTheScreen();
+  });
+});
+
+describe('unsaved changes', () => {
+  test('an untouched form leaves without a question', async () => {
+    await renderApp();
+    await pressButton('Plan a walk');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Start walk')).toBeOnTheScreen();
+  });
+
+  test('are kept when the walker declines to leave', async () => {
+    await openEditor();
+
+    await pressAndroidBack();
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Where')).toHaveDisplayValue('Catbells');
+  });
+
+  test('are gone from the next form once discarded', async () => {
+    await openEditor();
+
+    await pressButton('Back');
+    await pressButton('Discard changes');
+    await pressButton('Plan a walk');
+
+    expect(screen.getByLabelText('Where')).toHaveDisplayValue('');
+  });
+
+  test('survive the PIN lock', async () => {
+    const { platform, services } = await openEditor();
+    await runAndFlush(() => services.pin.setPin(TEST_PIN));
+
+    await returnFromBackground(platform, 10 * 60_000);
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByLabelText('Where')).toHaveDisplayValue('Catbells');
+  });
+});

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { RouteMap } from '../../components/shared/RouteMap';
+import { AppText, Button, IconButton, StackScreen, TextField } from '../../components/ui';
+import type { Coordinate } from '../../domain/geo/coordinate';
+import { parsePosition } from '../../domain/geo/parsePosition';
+import { formatCoordinate } from '../../domain/plans/formatPlan';
+import { usePosition } from '../../hooks/usePosition';
+import { useServices } from '../../hooks/useServices';
+import { RADII } from '../../theme/layout';
+import type { RootScreenProps } from '../../types/navigation';
+
+/** Sets the destination of the editor's draft, from typed text or a tap on the map. */
+export function PlanMapPinScreen({ navigation, route }: RootScreenProps<'PlanMapPin'>) {
+  const { draftKey } = route.params;
+  const { plans } = useServices();
+  const draft = useStore(plans.store, (state) => state.drafts[draftKey]);
+  const { position } = usePosition();
+  const [coordinate, setCoordinate] = useState(draft?.destinationCoordinate ?? null);
+  const [text, setText] = useState(coordinate ? formatCoordinate(coordinate) : '');
+  const [error, setError] = useState<string | null>(null);
+
+  function changeText(nextText: string) {
+    const parsed = parsePosition(nextText);
+    if (parsed.isValid) setCoordinate(parsed.coordinate);
+    setText(nextText);
+    setError(null);
+  }
+
+  function selectCoordinate(nextCoordinate: Coordinate) {
+    Keyboard.dismiss();
+    setCoordinate(nextCoordinate);
+    setText(formatCoordinate(nextCoordinate));
+    setError(null);
+  }
+
+  function applyCoordinate(destinationCoordinate: Coordinate | null) {
+    if (draft) plans.setDraft(draftKey, { ...draft, destinationCoordinate });
+    navigation.goBack();
+  }
+
+  function submitCoordinate() {
+    const parsed = parsePosition(text);
+    if (parsed.isValid) applyCoordinate(coordinate);
+    else setError(parsed.message);
+  }
+
+  const removeButton = (
+    <IconButton icon="trash-outline" accessibilityLabel="Remove pin" onPress={() => applyCoordinate(null)} />
+  );
+  return (
+    <StackScreen
+      title="Map pin"
+      action={draft?.destinationCoordinate && removeButton}
+      footer={<Button label="Use this pin" onPress={submitCoordinate} />}
+    >
+      <TextField
+        label="Grid reference or degrees"
+        placeholder="NY 342 151"
+        icon="location-outline"
+        value={text}
+        error={error}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={changeText}
+      />
+      <RouteMap
+        pins={coordinate ? [{ ...coordinate, id: 'destination', type: 'destination' }] : undefined}
+        // The map follows the walker, so the position is only its starting view.
+        walkerPosition={coordinate ? null : position?.fix}
+        onPressCoordinate={selectCoordinate}
+        style={styles.map}
+      />
+      <AppText variant="secondary" align="center">
+        {coordinate || position
+          ? 'Type a position, or tap the map.'
+          : 'Type a position to see it on the map.'}
+      </AppText>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flex: 1, minHeight: 200, borderRadius: RADII.card } });

@@ -1,0 +1,22 @@
+import { Notice } from '../../../components/ui';
+import type { PlanDetails } from '../../../domain/plans/plan';
+import { FREE_UPCOMING_PLAN_LIMIT } from '../../../domain/plans/planStatus';
+import { useEntitlement } from '../../../hooks/useEntitlement';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useServices } from '../../../hooks/useServices';
+
+/** Says, before the form is filled in, that saving it would lead to the paywall. */
+export function FreeLimitNotice({ planId, details }: { planId: string; details: PlanDetails }) {
+  const navigation = useRootNavigation();
+  const { plans } = useServices();
+  const { isSubscriber } = useEntitlement();
+  if (isSubscriber || !plans.requiresSubscription(planId, details)) return null;
+  return (
+    <Notice
+      tone="accent"
+      title={`You’ve used your ${FREE_UPCOMING_PLAN_LIMIT} free upcoming plans`}
+      message="A plan for today is always free."
+      action={{ label: 'See Plus', onPress: () => navigation.navigate('Paywall') }}
+    />
+  );
+}

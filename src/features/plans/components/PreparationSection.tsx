@@ -1,0 +1,47 @@
+import { ReminderNotice } from '../../../components/shared/plans/ReminderNotice';
+import { IconBadge, ListGroup, ListRow, Section } from '../../../components/ui';
+import { formatTimeRelativeTo } from '../../../domain/plans/formatPlan';
+import { hasContact, type Plan } from '../../../domain/plans/plan';
+import { buildPlanMessage } from '../../../domain/plans/planMessages';
+import { isPlanOverdue, type PlanContext } from '../../../domain/plans/planStatus';
+import { usePhone } from '../../../hooks/usePhone';
+import { useUnits } from '../../../hooks/useUnits';
+import { SunsetNotice } from './SunsetNotice';
+
+type Props = { plan: Plan; context: PlanContext; onEdit: () => void };
+
+/** The text to send, the reminder and the daylight of an open plan. None applies once it is overdue. */
+export function PreparationSection({ plan, context, onEdit }: Props) {
+  const units = useUnits();
+  const { draftText } = usePhone();
+  if (isPlanOverdue(plan, context)) return null;
+
+  return (
+    <Section title="Staying safe">
+      <ListGroup>
+        {hasContact(plan) ? (
+          <ListRow
+            title={`Text ${plan.contactName} the plan`}
+            subtitle={plan.contactPhone}
+            leading={<IconBadge icon="chatbubble-outline" />}
+            onPress={() => draftText(plan.contactPhone, buildPlanMessage(plan, units))}
+          />
+        ) : (
+          <ListRow
+            title="Add someone to tell"
+            subtitle="They raise the alarm if you’re not back"
+            leading={<IconBadge icon="person-add-outline" />}
+            onPress={onEdit}
+          />
+        )}
+        <ListRow
+          title={`Reminder at ${formatTimeRelativeTo(plan.dueBackAtMs, plan.startAtMs, units)}`}
+          subtitle="For you only. Fellmark alerts nobody."
+          leading={<IconBadge icon="alarm-outline" />}
+        />
+      </ListGroup>
+      <ReminderNotice />
+      <SunsetNotice plan={plan} />
+    </Section>
+  );
+}

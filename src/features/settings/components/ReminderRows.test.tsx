@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakePlatform } from '../../../../test/fakes/createFakePlatform';
+import { pressButton, renderApp, runAndFlush, setSwitch } from '../../../../test/support/renderApp';
+import { grantSubscription } from '../../../../test/support/subscription';
+
+async function enableDrinkReminder(platform = createFakePlatform()) {
+  await grantSubscription(platform);
+  const app = await renderApp(platform);
+  await pressButton('Settings');
+  await setSwitch('Drink reminder', true);
+  return app;
+}
+
+test('leads a free walker to the paywall', async () => {
+  await renderApp();
+  await pressButton('Settings');
+
+  await pressButton(/^Drink reminder/);
+
+  expect(screen.getByText('Quarterly')).toBeOnTheScreen();
+});
+
+test('requests notification permission when switched on', async () => {
+  const { platform } = await enableDrinkReminder();
+
+  expect(platform.push.permission).toBe('granted');
+});
+
+test('shows a refusal beside the switch', async () => {
+  const platform = createFakePlatform();
+  platform.push.permission = 'denied';
+
+  await enableDrinkReminder(platform);
+
+  expect(screen.getByText(/Notifications are blocked/)).toBeOnTheScreen();
+});
+
+test('stores the interval when the slider is released', async () => {
+  const { services } = await enableDrinkReminder();
+
+  await runAndFlush(() => fireEvent(screen.getByLabelText('Drink reminder interval'), 'slidingComplete', 90));
+
+  expect(screen.getByText('every 1 h 30 min')).toBeOnTheScreen();
+  expect(services.settings.store.getState().settings.drinkMin).toBe(90);
+});

@@ -1,0 +1,112 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { ReminderNotice } from '../../../components/shared/plans/ReminderNotice';
+import { AppText, Divider, IconTile, ListRow, Toggle } from '../../../components/ui';
+import { formatDuration } from '../../../domain/format';
+import { DRINK_INTERVAL_RANGE_MIN } from '../../../domain/settings/settings';
+import { useEntitlement } from '../../../hooks/useEntitlement';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useServices } from '../../../hooks/useServices';
+import { useSettings } from '../../../hooks/useSettings';
+import { SPACING, TOUCH_TARGETS } from '../../../theme/layout';
+import { useTheme } from '../../../theme/ThemeContext';
+
+const TITLE = 'Drink reminder';
+const INTERVAL_STEP_MIN = 5;
+
+export function ReminderRows() {
+  const navigation = useRootNavigation();
+  const { reminders } = useServices();
+  const { isSubscriber } = useEntitlement();
+  const { settings, changeSettings } = useSettings();
+  const hasProblem = useStore(reminders.store, (state) => state.problem !== null);
+  const icon = <IconTile icon="water" fill="infoFill" />;
+
+  function setDrinkOn(drinkOn: boolean) {
+    changeSettings({ drinkOn });
+    if (drinkOn) void reminders.requestPermission();
+  }
+
+  if (!isSubscriber) {
+    return (
+      <ListRow title={TITLE} value="Plus" leading={icon} onPress={() => navigation.navigate('Paywall')} />
+    );
+  }
+  return (
+    <View style={settings.drinkOn && hasProblem && styles.withNotice}>
+      <ListRow
+        title={TITLE}
+        subtitle="While a walk is recording"
+        leading={icon}
+        trailing={<Toggle accessibilityLabel={TITLE} isOn={settings.drinkOn} onChange={setDrinkOn} />}
+      />
+      {settings.drinkOn && (
+        <>
+          <Divider />
+          <IntervalSlider
+            storedMin={settings.drinkMin}
+            onCommit={(drinkMin) => changeSettings({ drinkMin })}
+          />
+          <ReminderNotice />
+        </>
+      )}
+    </View>
+  );
+}
+
+function IntervalSlider({
+  storedMin,
+  onCommit,
+}: {
+  storedMin: number;
+  onCommit: (intervalMin: number) => void;
+}) {
+  const { colors } = useTheme();
+  const [draggedMin, setDraggedMin] = useState<number | null>(null);
+  const intervalMin = draggedMin ?? storedMin;
+  const intervalText = `every ${formatDuration(intervalMin * 60)}`;
+
+  function commitInterval(valueMin: number) {
+    onCommit(valueMin);
+    setDraggedMin(null);
+  }
+
+  return (
+    <View style={styles.sliderRow}>
+      <Slider
+        aria-label="Drink reminder interval"
+        aria-valuenow={intervalMin}
+        aria-valuetext={intervalText}
+        value={intervalMin}
+        minimumValue={DRINK_INTERVAL_RANGE_MIN.minimum}
+        maximumValue={DRINK_INTERVAL_RANGE_MIN.maximum}
+        step={INTERVAL_STEP_MIN}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.outline}
+        thumbTintColor={colors.accent}
+        onValueChange={setDraggedMin}
+        onSlidingComplete={commitInterval}
+        style={styles.slider}
+      />
+      <AppText variant="bodyMedium" align="right" style={styles.interval}>
+        {intervalText}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  withNotice: { paddingBottom: SPACING.cardPadding },
+  sliderRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingVertical: 4,
+  },
+  slider: { flexGrow: 1, flexBasis: 140, height: TOUCH_TARGETS.standard },
+  // Fits the longest value, so that the track does not resize during a drag.
+  interval: { minWidth: 124 },
+});

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { type MenuItem, MenuSheet } from '../components/ui';
+import { formatTime } from '../domain/format';
+import type { Plan } from '../domain/plans/plan';
+import { isPlanForToday } from '../domain/plans/planStatus';
+import { useServices } from './useServices';
+import { useStartWalk } from './useStartWalk';
+import { useUnits } from './useUnits';
+
+/** Extends useStartWalk to link the walk to a plan. The caller renders `startSheets`. */
+export function useStartPlannedWalk() {
+  const { plans, platform } = useServices();
+  const units = useUnits();
+  const { startWalk, startSheets: accessSheets } = useStartWalk();
+  const [candidatePlans, setCandidatePlans] = useState<Plan[] | null>(null);
+
+  const startPlannedWalk = (plan?: Plan) => startWalk(plan && { planId: plan.id, title: plan.destination });
+
+  /** Links today's plan, if there is one, and asks which if there are several. */
+  async function startTodaysWalk(): Promise<void> {
+    const todaysPlans = plans.store
+      .getState()
+      .plans.filter((plan) => isPlanForToday(plan, platform.clock.getNowMs()));
+    if (todaysPlans.length > 1) setCandidatePlans(todaysPlans);
+    else await startPlannedWalk(todaysPlans[0]);
+  }
+
+  const buildItem = (plan: Plan): MenuItem => ({
+    title: plan.destination,
+    subtitle: `${formatTime(plan.startAtMs, units)}–${formatTime(plan.dueBackAtMs, units)}`,
+    icon: 'calendar-outline',
+    onSelect: () => startPlannedWalk(plan),
+  });
+
+  const startSheets = (
+    <>
+      {candidatePlans && (
+        <MenuSheet
+          title="Which walk is this?"
+          items={[
+            ...candidatePlans.map(buildItem),
+            { title: 'A different walk', icon: 'walk-outline', onSelect: startWalk },
+          ]}
+          onClose={() => setCandidatePlans(null)}
+        />
+      )}
+      {accessSheets}
+    </>
+  );
+
+  return { startPlannedWalk, startTodaysWalk, startSheets };
+}

@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+import type { FakePlatform } from '../../test/fakes/createFakePlatform';
+import { buildPlan } from '../../test/support/buildPlan';
+import { enterPin, storePin, TEST_PIN } from '../../test/support/pin';
+import { storePlans } from '../../test/support/plans';
+import { renderApp, runAndFlush } from '../../test/support/renderApp';
+import { openDistress } from '../../test/support/safetyScreens';
+import { renderTracking } from '../../test/support/tracking';
+
+const tapReminder = ({ notifications }: FakePlatform) => notifications.tapNotification('dueBack/plan-1');
+
+test('a tap during a walk opens the safety panel', async () => {
+  const { platform } = await renderTracking(await storePlans(buildPlan()));
+
+  await runAndFlush(() => tapReminder(platform));
+
+  expect(screen.getByText('You told Sam')).toBeOnTheScreen();
+});
+
+test('the tap that launches the app opens the safety panel', async () => {
+  const platform = await storePlans(buildPlan());
+  tapReminder(platform);
+
+  await renderApp(platform);
+
+  expect(screen.getByText('You told Sam')).toBeOnTheScreen();
+});
+
+test('with a PIN set, the panel opens only after the unlock', async () => {
+  const platform = await storePin(await storePlans(buildPlan()));
+  tapReminder(platform);
+  await renderApp(platform);
+  expect(screen.queryByText('You told Sam')).toBeNull();
+
+  await enterPin(TEST_PIN);
+
+  expect(screen.getByText('You told Sam')).toBeOnTheScreen();
+});
+
+test('a tap leaves a distress signal running', async () => {
+  const { platform } = await openDistress();
+
+  await runAndFlush(() => tapReminder(platform));
+
+  expect(screen.getByRole('button', { name: /^Stop/ })).toBeOnTheScreen();
+});

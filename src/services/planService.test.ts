@@ -1,0 +1,125 @@
+import { buildJanuaryPlan, buildPlan } from '../../test/support/buildPlan';
+import { launchServices } from '../../test/support/launchServices';
+import { storePlans } from '../../test/support/plans';
+import { getRecording, launchAndStartWalk } from '../../test/support/recording';
+import { grantSubscription } from '../../test/support/subscription';
+import { getPlanContentPrefix } from '../storage/planStorage';
+import { createServices } from './createServices';
+
+const PLAN_LINK = { planId: 'plan-1', title: 'Helvellyn' };
+const buildPlans = (...daysOfMonth: number[]) => daysOfMonth.map((day) => buildJanuaryPlan(day));
+
+describe('storage', () => {
+  test('a launch loads the plans in date order', async () => {
+    const { plans } = await launchServices(await storePlans(...buildPlans(20, 9, 15)));
+
+    expect(plans.store.getState().plans).toEqual(buildPlans(9, 15, 20));
+  });
+
+  test.each([
+    ['plan/Fell 10', [11]],
+    ['planIds', [10, 11]],
+  ])('with %s damaged, the plans for days %j load', async (key, expectedDays) => {
+    const platform = await storePlans(...buildPlans(10, 11));
+    platform.storage.items.set(key, '{');
+
+    const { plans } = await launchServices(platform);
+
+    expect(await plans.listPlans()).toEqual(buildPlans(...expectedDays));
+  });
+
+  test('a save after a failed read keeps the stored plans', async () => {
+    const platform = await storePlans(...buildPlans(10));
+    platform.storage.failures.isReadFailing = true;
+    const { plans } = await launchServices(platform);
+    platform.storage.failures.isReadFailing = false;
+
+    await plans.savePlan('Fell 11', buildJanuaryPlan(11));
+
+    expect(await createServices(platform).plans.listPlans()).toEqual(buildPlans(10, 11));
+  });
+
+  test('deletePlan removes the plan and its content, even on a full disk', async () => {
+    const platform = await storePlans(buildPlan());
+    platform.storage.items.set(`${getPlanContentPrefix('plan-1')}attachment`, '{}');
+    const { plans } = await launchServices(platform);
+    platform.storage.failures.isWriteFailing = true;
+
+    await plans.deletePlan('plan-1');
+
+    expect([...platform.storage.items.keys()].filter((key) => key.includes('plan-1'))).toEqual([]);
+  });
+
+  test('addPlan leaves a plan with the same ID as it is', async () => {
+    const { plans } = await launchServices(await storePlans(buildPlan()));
+
+    expect(await plans.addPlan(buildPlan({ destination: 'Skiddaw' }))).toBe(false);
+    expect(await plans.listPlans()).toEqual([buildPlan()]);
+  });
+});
+
+describe('the free limit', () => {
+  test('refuses a fourth upcoming plan', async () => {
+    const { plans } = await launchServices(await storePlans(...buildPlans(10, 11, 12)));
+
+    expect(await plans.savePlan('new', buildJanuaryPlan(13))).toBe('limitReached');
+    expect(await plans.listPlans()).toHaveLength(3);
+  });
+
+  test('does not apply to a subscriber', async () => {
+    const platform = await storePlans(...buildPlans(10, 11, 12));
+    await grantSubscription(platform);
+    const { plans } = await launchServices(platform);
+
+    expect(await plans.savePlan('new', buildJanuaryPlan(13))).toBe('saved');
+  });
+
+  test('leaves the plans of a lapsed subscriber editable', async () => {
+    const { plans } = await launchServices(await storePlans(...buildPlans(10, 11, 12, 13, 14)));
+
+    expect(await plans.savePlan('Fell 14', buildJanuaryPlan(20))).toBe('saved');
+    expect(await plans.listPlans()).toHaveLength(5);
+  });
+});
+
+describe('the link to a walk', () => {
+  test.each([
+    [9, 'new'],
+    [10, null],
+  ])('a plan for %d January saved mid-walk on the 9th sets planId to %j', async (day, expectedPlanId) => {
+    const { services } = await launchAndStartWalk();
+
+    await services.plans.savePlan('new', buildJanuaryPlan(day));
+
+    expect(getRecording(services).walk.planId).toBe(expectedPlanId);
+  });
+
+  test('Finish marks the plan done', async () => {
+    const { plans, recording } = await launchServices(await storePlans(buildPlan()));
+    await recording.startWalk(PLAN_LINK);
+
+    const walk = await recording.finishWalk();
+
+    expect(await plans.listPlans()).toEqual([buildPlan({ walkId: walk!.id })]);
+  });
+
+  test('a launch marks the plan done if the process died during Finish', async () => {
+    const platform = await storePlans(buildPlan());
+    const { recording } = createServices(platform);
+    await recording.startWalk(PLAN_LINK);
+    const walk = await recording.finishWalk();
+
+    const { plans } = await launchServices(platform);
+
+    expect(await plans.listPlans()).toEqual([buildPlan({ walkId: walk!.id })]);
+  });
+
+  test('a discarded walk leaves the plan active', async () => {
+    const { plans, recording } = await launchServices(await storePlans(buildPlan()));
+    await recording.startWalk(PLAN_LINK);
+
+    await recording.discardWalk();
+
+    expect(await plans.listPlans()).toEqual([buildPlan()]);
+  });
+});

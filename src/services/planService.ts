@@ -1,0 +1,138 @@
+import { Mutex } from 'async-mutex';
+import type { Plan, PlanDetails } from '../domain/plans/plan';
+import { exceedsFreeLimit, isPlanForToday, type PlanContext } from '../domain/plans/planStatus';
+import type { Platform } from '../platform/platform';
+import { createPlanStorage } from '../storage/planStorage';
+import type { RecordStorage } from '../storage/recordStorage';
+import { createPlanStore } from '../store/planStore';
+import type { EntitlementService } from './entitlementService';
+import type { RecordingService } from './recording/recordingService';
+import type { WalkService } from './walkService';
+
+type Dependencies = {
+  platform: Platform;
+  records: RecordStorage;
+  entitlement: EntitlementService;
+  recording: RecordingService;
+  walks: WalkService;
+};
+
+/** Keeps the plans. Each change is stored before it is published, and rejects if storage fails. */
+export function createPlanService({ platform, records, entitlement, recording, walks }: Dependencies) {
+  const store = createPlanStore();
+  const storage = createPlanStorage(records);
+  const mutex = new Mutex();
+
+  const findPlan = (planId: string | null) => store.getState().plans.find(({ id }) => id === planId);
+  const getOtherPlans = (planId: string) => store.getState().plans.filter(({ id }) => id !== planId);
+
+  function publishPlans(plans: Plan[]): void {
+    store.setState({
+      status: 'ready',
+      plans: plans.sort((first, second) => first.startAtMs - second.startAtMs),
+    });
+  }
+
+  /** Runs `operation` alone, once the stored plans have been read. */
+  function runWithPlans<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      if (store.getState().status !== 'ready') publishPlans(await storage.readPlans());
+      return operation();
+    });
+  }
+
+  const listPlans = () => runWithPlans(() => store.getState().plans);
+
+  async function storePlan(plan: Plan): Promise<void> {
+    await storage.writePlan(plan);
+    publishPlans([...getOtherPlans(plan.id), plan]);
+  }
+
+  function updatePlan(planId: string, changes: Partial<Plan>): Promise<void> {
+    return runWithPlans(() => {
+      const plan = findPlan(planId);
+      if (!plan) throw new RangeError(`No plan has planId "${planId}"`);
+      return storePlan({ ...plan, ...changes });
+    });
+  }
+
+  function buildPlan(planId: string, details: PlanDetails): Plan {
+    return { ...details, id: planId, walkId: findPlan(planId)?.walkId ?? null, outcome: null };
+  }
+
+  function requiresSubscription(planId: string, details: PlanDetails): boolean {
+    if (entitlement.store.getState().isSubscriber) return false;
+    return exceedsFreeLimit(buildPlan(planId, details), store.getState().plans, platform.clock.getNowMs());
+  }
+
+  async function markWalkedPlansDone(): Promise<void> {
+    for (const walk of walks.store.getState().walks) {
+      const plan = findPlan(walk.planId);
+      // A failed write is repeated at the next launch.
+      if (plan?.walkId === null) await updatePlan(plan.id, { walkId: walk.id }).catch(() => undefined);
+    }
+  }
+
+  return {
+    store,
+    listPlans,
+    requiresSubscription,
+
+    /** Loads the plans unless already loaded. A failure goes to `status`. */
+    async loadPlans(): Promise<void> {
+      await listPlans().catch(() => store.setState({ status: 'failed' }));
+    },
+
+    /** Marks a plan done whenever its walk is among the finished ones, which also covers an interrupted Finish. */
+    startMonitoring(): Promise<void> {
+      walks.store.subscribe(() => void markWalkedPlansDone());
+      return markWalkedPlansDone();
+    },
+
+    getContext(): PlanContext {
+      const recordingPlanId = recording.store.getState().recording?.walk.planId ?? null;
+      return { nowMs: platform.clock.getNowMs(), recordingPlanId };
+    },
+
+    /** Creates or edits a plan, reopening it if closed. A walk in progress with no plan takes today's. */
+    savePlan(planId: string, details: PlanDetails): Promise<'saved' | 'limitReached'> {
+      return runWithPlans(async () => {
+        if (requiresSubscription(planId, details)) return 'limitReached';
+
+        const plan = buildPlan(planId, details);
+        await storePlan(plan);
+        const hasUnlinkedWalk = recording.store.getState().recording?.walk.planId === null;
+        if (hasUnlinkedWalk && isPlanForToday(plan, platform.clock.getNowMs())) {
+          await recording.linkPlan({ planId, title: plan.destination });
+        }
+        return 'saved';
+      });
+    },
+
+    /** Stores a complete plan, as from a backup, with no free limit. Resolves to false if its ID is in use. */
+    addPlan(plan: Plan): Promise<boolean> {
+      return runWithPlans(async () => {
+        if (findPlan(plan.id)) return false;
+        await storePlan(plan);
+        return true;
+      });
+    },
+
+    changeDueBack: (planId: string, dueBackAtMs: number) => updatePlan(planId, { dueBackAtMs }),
+    /** Closes the plan, or reopens it when `outcome` is null. */
+    setOutcome: (planId: string, outcome: Plan['outcome']) => updatePlan(planId, { outcome }),
+
+    deletePlan(planId: string): Promise<void> {
+      return runWithPlans(async () => {
+        await storage.removePlan(planId);
+        publishPlans(getOtherPlans(planId));
+      });
+    },
+
+    setDraft(draftKey: string, draft: PlanDetails | undefined): void {
+      store.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey]: draft } }));
+    },
+  };
+}
+
+export type PlanService = ReturnType<typeof createPlanService>;
