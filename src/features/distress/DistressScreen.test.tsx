@@ -168,6 +168,7 @@ describe('while signalling', () => {
     await runAndFlush(() => services.recording.startWalk());
 
     await runAndFlush(() => feedFixes(platform, simulateLevelWalk(200)));
+    await runAndFlush(() => services.recording.pauseWalk());
 
     expect(services.recording.store.getState().recording?.track.stats.distanceM).toBeCloseTo(200, -1);
   });

@@ -48,8 +48,8 @@ export function DistressScreen() {
             </AppText>
             <AppText aria-live="polite" variant="secondaryBold" align="center">
               {wasInterrupted
-                ? 'It stopped in the background. Flashing again.'
-                : 'It stops if you switch apps or lock the phone.'}
+                ? 'Flashing again: it stopped in the background.'
+                : 'Locking or switching apps stops the signal.'}
             </AppText>
           </View>
         </ScrollView>

@@ -58,5 +58,6 @@ export const scenes: Scenes = {
     await showFirstFlash(app, 'Working');
     await app.runDevAction('App', 'Return after 5 min');
     await app.waitForText(/Flashing again/);
+    await app.waitForText('Flashing');
   },
 };
