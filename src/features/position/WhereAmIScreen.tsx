@@ -9,6 +9,7 @@ import { SPACING } from '../../theme/layout';
 import { EmergencySection } from './components/EmergencySection';
 import { NoPositionCard } from './components/NoPositionCard';
 import { PositionCard } from './components/PositionCard';
+import { SafetyPanel } from './components/SafetyPanel';
 import { TorchAccessNotice } from './components/TorchAccessNotice';
 
 export function WhereAmIScreen() {
@@ -26,6 +27,7 @@ export function WhereAmIScreen() {
         <LargeTitle title="Where am I" />
         {position ? <PositionCard position={position} /> : <NoPositionCard access={access} />}
         {position && <LocationAccessMessage access={access} isCompact />}
+        <SafetyPanel />
         <EmergencySection position={position} emergencyNumber={emergencyNumber} />
         <TorchAccessNotice />
       </PageScrollView>
