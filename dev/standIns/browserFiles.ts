@@ -1,10 +1,10 @@
 import type { Files } from '../../src/platform/files';
 
-function openFileChooser(): Promise<File | undefined> {
+export function openFileChooser(options?: { accept: string; multiple: boolean }): Promise<File[]> {
   return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file' });
-    input.addEventListener('change', () => resolve(input.files?.[0]));
-    input.addEventListener('cancel', () => resolve(undefined));
+    const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
+    input.addEventListener('cancel', () => resolve([]));
     input.click();
   });
 }
@@ -18,11 +18,29 @@ function downloadBlob(name: string, blob: Blob): void {
 /** The browser's file chooser stands in for the document picker, and a download for the share sheet. */
 export const browserFiles: Files = {
   async pickFile() {
-    const file = await openFileChooser();
-    return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+    const [file] = await openFileChooser();
+    if (!file) return null;
+    return {
+      name: file.name,
+      sizeBytes: file.size,
+      readText: () => file.text(),
+      readBytes: async (offset, length) =>
+        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    };
   },
 
   async shareTextFile({ name, mimeType, text }) {
     downloadBlob(name, new Blob([text], { type: mimeType }));
   },
+
+  createExportFile({ name, mimeType }) {
+    const parts: Blob[] = [];
+    return {
+      appendBytes: (bytes) => void parts.push(new Blob([bytes])),
+      close: () => undefined,
+      share: async () => downloadBlob(name, new Blob(parts, { type: mimeType })),
+    };
+  },
+
+  removeExportFile: async () => undefined,
 };

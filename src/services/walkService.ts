@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { TrackPoint } from '../domain/track/trackTypes';
 import type { Mark, Walk } from '../domain/walks/walk';
+import type { Platform } from '../platform/platform';
 import { readCurrentWalk } from '../storage/currentWalkStorage';
 import type { RecordStorage } from '../storage/recordStorage';
 import { createWalkContentStorage, type WalkContent } from '../storage/walkContentStorage';
@@ -11,7 +12,7 @@ const sortNewestFirst = (walks: Walk[]) =>
   walks.sort((first, second) => second.startedAtMs - first.startedAtMs);
 
 /** Keeps the finished walks. A walk exists exactly while its summary does; docs/storage.md gives the write order. */
-export function createWalkService({ records }: { records: RecordStorage }) {
+export function createWalkService({ platform, records }: { platform: Platform; records: RecordStorage }) {
   const store = createWalkStore();
   const summaries = createWalkSummaryStorage(records);
   const contents = createWalkContentStorage(records);
@@ -37,10 +38,16 @@ export function createWalkService({ records }: { records: RecordStorage }) {
     return (await contents.listWalkIds()).filter((walkId) => !finishedWalkIds.has(walkId));
   }
 
-  /** Removes the points and marks that an interrupted addition or deletion left without a summary. */
+  /** Removes the photo files first: while any record remains, removeOrphanedContent finds the walk again. */
+  async function removeContent(walkId: string): Promise<void> {
+    await platform.photoFiles.removeDirectory(walkId);
+    await contents.removeContent(walkId);
+  }
+
+  /** Removes the content that an interrupted addition or deletion left without a summary. */
   async function removeOrphanedContent(): Promise<void> {
     for (const walkId of await listUnfinishedWalkIds()) {
-      if (walkId !== (await readCurrentWalk(records))?.id) await contents.removeContent(walkId);
+      if (walkId !== (await readCurrentWalk(records))?.id) await removeContent(walkId);
     }
   }
 
@@ -131,14 +138,14 @@ export function createWalkService({ records }: { records: RecordStorage }) {
       });
     },
 
-    /** Deletes a walk and every record under its prefix. It needs no free space. */
+    /** Deletes a walk, its photo files and every record under its prefix. It needs no free space. */
     deleteWalk(walkId: string): Promise<void> {
       return changeHistory(async () => {
         const isLatestWalk = store.getState().walks[0]?.id === walkId;
         if (isLatestWalk) await readHistoryOnce();
         await summaries.removeSummary(walkId);
         store.setState({ walks: getOtherWalks(walkId) });
-        await contents.removeContent(walkId);
+        await removeContent(walkId);
       });
     },
   };

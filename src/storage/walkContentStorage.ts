@@ -13,7 +13,7 @@ export type WalkContent = {
 
 const number = z.number();
 const nullableNumber = z.nullable(number);
-const pointTupleSchema = z.tuple([
+export const pointTupleSchema = z.tuple([
   number,
   number,
   number,
@@ -43,12 +43,12 @@ const getChunkPrefix = (walkId: string) => `${getWalkKeyPrefix(walkId)}points/`;
 const getMarkPrefix = (walkId: string) => `${getWalkKeyPrefix(walkId)}marks/`;
 const getMarkKey = (mark: Mark) => getMarkPrefix(mark.walkId) + mark.id;
 
-function encodePoint(point: TrackPoint): PointTuple {
+export function encodePoint(point: TrackPoint): PointTuple {
   const { timestampMs, lat, lon, altM, hAccM, vAccM, speedMps, sectionIndex } = point;
   return [timestampMs / 1000, lat, lon, altM, hAccM, vAccM, speedMps, sectionIndex];
 }
 
-function decodePoint(tuple: PointTuple): TrackPoint {
+export function decodePoint(tuple: PointTuple): TrackPoint {
   const [timestampS, lat, lon, altM, hAccM, vAccM, speedMps, sectionIndex] = tuple;
   return { timestampMs: timestampS * 1000, lat, lon, altM, hAccM, vAccM, speedMps, sectionIndex };
 }

@@ -5,7 +5,7 @@ import type { RecordFormat, RecordStorage } from './recordStorage';
 
 const bandSchema = z.enum(GRADIENT_BANDS);
 
-const summarySchema = z.extend(walkDetailsSchema, {
+export const summarySchema = z.extend(walkDetailsSchema, {
   stats: z.object({
     distanceM: z.number(),
     ascentM: z.number(),
@@ -30,7 +30,7 @@ const LATEST_WALK_ID_FORMAT: RecordFormat<string> = { version: 1, schema: z.stri
 
 const getSummaryKey = (walkId: string) => SUMMARY_PREFIX + walkId;
 
-function encodeSummary({ profile, outline, ...fields }: Walk): StoredSummary {
+export function encodeSummary({ profile, outline, ...fields }: Walk): StoredSummary {
   return {
     ...fields,
     profile: profile.map(({ distanceM, altM, band, isSectionStart }) => [
@@ -43,7 +43,7 @@ function encodeSummary({ profile, outline, ...fields }: Walk): StoredSummary {
   };
 }
 
-function decodeSummary({ profile, outline, ...fields }: StoredSummary): Walk {
+export function decodeSummary({ profile, outline, ...fields }: StoredSummary): Walk {
   return {
     ...fields,
     profile: profile.map(([distanceM, altM, band, isSectionStart]) => ({

@@ -1,17 +1,34 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from '../files';
 
+const getExportDirectory = () => new Directory(Paths.cache, 'shared');
+
+function removeExportDirectory(): void {
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
+}
+
 /**
- * Returns a path in the cache, after deleting the file that was shared before. A file cannot be deleted
+ * Returns an empty file in the cache, after deleting the file that was shared before. A file cannot be deleted
  * when its own share sheet closes, because on Android the receiving app may still be reading it.
  */
 function createTemporaryFile(name: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
-  directory.create();
-  return new File(directory, name);
+  removeExportDirectory();
+  const file = new File(getExportDirectory(), name);
+  file.create({ intermediates: true });
+  return file;
+}
+
+async function readRange(file: File, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
 }
 
 export const nativeFiles: Files = {
@@ -22,7 +39,15 @@ export const nativeFiles: Files = {
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: asset.size ?? file.size, readText: () => file.text() };
+    return {
+      name: asset.name,
+      sizeBytes: asset.size ?? file.size,
+      readText: () => file.text(),
+      // Android's handle keeps no reference to its ParcelFileDescriptor, so any garbage collection can
+      // close it. Each read therefore has its own handle, and one retry.
+      readBytes: (offset, length) =>
+        readRange(file, offset, length).catch(() => readRange(file, offset, length)),
+    };
   },
 
   async shareTextFile({ name, mimeType, text }) {
@@ -30,4 +55,16 @@ export const nativeFiles: Files = {
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
+
+  createExportFile({ name, mimeType }) {
+    const file = createTemporaryFile(name);
+    const handle = file.open(FileMode.Append);
+    return {
+      appendBytes: (bytes) => handle.writeBytes(bytes),
+      close: () => handle.close(),
+      share: () => shareAsync(file.uri, { mimeType }),
+    };
+  },
+
+  removeExportFile: async () => removeExportDirectory(),
 };

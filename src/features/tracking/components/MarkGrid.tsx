@@ -8,11 +8,13 @@ import { formatDegrees } from '../../../domain/position/positionText';
 import { type MarkType, MAX_MARK_TEXT_LENGTH } from '../../../domain/walks/walk';
 import { useServices } from '../../../hooks/useServices';
 import { type MarkPosition, useMarkPosition } from '../useMarkPosition';
+import { usePhotoButton } from '../usePhotoButton';
 import { GridButton } from './GridButton';
 
-export const MarkGrid = memo(function MarkGrid() {
+export const MarkGrid = memo(function MarkGrid({ walkId }: { walkId: string }) {
   const { platform, recording } = useServices();
   const requestPosition = useMarkPosition();
+  const { addPhotoHere, photoSheets } = usePhotoButton(walkId);
   const [notePosition, setNotePosition] = useState<MarkPosition | null>(null);
 
   async function addMark(type: MarkType, position: MarkPosition, text: string | null = null) {
@@ -45,7 +47,9 @@ export const MarkGrid = memo(function MarkGrid() {
         {renderMarkButton('gate')}
         {renderMarkButton('water')}
         {renderMarkButton('rest')}
+        <GridButton name="Photo" icon="camera-outline" tone="neutral" onPress={addPhotoHere} />
       </View>
+      {photoSheets}
       {notePosition && (
         <TextEntrySheet
           title="Add a note"

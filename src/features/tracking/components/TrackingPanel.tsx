@@ -36,7 +36,7 @@ export function TrackingPanel({ recording, onFinish }: { recording: Recording; o
         contentContainerStyle={[styles.content, { gap }]}
       >
         <LiveStats recording={recording} />
-        <MarkGrid />
+        <MarkGrid walkId={recording.walk.id} />
       </ScrollView>
       <View style={[styles.content, styles.actions]}>
         <Button

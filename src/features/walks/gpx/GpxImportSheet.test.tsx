@@ -144,7 +144,7 @@ describe('a file that cannot be imported', () => {
   test('is refused unread when it is over 25 MB', async () => {
     const { platform } = await openHistory('');
     const readText = jest.fn();
-    platform.files.pickedFile = { name: 'all.gpx', sizeBytes: 25_000_001, readText };
+    platform.files.pickedFile = { ...buildPickedFile('all.gpx', ''), sizeBytes: 25_000_001, readText };
 
     await importPickedFile();
 
@@ -155,7 +155,7 @@ describe('a file that cannot be imported', () => {
   test('is reported when the read fails', async () => {
     const { platform } = await openHistory('');
     const readText = () => Promise.reject(new Error('The provider is offline'));
-    platform.files.pickedFile = { name: 'cloud.gpx', sizeBytes: 100, readText };
+    platform.files.pickedFile = { ...buildPickedFile('cloud.gpx', '<gpx/>'), readText };
 
     await importPickedFile();
 

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { FileProgressCard } from '../../../components/shared/FileProgressCard';
 import { describeGpxProblem } from '../../../components/shared/gpxProblemText';
 import { WalkSummaryCard } from '../../../components/shared/WalkCard';
 import { Button, Sheet, useSheet } from '../../../components/ui';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useServices } from '../../../hooks/useServices';
 import type { GpxImportStep } from '../../../store/gpxImportStore';
-import { ImportProgress } from './ImportProgress';
 
 /** Shows the import that `services.gpx.importWalk` started, if there is one. */
 export function GpxImportSheet() {
@@ -39,14 +39,14 @@ function StepSheet({ step }: { step: GpxImportStep }) {
     case 'reading':
       return (
         <Sheet controller={sheet} title="Importing your walk" isDismissible={false}>
-          <ImportProgress label={step.fileName} fraction={step.fraction} />
+          <FileProgressCard label={step.fileName} fraction={step.fraction} />
           <Button label="Cancel" variant="outline" onPress={cancelReading} />
         </Sheet>
       );
     case 'saving':
       return (
         <Sheet controller={sheet} title="Importing your walk" isDismissible={false}>
-          <ImportProgress label="Saving to your history" fraction={1} />
+          <FileProgressCard label="Saving to your history" fraction={1} />
           <Button label="Cancel" variant="outline" isDisabled onPress={cancelReading} />
         </Sheet>
       );

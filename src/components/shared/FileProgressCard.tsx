@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, IconBadge, ProgressBar } from '../../../components/ui';
-import { formatPercent } from '../../../domain/format';
+import { formatPercent } from '../../domain/format';
+import { AppText, Card, IconBadge, ProgressBar } from '../ui';
 
-export function ImportProgress({ label, fraction }: { label: string; fraction: number }) {
+export function FileProgressCard({ label, fraction }: { label: string; fraction: number }) {
   return (
     <Card>
       <View style={styles.row}>
@@ -14,7 +14,7 @@ export function ImportProgress({ label, fraction }: { label: string; fraction: n
           {formatPercent(fraction)}
         </AppText>
       </View>
-      <ProgressBar fraction={fraction} accessibilityLabel="Import progress" />
+      <ProgressBar fraction={fraction} accessibilityLabel="Progress" />
     </Card>
   );
 }
