@@ -12,9 +12,11 @@ import { useServices } from '../../../hooks/useServices';
 import { SPACING } from '../../../theme/layout';
 import type { Palette } from '../../../theme/palettes';
 import { useThemedStyles } from '../../../theme/ThemeContext';
+import { PhotoSection } from '../photos/PhotoSection';
 import { useWalkContent } from '../useWalkContent';
 import { ContentStatusMessage } from './ContentStatusMessage';
 import { MarkList } from './MarkList';
+import { SafelyDownCard } from './SafelyDownCard';
 import { WalkAnalysis } from './WalkAnalysis';
 import { WalkHeader } from './WalkHeader';
 import { type CursorState, WalkMap } from './WalkMap';
@@ -52,6 +54,7 @@ export function WalkDetail({ walk }: { walk: Walk }) {
           height={mapHeight}
         />
         <View style={[styles.cards, { paddingBottom: insets.bottom + SPACING.gutter }]}>
+          <SafelyDownCard planId={walk.planId} />
           <WalkOverview walk={walk} onRename={startRenaming} />
           <ContentStatusMessage status={status} onRetry={loadContent} />
           {analysis && isSubscriber && (
@@ -66,9 +69,10 @@ export function WalkDetail({ walk }: { walk: Walk }) {
           {analysis && !isSubscriber && (
             <UpgradeCard
               title="See where the climbing was"
-              message="Adds this walk’s elevation profile, its time and distance in each gradient band, and how you did against Naismith’s rule."
+              message="Adds this walk’s elevation profile, its time and distance in each gradient band, how you did against Naismith’s rule, and your photos."
             />
           )}
+          <PhotoSection walkId={walk.id} />
           <MarkList marks={marks} onSave={saveMark} onDelete={deleteMark} />
         </View>
       </Animated.ScrollView>

@@ -1,0 +1,11 @@
+import type { AppLifecycle } from '../../appLifecycle';
+import { createMapboxMaps } from './createMapboxMaps';
+import { createMapboxOfflineMaps } from './createMapboxOfflineMaps';
+import { createMapboxLoader } from './loadMapbox';
+
+/** Both capabilities are null without `accessToken`. The library is loaded once, when either is first used. */
+export function createMapboxCapabilities(accessToken: string | undefined, lifecycle: AppLifecycle) {
+  if (!accessToken) return { maps: null, offlineMaps: null };
+  const loadMapbox = createMapboxLoader(accessToken);
+  return { maps: createMapboxMaps(accessToken, lifecycle), offlineMaps: createMapboxOfflineMaps(loadMapbox) };
+}
