@@ -3,6 +3,7 @@ import { nativeCryptography } from '../src/platform/native/cryptography';
 import { nativeFiles } from '../src/platform/native/files';
 import type { Platform } from '../src/platform/platform';
 import { createFakePlatform } from '../test/fakes/createFakePlatform';
+import { createFakeOfflineMaps, type FakeOfflineMaps } from '../test/fakes/fakeOfflineMaps';
 import { browserFiles } from './standIns/browserFiles';
 import { createDevBackend } from './standIns/devBackend';
 import { createDevPhotos } from './standIns/devPhotos';
@@ -22,6 +23,7 @@ export function createDevPlatform() {
     clipboard: nativeClipboard,
     cryptography: nativeCryptography,
     files: typeof document === 'undefined' ? nativeFiles : browserFiles,
+    offlineMaps: createFakeOfflineMaps(fakes.network, createDevStorage('tiles/')) as FakeOfflineMaps | null,
     secureStorage: createDevStorage('keychain/'),
     storage: createDevStorage('app/'),
     torch: createDevTorch(fakes.clock),

@@ -18,6 +18,7 @@ import type { Maps } from './maps';
 import type { MotionSensors } from './motionSensors';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
+import type { OfflineMaps } from './offlineMaps';
 import type { PhotoFiles } from './photoFiles';
 import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
@@ -47,6 +48,8 @@ export interface Platform {
   motionSensors: MotionSensors;
   network: Network;
   notifications: Notifications;
+  /** Null when the build has no map token. */
+  offlineMaps: OfflineMaps | null;
   photoFiles: PhotoFiles;
   push: Push;
   secureStorage: SecureStorage;

@@ -2,11 +2,13 @@ import type { Platform } from '../platform/platform';
 import { createRecordStorage } from '../storage/recordStorage';
 import { createInvalidRecordStore } from '../store/invalidRecordStore';
 import { createAccountService } from './accountService';
+import { createBackupService } from './backup/backupService';
 import { createCompassService } from './compassService';
 import { createDistressService } from './distressService';
 import { createEntitlementService } from './entitlementService';
 import { createGpxService } from './gpxService';
 import { createLocationAccessService } from './locationAccessService';
+import { createOfflineMapService } from './offlineMaps/offlineMapService';
 import { createPhotoService } from './photoService';
 import { createPinService } from './pinService';
 import { createPlanService } from './planService';
@@ -15,6 +17,7 @@ import { createPostcodeService } from './postcodeService';
 import { createPurchaseService } from './purchaseService';
 import { createRecordingService } from './recording/recordingService';
 import { createReminderService } from './reminders/reminderService';
+import { createRouteService } from './routes/routeService';
 import { createSettingsService } from './settingsService';
 import { createWalkService } from './walkService';
 
@@ -43,6 +46,9 @@ export function createServices(platform: Platform) {
   const plans = createPlanService({ platform, records, entitlement, recording, walks });
   const reminders = createReminderService({ platform, entitlement, plans, recording, settings });
   const photos = createPhotoService({ platform, records });
+  const routes = createRouteService({ records, plans });
+  const backup = createBackupService({ platform, records, plans, settings, walks });
+  const offlineMaps = createOfflineMapService({ platform });
 
   return {
     platform,
@@ -63,6 +69,9 @@ export function createServices(platform: Platform) {
     plans,
     reminders,
     photos,
+    routes,
+    backup,
+    offlineMaps,
   };
 }
 

@@ -22,6 +22,7 @@ export async function runStartupTasks(services: Services): Promise<void> {
   services.entitlement.startExpiryChecks();
   await Promise.allSettled([
     services.recording.startMonitoring(),
+    services.backup.removeStaleExport(),
     services.photos.recoverPendingPhotos(),
     services.plans.startMonitoring(),
     services.reminders.startReconciliation(),

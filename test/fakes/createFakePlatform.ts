@@ -18,6 +18,7 @@ import { createFakeLocation } from './fakeLocation';
 import { createFakeMotionSensors } from './fakeMotionSensors';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications } from './fakeNotifications';
+import { createFakeOfflineMaps, type FakeOfflineMaps } from './fakeOfflineMaps';
 import { createFakePhotoFiles } from './fakePhotoFiles';
 import { createFakePush } from './fakePush';
 import { createFakeSms } from './fakeSms';
@@ -49,6 +50,7 @@ export function createFakePlatform() {
     motionSensors: createFakeMotionSensors(),
     network,
     notifications: createFakeNotifications(clock),
+    offlineMaps: createFakeOfflineMaps(network) as FakeOfflineMaps | null,
     photoFiles: createFakePhotoFiles(),
     push: createFakePush(),
     secureStorage: createFakeStorage(),

@@ -10,6 +10,15 @@ export function formatDistance(distanceM: number, { distanceUnit }: Units): stri
   return `${formatNumber(distance, distance < 0.995 ? 2 : 1)} ${distanceUnit}`;
 }
 
+const METRES_PER_YARD = 0.9144;
+
+/** Formats as formatDistance does, but under 1,000 metres or yards in those, to the nearest 5: "85 m", "340 yd". */
+export function formatShortDistance(distanceM: number, units: Units): string {
+  const [length, unit] = units.distanceUnit === 'km' ? [distanceM, 'm'] : [distanceM / METRES_PER_YARD, 'yd'];
+  const roundedLength = Math.round(length / 5) * 5;
+  return roundedLength < 1000 ? `${roundedLength} ${unit}` : formatDistance(distanceM, units);
+}
+
 /** Formats a total over many walks, dropping the decimal from 100 up: "402 km". */
 export function formatTotalDistance(distanceM: number, units: Units): string {
   const distance = convertMetres(distanceM, units.distanceUnit);

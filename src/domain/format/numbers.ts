@@ -16,6 +16,15 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Formats counts by singular noun as "3 walks, 1 photo and 2 plans". Zeros are left out, so it may be empty. */
+export function formatCounts(countsByNoun: Record<string, number>): string {
+  return Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun))
+    .join(', ')
+    .replace(/(.*), /, '$1 and ');
+}
+
 /** Formats as "640 KB", "12.5 MB" or "1.2 GB". */
 export function formatFileSize(sizeBytes: number): string {
   if (sizeBytes < 999_500) return `${formatNumber(sizeBytes / 1e3)} KB`;

@@ -16,7 +16,7 @@ import { nativeKeepAwake } from './keepAwake';
 import { nativeLegalUrls } from './legalUrls';
 import { nativeLinks } from './links';
 import { nativeLocation } from './location';
-import { createMapboxMaps } from './mapbox/createMapboxMaps';
+import { createMapboxCapabilities } from './mapbox/createMapboxCapabilities';
 import { nativeMotionSensors } from './motionSensors';
 import { nativeNetwork } from './network';
 import { createNativeNotifications } from './notifications';
@@ -44,7 +44,7 @@ export function createNativePlatform(): Platform {
     lifecycle: nativeAppLifecycle,
     links: nativeLinks,
     location: nativeLocation,
-    maps: createMapboxMaps(process.env.EXPO_PUBLIC_MAPBOX_TOKEN, nativeAppLifecycle),
+    ...createMapboxCapabilities(process.env.EXPO_PUBLIC_MAPBOX_TOKEN, nativeAppLifecycle),
     motionSensors: nativeMotionSensors,
     network: nativeNetwork,
     notifications: createNativeNotifications(),
