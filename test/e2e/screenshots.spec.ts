@@ -6,6 +6,11 @@ const PHONES = [
   { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
 ];
 
+/** Runs in the page. It bypasses storage, which some scenes make fail. */
+function applyTheme(theme: 'light' | 'dark'): void {
+  fellmarkDev.services.settings.store.setState(({ settings }) => ({ settings: { ...settings, theme } }));
+}
+
 for (const [name, openScene] of loadScenes()) {
   test(name, async ({ app, page }) => {
     const devTools = await page.context().newCDPSession(page);
@@ -16,7 +21,7 @@ for (const [name, openScene] of loadScenes()) {
       await page.setViewportSize({ width, height });
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
+        await page.evaluate(applyTheme, colorScheme);
         await waitForTransitions(app);
         await page.screenshot({ path: `screenshots/${name}.${width}.${colorScheme}.png` });
       }

@@ -12,8 +12,18 @@ function createAppDriver(page: Page) {
   const getLabelled = (label: string | RegExp) =>
     page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
 
+  /** Waits out finite CSS animations. A click would scroll a sheet that is still sliding in out of position. */
+  const waitForAnimations = () =>
+    page.evaluate(async () => {
+      const finiteAnimations = document
+        .getAnimations()
+        .filter(({ effect }) => effect?.getTiming().iterations === 1);
+      await Promise.allSettled(finiteAnimations.map(({ finished }) => finished));
+    });
+
   return {
     page,
+    waitForAnimations,
     getText,
     getLabelled,
 
@@ -31,6 +41,7 @@ function createAppDriver(page: Page) {
     async pressButton(name: string | RegExp) {
       const roles = ['button', 'tab', 'radio', 'switch', 'link'] as const;
       const controls = roles.map((role) => page.getByRole(role, { name, exact: true }));
+      await waitForAnimations();
       await controls
         .reduce((union, control) => union.or(control))
         .filter({ visible: true })
@@ -38,7 +49,11 @@ function createAppDriver(page: Page) {
         .click();
     },
 
-    fillField: (label: string, text: string) => getLabelled(label).fill(text),
+    async fillField(label: string, text: string) {
+      await getLabelled(label).waitFor();
+      await waitForAnimations();
+      await getLabelled(label).fill(text);
+    },
 
     waitForText: (text: string | RegExp) => expect(getText(text)).toBeVisible(),
 

@@ -17,7 +17,8 @@ export function loadScenes() {
   });
 }
 
-/** Waits out the transitions of sheets, toasts and segmented controls, which signal no completion. */
-export function waitForTransitions(app: AppDriver): Promise<void> {
-  return app.page.waitForTimeout(600);
+/** Waits out sheets, and also toasts and segmented controls, whose scripted animations signal no completion. */
+export async function waitForTransitions(app: AppDriver): Promise<void> {
+  await app.page.waitForTimeout(400);
+  await app.waitForAnimations();
 }
