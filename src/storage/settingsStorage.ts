@@ -11,3 +11,7 @@ export function readSettings(records: RecordStorage): Promise<Settings | null> {
 export function writeSettings(records: RecordStorage, settings: Settings): Promise<void> {
   return records.writeRecord(SETTINGS_KEY, SETTINGS_FORMAT, settings);
 }
+
+export function hasSettings(records: RecordStorage): Promise<boolean> {
+  return records.hasRecord(SETTINGS_KEY);
+}
