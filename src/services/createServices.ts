@@ -37,7 +37,6 @@ export function createServices(platform: Platform) {
   const account = createAccountService({ platform, records, settings, entitlement });
   const walks = createWalkService({ platform, records });
   const purchases = createPurchaseService({ platform, records, entitlement });
-  const compass = createCompassService({ platform });
   const postcode = createPostcodeService({ platform });
   const position = createPositionService({ platform });
   const distress = createDistressService({ platform });
@@ -46,6 +45,7 @@ export function createServices(platform: Platform) {
   const plans = createPlanService({ platform, records, entitlement, recording, walks });
   const reminders = createReminderService({ platform, entitlement, plans, recording, settings });
   const photos = createPhotoService({ platform, records });
+  const compass = createCompassService({ platform, pin, plans, recording });
   const routes = createRouteService({ records, plans });
   const backup = createBackupService({ platform, records, plans, settings, walks });
   const offlineMaps = createOfflineMapService({ platform });

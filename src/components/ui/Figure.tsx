@@ -5,7 +5,7 @@ import { FIGURE_SIZES, type FigureSize, FONTS, getMaxFontScale } from '../../the
 
 type Props = Omit<TextProps, 'children'> & { value: string; size?: FigureSize; color?: ColorToken };
 
-const TRAILING_UNIT_PATTERN = /(?= [a-z/]+$)/;
+const TRAILING_UNIT_PATTERN = /(?= (?:[a-z/]+|[KMG]B)$)/;
 
 /** Shows a formatted value in DM Mono. From size 'small' up, a trailing unit ("16.6 km") is set smaller. */
 export function Figure({ value, size = 'small', color = 'textPrimary', style, ...textProps }: Props) {
