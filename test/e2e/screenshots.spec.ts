@@ -14,8 +14,8 @@ function applyTheme(theme: 'light' | 'dark'): void {
 for (const [name, openScene] of loadScenes()) {
   test(name, async ({ app, page }) => {
     const devTools = await page.context().newCDPSession(page);
-    await page.addStyleTag({ content: '#dev-menu-handle { display: none; }' });
     await openScene(app);
+    await page.addStyleTag({ content: '#dev-menu-handle { display: none; }' });
 
     for (const { width, height, insets } of PHONES) {
       await page.setViewportSize({ width, height });
