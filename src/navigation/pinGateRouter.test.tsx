@@ -1,0 +1,135 @@
+import { screen } from '@testing-library/react-native';
+import { buildPlan } from '../../test/support/buildPlan';
+import { listRenderedTexts } from '../../test/support/listRenderedTexts';
+import { enterPin, enterWrongPin, returnFromBackground, storePin, TEST_PIN } from '../../test/support/pin';
+import { storePlans } from '../../test/support/plans';
+import { pressAndroidBack, pressButton, renderApp, runAndFlush } from '../../test/support/renderApp';
+import { buildSummitFix } from '../../test/support/summitFix';
+import { feedFixes, simulateLevelWalk, storeWalk } from '../../test/support/walks';
+
+const FIVE_MINUTES_MS = 5 * 60_000;
+const PRIVATE_TEXT_PATTERN = /Catbells|Helvellyn|\bSam\b|900123/;
+
+const getHeading = (name: string) => screen.getByRole('heading', { name });
+const listPrivateTexts = () => listRenderedTexts().filter((text) => PRIVATE_TEXT_PATTERN.test(text));
+
+async function pressButtons(names: (string | RegExp)[]) {
+  for (const name of names) await pressButton(name);
+}
+
+async function renderGate() {
+  const platform = await storePin(
+    await storePlans(buildPlan({ destinationCoordinate: { lat: 54.527, lon: -3.016 } })),
+  );
+  await storeWalk(platform, { title: 'Catbells' });
+  return renderApp(platform);
+}
+
+/** Unlocks, presses `buttonNames`, and leaves the app in the background until it locks. */
+async function lockAfterPressing(buttonNames: (string | RegExp)[]) {
+  const app = await renderGate();
+  await enterPin(TEST_PIN);
+  await pressButtons(buttonNames);
+  await returnFromBackground(app.platform, FIVE_MINUTES_MS);
+  return app;
+}
+
+describe.each([
+  ['Where am I', []],
+  ['What to say', ['What to say']],
+  ['Distress signal', ['Distress signal']],
+  ['Compass', ['Compass']],
+  ['Hypothermia', ['First aid', /^Hypothermia/]],
+])('the emergency path to %s', (heading, buttonNames) => {
+  test('is open during a lockout', async () => {
+    await renderGate();
+    await enterWrongPin(5);
+
+    await pressButtons(['Emergency, no PIN needed', ...buttonNames]);
+
+    expect(getHeading(heading)).toBeVisible();
+  });
+
+  test('mounts no stored walk, plan or contact', async () => {
+    await lockAfterPressing([]);
+
+    await pressButtons(['Emergency, no PIN needed', ...buttonNames]);
+
+    expect(listPrivateTexts()).toEqual([]);
+  });
+});
+
+test('the emergency path shows the position', async () => {
+  const { platform } = await renderGate();
+  await pressButton('Emergency, no PIN needed');
+
+  await runAndFlush(() => feedFixes(platform, [buildSummitFix()]));
+
+  expect(screen.getByText('NY 215 072')).toBeVisible();
+});
+
+test.each([
+  [['Back']],
+  [['Compass', 'Back']],
+  [['Distress signal', 'Stop', 'Back']],
+  [['First aid', /^Hypothermia/, 'Back', 'Back']],
+])('leaving the emergency path by %p meets the gate', async (buttonNames) => {
+  await renderGate();
+
+  await pressButtons(['Emergency, no PIN needed', ...buttonNames]);
+
+  expect(getHeading('Enter your PIN')).toBeVisible();
+});
+
+test("leaving the emergency path by Android's Back meets the gate", async () => {
+  await renderGate();
+  await pressButton('Emergency, no PIN needed');
+
+  await pressAndroidBack();
+
+  expect(getHeading('Enter your PIN')).toBeVisible();
+});
+
+test('locking unmounts an open sheet with its screen', async () => {
+  await lockAfterPressing([/^Catbells/, /^Rename/]);
+
+  expect(screen.queryByDisplayValue('Catbells', { includeHiddenElements: true })).toBeNull();
+  expect(listPrivateTexts()).toEqual([]);
+});
+
+describe('when the app locks on Tracking', () => {
+  test('the screen stays usable', async () => {
+    await lockAfterPressing(['Start walk']);
+
+    await pressButton('Pause');
+
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeVisible();
+  });
+
+  test('minimising it meets the gate', async () => {
+    await lockAfterPressing(['Start walk']);
+
+    await pressButton(/^Minimise/);
+
+    expect(getHeading('Enter your PIN')).toBeVisible();
+  });
+
+  test('SOS shows no plan or contact', async () => {
+    await lockAfterPressing(['Start walk']);
+
+    await pressButton(/^SOS/);
+
+    expect(listPrivateTexts()).toEqual([]);
+  });
+
+  test('recording goes on behind the gate', async () => {
+    const { platform } = await lockAfterPressing(['Start walk', /^Minimise/]);
+
+    await runAndFlush(() =>
+      feedFixes(platform, simulateLevelWalk(2000, { timestampMs: platform.clock.getNowMs() })),
+    );
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByLabelText('Distance: 2.0 km')).toBeVisible();
+  });
+});
