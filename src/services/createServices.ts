@@ -17,6 +17,8 @@ import { createPostcodeService } from './postcodeService';
 import { createPurchaseService } from './purchaseService';
 import { createRecordingService } from './recording/recordingService';
 import { createReminderService } from './reminders/reminderService';
+import { createGuidanceService } from './routes/guidanceService';
+import { createRouteImportService } from './routes/routeImportService';
 import { createRouteService } from './routes/routeService';
 import { createSettingsService } from './settingsService';
 import { createWalkService } from './walkService';
@@ -49,6 +51,8 @@ export function createServices(platform: Platform) {
   const routes = createRouteService({ records, plans });
   const backup = createBackupService({ platform, records, plans, settings, walks });
   const offlineMaps = createOfflineMapService({ platform });
+  const routeImport = createRouteImportService({ platform });
+  const guidance = createGuidanceService({ platform, records, recording, routes, settings });
 
   return {
     platform,
@@ -72,6 +76,8 @@ export function createServices(platform: Platform) {
     routes,
     backup,
     offlineMaps,
+    routeImport,
+    guidance,
   };
 }
 
