@@ -1,7 +1,12 @@
+import { showToast } from '../../src/components/ui';
+import { offsetCoordinate } from '../../src/domain/geo/distance';
+import { formatDegrees } from '../../src/domain/position/positionText';
 import type { SensorConditions } from '../../test/support/simulateMotionSample';
 import type { DevContext, DevControl } from '../menu/devControl';
 
-export function createCompassControls({ platform }: DevContext): DevControl[] {
+const WAYPOINT_BEARING_DEG = 225;
+
+export function createCompassControls({ platform, services }: DevContext): DevControl[] {
   const { geocoder, motionSensors } = platform;
 
   function setConditions(changes: Partial<SensorConditions>) {
@@ -12,6 +17,18 @@ export function createCompassControls({ platform }: DevContext): DevControl[] {
     };
   }
 
+  function setWaypointAt(distanceM: number) {
+    const fix = services.position.store.getState().bestFix;
+    if (!fix) return showToast({ tone: 'info', message: 'Open the compass and wait for a fix first.' });
+    const coordinate = offsetCoordinate(fix, distanceM, WAYPOINT_BEARING_DEG);
+    services.compass.setWaypoint({
+      ...coordinate,
+      id: 'typed',
+      type: 'typed',
+      text: formatDegrees(coordinate),
+    });
+  }
+
   return [
     {
       label: 'Heading',
@@ -20,6 +37,14 @@ export function createCompassControls({ platform }: DevContext): DevControl[] {
         'Left 20°': () => (motionSensors.conditions.magneticHeadingDeg -= 20),
         'Right 20°': () => (motionSensors.conditions.magneticHeadingDeg += 20),
         'Right 90°': () => (motionSensors.conditions.magneticHeadingDeg += 90),
+      },
+    },
+    {
+      label: 'Compass target',
+      actions: {
+        '3 km away': () => setWaypointAt(3000),
+        '60 m away': () => setWaypointAt(60),
+        '5 m away': () => setWaypointAt(5),
       },
     },
     {

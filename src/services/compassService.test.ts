@@ -1,5 +1,5 @@
 import { createFakePlatform } from '../../test/fakes/createFakePlatform';
-import { createCompassService } from './compassService';
+import { createServices } from './createServices';
 
 /** Long enough for the smoothed heading to converge. */
 const SETTLING_TIME_MS = 2000;
@@ -9,7 +9,7 @@ beforeEach(() => jest.useFakeTimers());
 /** Points the phone at each of `headingsDeg` in turn, with a target of 90°, and returns the haptics played. */
 async function recordHaptics(headingsDeg: number[], fieldUt?: number) {
   const platform = createFakePlatform();
-  const compass = createCompassService({ platform });
+  const compass = createServices(platform).compass;
   compass.setTarget(90);
   const unsubscribe = compass.watchHeading();
   for (const magneticHeadingDeg of headingsDeg) {
@@ -41,7 +41,7 @@ test('plays no haptic during interference', async () => {
 });
 
 test('discards the reading when the sensors stop', async () => {
-  const compass = createCompassService({ platform: createFakePlatform() });
+  const compass = createServices(createFakePlatform()).compass;
   const unsubscribe = compass.watchHeading();
   await jest.advanceTimersByTimeAsync(SETTLING_TIME_MS);
 

@@ -1,10 +1,23 @@
 import { getTurnDeg, isOnBearing } from '../domain/compass/bearings';
 import { createHeadingFilter } from '../domain/compass/headingFilter';
+import { getLeg } from '../domain/compass/leg';
 import { getLocalField, UNKNOWN_LOCAL_FIELD } from '../domain/compass/localField';
-import type { Coordinate } from '../domain/geo/coordinate';
+import { listWaypoints, type Waypoint } from '../domain/compass/waypoints';
+import { isPlanCurrent } from '../domain/plans/planStatus';
+import type { LocationFix } from '../domain/track/locationFix';
 import type { Platform } from '../platform/platform';
 import type { Unsubscribe } from '../platform/unsubscribe';
-import { type CompassState, createCompassStore } from '../store/compassStore';
+import { type CompassState, createCompassStore, NO_TARGET } from '../store/compassStore';
+import type { createPinService } from './pinService';
+import type { PlanService } from './planService';
+import type { RecordingService } from './recording/recordingService';
+
+type Dependencies = {
+  platform: Platform;
+  pin: ReturnType<typeof createPinService>;
+  plans: PlanService;
+  recording: RecordingService;
+};
 
 /** The haptic plays again only after a deviation above this, so jitter at the tolerance does not repeat it. */
 const HAPTIC_RESET_DEG = 15;
@@ -15,11 +28,57 @@ export function selectTurnDeg({ reading, targetDeg }: CompassState): number | nu
   return getTurnDeg(reading.headingDeg, targetDeg);
 }
 
-export function createCompassService({ platform }: { platform: Platform }) {
+export function selectHasTarget({ targetDeg, waypoint }: CompassState): boolean {
+  return targetDeg !== null || waypoint !== null;
+}
+
+export function createCompassService({ platform, pin, plans, recording }: Dependencies) {
   const { clock, haptics, motionSensors } = platform;
   const store = createCompassStore();
   let localField = UNKNOWN_LOCAL_FIELD;
   let hasPlayedHaptic = false;
+  let latestFix: LocationFix | null = null;
+  /** Unlike the store's `waypoint`, this is kept while the lock hides it. */
+  let selectedWaypoint: Waypoint | null = null;
+
+  function publishWaypoint(waypoint: Waypoint): void {
+    const hasArrived = store.getState().leg?.status === 'arrived';
+    const { northReference } = localField;
+    const leg = latestFix && getLeg(latestFix, waypoint, { northReference, hasArrived });
+    const targetDeg = leg?.status === 'approaching' ? leg.bearingDeg : null;
+    store.setState({ waypoint, leg, targetDeg, isTargetHidden: false });
+  }
+
+  function resetTarget(waypoint: Waypoint | null): void {
+    selectedWaypoint = waypoint;
+    hasPlayedHaptic = false;
+    store.setState(NO_TARGET);
+  }
+
+  function listAvailableWaypoints(isLocked: boolean): Waypoint[] {
+    const current = recording.store.getState().recording;
+    const context = plans.getContext();
+    return listWaypoints({
+      walk: current && { id: current.walk.id, start: current.track.route[0], marks: current.marks },
+      plans: plans.store.getState().plans.filter((plan) => isPlanCurrent(plan, context)),
+      isLocked,
+    });
+  }
+
+  /** Makes the selected waypoint follow its source: it moves, is hidden or is cleared with it. */
+  function refreshWaypoints(): void {
+    const { isLocked } = pin.store.getState();
+    const availableWaypoints = listAvailableWaypoints(isLocked);
+    store.setState({ availableWaypoints });
+    if (!selectedWaypoint) return;
+
+    const { id, type } = selectedWaypoint;
+    const waypoint =
+      type === 'typed' ? selectedWaypoint : availableWaypoints.find((candidate) => candidate.id === id);
+    if (waypoint) publishWaypoint(waypoint);
+    else if (isLocked && type === 'plan') store.setState({ ...NO_TARGET, isTargetHidden: true });
+    else resetTarget(null);
+  }
 
   function updateHaptic(): void {
     const turnDeg = selectTurnDeg(store.getState());
@@ -34,6 +93,8 @@ export function createCompassService({ platform }: { platform: Platform }) {
     // A failed check does not show that the sensors are missing.
     store.setState({ hasSensors: await motionSensors.isAvailable().catch(() => true) });
   }
+
+  for (const source of [pin, plans, recording]) source.store.subscribe(refreshWaypoints);
 
   return {
     store,
@@ -52,14 +113,23 @@ export function createCompassService({ platform }: { platform: Platform }) {
       };
     },
 
-    /** Sets the position that decides the north reference of later readings. */
-    setPosition(coordinate: Coordinate | null): void {
-      localField = coordinate ? getLocalField(coordinate, clock.getNowMs()) : UNKNOWN_LOCAL_FIELD;
+    /** Sets the position that decides the north reference of later readings, and the start of `leg`. */
+    setPosition(fix: LocationFix | null): void {
+      latestFix = fix;
+      localField = fix ? getLocalField(fix, clock.getNowMs()) : UNKNOWN_LOCAL_FIELD;
+      refreshWaypoints();
     },
 
+    /** Sets a fixed bearing, or clears any target when `targetDeg` is null. */
     setTarget(targetDeg: number | null): void {
-      hasPlayedHaptic = false;
+      resetTarget(null);
       store.setState({ targetDeg });
+    },
+
+    /** Sets a target whose bearing follows the position. */
+    setWaypoint(waypoint: Waypoint): void {
+      resetTarget(waypoint);
+      refreshWaypoints();
     },
   };
 }

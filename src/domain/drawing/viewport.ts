@@ -2,13 +2,11 @@
 // It costs a few multiplications a vertex, and is within 2 px of the National Grid over a day's walk.
 import { getAngleDifferenceDeg, toRadians } from '../geo/angles';
 import type { Coordinate } from '../geo/coordinate';
-import { EARTH_RADIUS_M } from '../geo/distance';
+import { METRES_PER_LAT_DEGREE } from '../geo/distance';
 import { isInGreatBritain } from '../geo/greatBritain';
 import { getGridConvergenceDeg, type GridPoint, toGridPoint } from '../geo/nationalGrid';
 import { type Bounds, getBoundsCenter } from './bounds';
 import type { Point, Rectangle } from './geometry';
-
-const METRES_PER_LAT_DEGREE = toRadians(EARTH_RADIUS_M);
 
 export type Viewport = {
   metresPerPixel: number;

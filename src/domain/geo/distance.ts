@@ -5,6 +5,8 @@ import type { Coordinate } from './coordinate';
 /** IUGG mean radius. */
 export const EARTH_RADIUS_M = 6_371_008.8;
 
+export const METRES_PER_LAT_DEGREE = toRadians(EARTH_RADIUS_M);
+
 /** Returns the horizontal distance by the haversine formula. */
 export function getDistanceM(from: Coordinate, to: Coordinate): number {
   const fromLatRad = toRadians(from.lat);

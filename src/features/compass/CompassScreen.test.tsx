@@ -85,7 +85,7 @@ describe('target', () => {
 
   test('takes the current heading', async () => {
     await openCompassOnSummit();
-    await pressButton('Set a target bearing');
+    await pressButton('Set a target');
 
     await pressButton('Use my heading, 247°');
 

@@ -13,6 +13,7 @@ import { PositionCorners } from './components/PositionCorners';
 import { PostcodeRow } from './components/PostcodeRow';
 import { TargetSheet } from './components/TargetSheet';
 import { TurnPrompt } from './components/TurnPrompt';
+import { WaypointCard } from './components/WaypointCard';
 import { useCompass } from './useCompass';
 
 export function CompassScreen() {
@@ -46,10 +47,13 @@ type PanelProps = { access: LocationAccess; position: Position | null };
 
 function CompassPanel({ access, position }: PanelProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const waypoint = useCompass((state) => state.waypoint);
+  const openSheet = () => setIsSheetOpen(true);
   return (
     <>
       <PositionCorners position={position} dial={<CompassDial />} />
-      <TurnPrompt onSetTarget={() => setIsSheetOpen(true)} />
+      <TurnPrompt isFixOld={position?.isOld ?? false} onSetTarget={openSheet} />
+      {waypoint && <WaypointCard waypoint={waypoint} onPress={openSheet} />}
       <LocationAccessMessage isCompact access={access} />
       {position === null && hasPreciseAccess(access) && (
         <Notice
@@ -59,8 +63,8 @@ function CompassPanel({ access, position }: PanelProps) {
           message="They match your map once GPS finds you. A clear view of the sky helps."
         />
       )}
-      <BearingTiles onEditTarget={() => setIsSheetOpen(true)} />
-      {isSheetOpen && <TargetSheet onClose={() => setIsSheetOpen(false)} />}
+      <BearingTiles onEditTarget={openSheet} />
+      {isSheetOpen && <TargetSheet origin={position?.fix ?? null} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { roundBearing } from '../../domain/compass/bearings';
 import { useServices } from '../../hooks/useServices';
 import type { CompassState } from '../../store/compassStore';
 
-/** The state changes with every sensor sample, so `selector` must return a coarser, primitive value. */
+/** The state changes with every sensor sample, so `selector` must return a value that changes less often. */
 export function useCompass<Value>(selector: (state: CompassState) => Value): Value {
   return useStore(useServices().compass.store, selector);
 }

@@ -17,7 +17,7 @@ import { groupWalksByMonth } from '../../domain/walks/walkHistory';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/layout';
-import { ReadFailureCard } from './components/ReadFailureCard';
+import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
 import { WalkRow } from './components/WalkRow';
 import { YearTotalsCard } from './components/YearTotalsCard';
 import { GpxImportSheet } from './gpx/GpxImportSheet';

@@ -10,7 +10,7 @@ async function openCompass(app: AppDriver) {
 
 async function submitTarget(app: AppDriver, text: string) {
   await openCompass(app);
-  await app.pressButton('Set a target bearing');
+  await app.pressButton('Set a target');
   await waitForTransitions(app);
   await app.fillField('Bearing in degrees', text);
   await app.pressButton('Set target');

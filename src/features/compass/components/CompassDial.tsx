@@ -14,16 +14,19 @@ import { TargetMarker, TurnArc } from './TargetMarker';
 
 /** The height of the title, the corner figures, the turn prompt and the tab bar. */
 const RESERVED_HEIGHT = 270;
+/** The height of WaypointCard and its gap. */
+const WAYPOINT_CARD_HEIGHT = 70;
 /** Below this size the heading does not fit in the hub. */
 const MIN_DIAL_SIZE = 270;
 
 const INDEX_MARK_PATH = `M0 ${-CARD_RADIUS + 4} l-10 -20 h20 Z`;
 
-/** Returns the largest size at which the whole dial and the turn prompt are visible without scrolling. */
+/** Returns the largest size at which the dial, the turn prompt and any waypoint show without scrolling. */
 function useDialSize(): number {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const waypointHeight = useCompass((state) => (state.waypoint ? WAYPOINT_CARD_HEIGHT : 0));
+  const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT - waypointHeight;
   return Math.max(MIN_DIAL_SIZE, Math.min(DIAL_SIZE, width - 2 * SPACING.gutter, availableHeight));
 }
 

@@ -1,89 +1,77 @@
 import { useState } from 'react';
-import { Button, Sheet, TextField, useSheet } from '../../../components/ui';
-import { formatBearing, parseBearing } from '../../../domain/compass/bearings';
-import type { NorthReference } from '../../../domain/compass/localField';
+import { Button, SegmentedPicker, type SegmentOption, Sheet, useSheet } from '../../../components/ui';
+import type { Waypoint } from '../../../domain/compass/waypoints';
+import type { Coordinate } from '../../../domain/geo/coordinate';
 import { useServices } from '../../../hooks/useServices';
-import { useCompass, useHeadingDeg } from '../useCompass';
+import { selectHasTarget } from '../../../services/compassService';
+import type { CompassState } from '../../../store/compassStore';
+import { useCompass } from '../useCompass';
+import { BearingForm } from './BearingForm';
+import { GridReferenceForm } from './GridReferenceForm';
+import { WaypointList } from './WaypointList';
 
-const NORTH_EXPLANATIONS: Record<NorthReference, string> = {
-  grid: 'Use the grid bearing straight from your map. Magnetic variation is already allowed for.',
-  true: 'Outside Great Britain, bearings are from true north. Magnetic variation is already allowed for.',
-  magnetic: 'Until your position is known, bearings are from magnetic north.',
-};
+type TargetMode = 'bearing' | 'waypoint' | 'gridReference';
 
-export function TargetSheet({ onClose }: { onClose: () => void }) {
-  const { setTarget } = useServices().compass;
+/** Both texts are kept here, so that they survive a change of `mode`. */
+type TargetDraft = { mode: TargetMode; bearingText: string; positionText: string };
+
+const MODE_OPTIONS: SegmentOption<TargetMode>[] = [
+  { value: 'bearing', label: 'Bearing' },
+  { value: 'waypoint', label: 'Place' },
+  { value: 'gridReference', label: 'Grid ref' },
+];
+
+function buildDraft({ waypoint, targetDeg, availableWaypoints }: CompassState): TargetDraft {
+  const emptyTexts = { bearingText: '', positionText: '' };
+  if (waypoint?.type === 'typed')
+    return { ...emptyTexts, mode: 'gridReference', positionText: waypoint.text };
+  if (!waypoint && targetDeg !== null)
+    return { ...emptyTexts, mode: 'bearing', bearingText: String(targetDeg) };
+  return { ...emptyTexts, mode: availableWaypoints.length > 0 ? 'waypoint' : 'bearing' };
+}
+
+export function TargetSheet({ origin, onClose }: { origin: Coordinate | null; onClose: () => void }) {
+  const { compass } = useServices();
   const sheet = useSheet(onClose);
-  const targetDeg = useCompass((state) => state.targetDeg);
-  const northReference = useCompass((state) => state.reading?.northReference);
+  const hasTarget = useCompass(selectHasTarget);
+  const [draft, setDraft] = useState(() => buildDraft(compass.store.getState()));
 
-  async function applyTarget(nextTargetDeg: number | null) {
-    if (await sheet.close()) setTarget(nextTargetDeg);
+  async function applyBearing(targetDeg: number | null) {
+    if (await sheet.close()) compass.setTarget(targetDeg);
+  }
+
+  async function applyWaypoint(waypoint: Waypoint) {
+    if (await sheet.close()) compass.setWaypoint(waypoint);
   }
 
   return (
-    <Sheet
-      controller={sheet}
-      title="Target bearing"
-      message={northReference && NORTH_EXPLANATIONS[northReference]}
-    >
-      <BearingForm initialDeg={targetDeg} onSubmit={applyTarget} />
-      <CurrentHeadingButton onSelect={applyTarget} />
-      {targetDeg === null ? (
-        <Button isCompact label="Cancel" variant="link" onPress={sheet.close} />
+    <Sheet controller={sheet} title="Target">
+      <SegmentedPicker
+        accessibilityLabel="Kind of target"
+        options={MODE_OPTIONS}
+        value={draft.mode}
+        onChange={(mode) => setDraft({ ...draft, mode })}
+      />
+      {draft.mode === 'bearing' && (
+        <BearingForm
+          text={draft.bearingText}
+          onChangeText={(bearingText) => setDraft({ ...draft, bearingText })}
+          onSubmit={applyBearing}
+        />
+      )}
+      {draft.mode === 'waypoint' && <WaypointList origin={origin} onSelect={applyWaypoint} />}
+      {draft.mode === 'gridReference' && (
+        <GridReferenceForm
+          text={draft.positionText}
+          onChangeText={(positionText) => setDraft({ ...draft, positionText })}
+          onSubmit={applyWaypoint}
+        />
+      )}
+      {hasTarget ? (
+        <Button isCompact label="Clear target" variant="link" onPress={() => applyBearing(null)} />
       ) : (
-        <Button isCompact label="Clear target" variant="link" onPress={() => applyTarget(null)} />
+        <Button isCompact label="Cancel" variant="link" onPress={sheet.close} />
       )}
     </Sheet>
-  );
-}
-
-type FormProps = { initialDeg: number | null; onSubmit: (bearingDeg: number) => void };
-
-function BearingForm({ initialDeg, onSubmit }: FormProps) {
-  const [text, setText] = useState(String(initialDeg ?? ''));
-  const [isInvalid, setIsInvalid] = useState(false);
-
-  function changeText(nextText: string) {
-    setText(nextText);
-    setIsInvalid(false);
-  }
-
-  function submitText() {
-    const bearingDeg = parseBearing(text);
-    if (bearingDeg === null) setIsInvalid(true);
-    else onSubmit(bearingDeg);
-  }
-
-  return (
-    <>
-      <TextField
-        autoFocus
-        selectTextOnFocus
-        label="Bearing in degrees"
-        placeholder="0 to 359"
-        inputMode="numeric"
-        value={text}
-        error={isInvalid ? 'Enter a whole number from 0 to 359.' : null}
-        onChangeText={changeText}
-        onSubmitEditing={submitText}
-      />
-      <Button label="Set target" onPress={submitText} />
-    </>
-  );
-}
-
-/** Takes a bearing on whatever the phone points at. */
-function CurrentHeadingButton({ onSelect }: { onSelect: (headingDeg: number) => void }) {
-  const headingDeg = useHeadingDeg();
-  const isReliable = useCompass((state) => state.reading?.quality === 'reliable');
-  if (headingDeg === null) return null;
-  return (
-    <Button
-      label={isReliable ? `Use my heading, ${formatBearing(headingDeg)}` : 'Use my heading'}
-      variant="outline"
-      isDisabled={!isReliable}
-      onPress={() => onSelect(headingDeg)}
-    />
   );
 }

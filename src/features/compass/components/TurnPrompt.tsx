@@ -1,37 +1,68 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Icon, type IconName, Notice } from '../../../components/ui';
 import { formatTurn, isOnBearing } from '../../../domain/compass/bearings';
-import { selectTurnDeg } from '../../../services/compassService';
+import { selectHasTarget, selectTurnDeg } from '../../../services/compassService';
+import type { CompassState } from '../../../store/compassStore';
 import { RADII, TOUCH_TARGETS } from '../../../theme/layout';
 import type { Palette } from '../../../theme/palettes';
 import { useThemedStyles } from '../../../theme/ThemeContext';
 import { useCompass } from '../useCompass';
 
-/** Says which way to turn, or what stands in the way of saying so. */
-export function TurnPrompt({ onSetTarget }: { onSetTarget: () => void }) {
-  const quality = useCompass((state) => state.reading?.quality);
-  const hasTarget = useCompass((state) => state.targetDeg !== null);
+const PROBLEM_NOTICES = {
+  interference: {
+    icon: 'magnet',
+    title: 'Magnetic interference',
+    message: 'Move away from metal and magnets, then wave the phone in a figure of eight.',
+  },
+  tilted: {
+    icon: 'phone-portrait-outline',
+    title: 'Hold the phone flat',
+    message: 'Point its top edge the way you’re facing.',
+  },
+  hiddenTarget: {
+    tone: 'accent',
+    icon: 'lock-closed',
+    title: 'Your target is hidden',
+    message: 'Unlock Fellmark, or set another below.',
+  },
+  noFix: {
+    tone: 'accent',
+    icon: 'locate',
+    title: 'No bearing yet',
+    message: 'It needs your position first.',
+  },
+  oldFix: {
+    icon: 'time-outline',
+    title: 'This bearing may be out of date',
+    message: 'Wait for a new fix before you follow it.',
+  },
+  uncertain: {
+    icon: 'locate',
+    title: 'Too close for this GPS signal',
+    message: 'Your target could be in any direction.',
+  },
+} as const;
 
-  if (quality === 'interference') {
-    return (
-      <Notice
-        icon="magnet"
-        title="Magnetic interference"
-        message="Move away from metal and magnets, then wave the phone in a figure of eight."
-      />
-    );
-  }
-  if (quality === 'tilted') {
-    return (
-      <Notice
-        icon="phone-portrait-outline"
-        title="Hold the phone flat"
-        message="Point its top edge the way you’re facing."
-      />
-    );
-  }
-  if (!hasTarget) return <Button label="Set a target bearing" icon="navigate" onPress={onSetTarget} />;
-  return <TurnBanner />;
+function selectProblem(state: CompassState, isFixOld: boolean): keyof typeof PROBLEM_NOTICES | null {
+  const { reading, isTargetHidden, waypoint, leg } = state;
+  // An arrival does not depend on the heading.
+  if (reading && reading.quality !== 'reliable' && leg?.status !== 'arrived') return reading.quality;
+  if (isTargetHidden) return 'hiddenTarget';
+  if (!waypoint) return null;
+  if (!leg) return 'noFix';
+  if (isFixOld) return 'oldFix';
+  return leg.status === 'uncertain' ? 'uncertain' : null;
+}
+
+/** Says which way to turn, or what stands in the way of saying so. */
+export function TurnPrompt({ isFixOld, onSetTarget }: { isFixOld: boolean; onSetTarget: () => void }) {
+  const problem = useCompass((state) => selectProblem(state, isFixOld));
+  const hasTarget = useCompass(selectHasTarget);
+  const hasArrived = useCompass((state) => state.leg?.status === 'arrived');
+
+  if (problem) return <Notice {...PROBLEM_NOTICES[problem]} />;
+  if (!hasTarget) return <Button label="Set a target" icon="navigate" onPress={onSetTarget} />;
+  return hasArrived ? <Banner isFilled icon="flag" text="You’ve arrived" /> : <TurnBanner />;
 }
 
 function getTurnIcon(turnDeg: number): IconName {
@@ -44,13 +75,17 @@ function TurnBanner() {
   const turnDeg = useCompass(selectTurnDeg);
   // The empty banner keeps the layout steady until the first sample.
   if (turnDeg === null) return <View style={styles.banner} />;
+  return <Banner isFilled={isOnBearing(turnDeg)} icon={getTurnIcon(turnDeg)} text={formatTurn(turnDeg)} />;
+}
 
-  const color = isOnBearing(turnDeg) ? 'onFill' : 'accent';
+function Banner({ icon, text, isFilled }: { icon: IconName; text: string; isFilled: boolean }) {
+  const styles = useThemedStyles(createStyles);
+  const color = isFilled ? 'onFill' : 'accent';
   return (
-    <View style={[styles.banner, isOnBearing(turnDeg) && styles.onBearing]}>
-      <Icon name={getTurnIcon(turnDeg)} size={26} color={color} />
+    <View style={[styles.banner, isFilled && styles.filled]}>
+      <Icon name={icon} size={26} color={color} />
       <AppText variant="headline" color={color} style={styles.text}>
-        {formatTurn(turnDeg)}
+        {text}
       </AppText>
     </View>
   );
@@ -68,6 +103,6 @@ const createStyles = (colors: Palette) =>
       borderRadius: RADII.card,
       backgroundColor: colors.accentTint,
     },
-    onBearing: { backgroundColor: colors.accentFill },
+    filled: { backgroundColor: colors.accentFill },
     text: { flexShrink: 1 },
   });

@@ -5,6 +5,7 @@ import type { MapCamera, MapViewProps } from '../../maps';
 import { buildCameraStop } from './buildCameraStop';
 import type { Mapbox } from './loadMapbox';
 import { MapboxLines } from './MapboxLines';
+import { getStyleUrl } from './mapStyle';
 import { toPosition } from './toPosition';
 
 const GREAT_BRITAIN_CAMERA: MapCamera = { type: 'fit', bounds: { south: 50, west: -7, north: 59, east: 2 } };
@@ -15,7 +16,7 @@ const LOGO_HEIGHT = 30;
 export function MapboxMap(props: MapViewProps & { mapbox: Mapbox }) {
   const { mapbox, lines, markers, casingColor, camera, insets, distanceUnit } = props;
   const { onStyleLoadedChange, onGesture, onPressCoordinate } = props;
-  const { Camera, MapView, MarkerView, StyleURL } = mapbox;
+  const { Camera, MapView, MarkerView } = mapbox;
   const isMotionReduced = useReducedMotion();
   const [initialCameraStop] = useState(() => buildCameraStop(camera ?? GREAT_BRITAIN_CAMERA, insets));
   const ornamentBottom = insets.bottom + ORNAMENT_MARGIN;
@@ -31,7 +32,7 @@ export function MapboxMap(props: MapViewProps & { mapbox: Mapbox }) {
     <MapView
       testID="mapbox-map"
       style={StyleSheet.absoluteFill}
-      styleURL={StyleURL.Outdoors}
+      styleURL={getStyleUrl(mapbox)}
       projection="mercator"
       // A SurfaceView ignores clipping and screen transitions on Android.
       surfaceView={false}

@@ -7,5 +7,5 @@ import { createMapboxLoader } from './loadMapbox';
 export function createMapboxCapabilities(accessToken: string | undefined, lifecycle: AppLifecycle) {
   if (!accessToken) return { maps: null, offlineMaps: null };
   const loadMapbox = createMapboxLoader(accessToken);
-  return { maps: createMapboxMaps(accessToken, lifecycle), offlineMaps: createMapboxOfflineMaps(loadMapbox) };
+  return { maps: createMapboxMaps(loadMapbox, lifecycle), offlineMaps: createMapboxOfflineMaps(loadMapbox) };
 }

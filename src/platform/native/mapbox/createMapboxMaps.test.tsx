@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules, Platform, Text } from 'react-native';
 import { createFakeAppLifecycle } from '../../../../test/fakes/fakeAppLifecycle';
 import type { MapViewProps } from '../../maps';
-import { createMapboxMaps } from './createMapboxMaps';
+import { createMapboxCapabilities } from './createMapboxCapabilities';
 import type { Mapbox } from './loadMapbox';
 
 // The library's own JavaScript runs, on its published mocks of the native modules.
@@ -32,7 +32,7 @@ function buildProps(overrides?: Partial<MapViewProps>): MapViewProps {
 
 async function mountMap(props = buildProps()) {
   const lifecycle = createFakeAppLifecycle();
-  const { MapView } = createMapboxMaps(ACCESS_TOKEN, lifecycle)!;
+  const { MapView } = createMapboxCapabilities(ACCESS_TOKEN, lifecycle).maps!;
   render(<MapView {...props} />);
   await act(async () => undefined);
   return { ...props, lifecycle };
@@ -59,12 +59,15 @@ function emitNativeEvent(handlerName: string, { type = '', payload = {} }) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('loading', () => {
-  test.each([undefined, ''])('there is no map when accessToken is %j', (accessToken) => {
-    expect(createMapboxMaps(accessToken, createFakeAppLifecycle())).toBeNull();
+  test.each([undefined, ''])('both capabilities are null when accessToken is %j', (accessToken) => {
+    expect(createMapboxCapabilities(accessToken, createFakeAppLifecycle())).toEqual({
+      maps: null,
+      offlineMaps: null,
+    });
   });
 
   test('the SDK is not initialized until a map is mounted', async () => {
-    createMapboxMaps(ACCESS_TOKEN, createFakeAppLifecycle());
+    createMapboxCapabilities(ACCESS_TOKEN, createFakeAppLifecycle());
     await jest.advanceTimersByTimeAsync(0);
 
     expect(RNMBXModule.setAccessToken).not.toHaveBeenCalled();

@@ -2,14 +2,11 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
 import type { AppLifecycle } from '../../appLifecycle';
 import type { Maps, MapViewProps } from '../../maps';
-import { createMapboxLoader, type Mapbox } from './loadMapbox';
+import type { Mapbox, MapboxLoader } from './loadMapbox';
 import { MapboxMap } from './MapboxMap';
 
-/** Returns null without `accessToken`. The library is not loaded until a map is mounted. */
-export function createMapboxMaps(accessToken: string | undefined, lifecycle: AppLifecycle): Maps | null {
-  if (!accessToken) return null;
-  const loadMapbox = createMapboxLoader(accessToken);
-
+/** The library is not loaded until a map is mounted. */
+export function createMapboxMaps(loadMapbox: MapboxLoader, lifecycle: AppLifecycle): Maps {
   function MapView(props: MapViewProps) {
     const [mapbox, setMapbox] = useState<Mapbox | null>(null);
     const lifecycleState = useSyncExternalStore(lifecycle.subscribe, lifecycle.getState);

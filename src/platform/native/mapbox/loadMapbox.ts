@@ -15,5 +15,10 @@ async function initializeMapbox(accessToken: string): Promise<Mapbox> {
 /** Returns a function that loads the library on its first call, with the token set and telemetry off. */
 export function createMapboxLoader(accessToken: string): MapboxLoader {
   let mapboxPromise: Promise<Mapbox> | undefined;
-  return () => (mapboxPromise ??= initializeMapbox(accessToken));
+  return () =>
+    (mapboxPromise ??= initializeMapbox(accessToken).catch((error: unknown) => {
+      // A failure is not cached, so that the next call retries.
+      mapboxPromise = undefined;
+      throw error;
+    }));
 }
