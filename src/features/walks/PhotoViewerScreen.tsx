@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
 import { AppText, ConfirmSheet, ICON_BUTTON_SIZE, IconButton, Page, showToast } from '../../components/ui';
 import type { Photo } from '../../domain/photos/photo';
 import { useServices } from '../../hooks/useServices';
@@ -9,7 +10,6 @@ import { useWalkPhotos } from '../../hooks/useWalkPhotos';
 import { SPACING } from '../../theme/layout';
 import { ThemeContext } from '../../theme/ThemeContext';
 import type { RootScreenProps } from '../../types/navigation';
-import { ReadFailureCard } from './components/ReadFailureCard';
 import { PhotoCaption } from './photos/PhotoCaption';
 import { PhotoPager } from './photos/PhotoPager';
 

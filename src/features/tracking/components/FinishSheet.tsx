@@ -1,6 +1,7 @@
 import { Button, Sheet, useSheet } from '../../../components/ui';
-import { formatCount, formatDistance, formatDuration, type Units } from '../../../domain/format';
+import { formatCounts, formatDistance, formatDuration, type Units } from '../../../domain/format';
 import { useUnits } from '../../../hooks/useUnits';
+import { useWalkPhotos } from '../../../hooks/useWalkPhotos';
 import type { Recording } from '../../../store/recordingStore';
 
 /** A shorter distance can be GPS drift alone. */
@@ -18,15 +19,16 @@ function describeWalk({ track: { stats } }: Recording, units: Units): string {
   return `You’ve walked ${formatDistance(stats.distanceM, units)} in ${formatDuration(stats.movingS)}. Recording stops, and the walk is saved to your history.`;
 }
 
-function describeEmptyWalk({ marks }: Recording): string {
-  const markWarning =
-    marks.length > 0 ? ` Discarding it also deletes your ${formatCount(marks.length, 'mark')}.` : '';
-  return `This walk has no distance yet.${markWarning}`;
+function describeEmptyWalk({ marks }: Recording, photoCount: number): string {
+  const contents = formatCounts({ mark: marks.length, photo: photoCount });
+  const warning = contents && ` Discarding it also deletes your ${contents}.`;
+  return `This walk has no distance yet.${warning}`;
 }
 
 export function FinishSheet({ recording, onSave, onDiscard, onClose }: Props) {
   const sheet = useSheet(onClose);
   const units = useUnits();
+  const { photos } = useWalkPhotos(recording.walk.id);
   const hasDistance = recording.track.stats.distanceM >= MIN_WALK_DISTANCE_M;
 
   async function closeAndRun(action: () => void) {
@@ -37,7 +39,7 @@ export function FinishSheet({ recording, onSave, onDiscard, onClose }: Props) {
     <Sheet
       controller={sheet}
       title={hasDistance ? 'Finish this walk?' : 'Discard this walk?'}
-      message={hasDistance ? describeWalk(recording, units) : describeEmptyWalk(recording)}
+      message={hasDistance ? describeWalk(recording, units) : describeEmptyWalk(recording, photos.length)}
     >
       {hasDistance ? (
         <Button label="Finish and save" icon="flag" onPress={() => closeAndRun(onSave)} />

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Divider, IconBadge, type IconName, StatGrid } from '../../../components/ui';
+import type { ItemCounts } from '../../../domain/backup/backupReport';
+import { formatNumber } from '../../../domain/format';
+
+type Props = { icon: IconName; title: string; subtitle: string; counts: ItemCounts };
+
+export function ItemCountsCard({ icon, title, subtitle, counts }: Props) {
+  return (
+    <Card>
+      <View style={styles.header}>
+        <IconBadge icon={icon} />
+        <View style={styles.titles}>
+          <AppText variant="bodyMedium">{title}</AppText>
+          <AppText variant="secondary">{subtitle}</AppText>
+        </View>
+      </View>
+      <Divider />
+      <StatGrid
+        size="medium"
+        stats={[
+          { label: 'Walks', value: formatNumber(counts.walkCount) },
+          { label: 'Photos', value: formatNumber(counts.photoCount) },
+          { label: 'Plans', value: formatNumber(counts.planCount) },
+        ]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  titles: { flex: 1 },
+});

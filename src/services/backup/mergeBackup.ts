@@ -1,0 +1,103 @@
+import type { RestoreReport } from '../../domain/backup/backupReport';
+import type { Photo } from '../../domain/photos/photo';
+import type { Platform } from '../../platform/platform';
+import type { PlanEntry, WalkEntry } from '../../storage/backupFormat';
+import { createPhotoStorage } from '../../storage/photoStorage';
+import { createPlanStorage } from '../../storage/planStorage';
+import { InvalidRecordError, type RecordStorage } from '../../storage/recordStorage';
+import { writePlanRoute } from '../../storage/routeStorage';
+import { hasSettings } from '../../storage/settingsStorage';
+import { decodePoint } from '../../storage/walkContentStorage';
+import { createWalkSummaryStorage, decodeSummary } from '../../storage/walkSummaryStorage';
+import type { PlanService } from '../planService';
+import type { TaskOptions } from '../runTaskAsync';
+import type { SettingsService } from '../settingsService';
+import type { WalkService } from '../walkService';
+import { forEachWithProgress } from './forEachWithProgress';
+import type { Backup } from './openBackup';
+
+export type BackupDependencies = {
+  platform: Platform;
+  records: RecordStorage;
+  plans: PlanService;
+  settings: SettingsService;
+  walks: WalkService;
+};
+
+type MergeResult = 'added' | 'existing' | 'blocked';
+
+/** An invalid record may come from a newer release, so it is not overwritten either. */
+function handleInvalidRecord(error: unknown): 'blocked' {
+  if (error instanceof InvalidRecordError) return 'blocked';
+  throw error;
+}
+
+async function mergeWalk({ records, walks }: BackupDependencies, entry: WalkEntry): Promise<MergeResult> {
+  if (await createWalkSummaryStorage(records).readSummary(entry.summary.id)) return 'existing';
+  await walks.addWalk(decodeSummary(entry.summary), {
+    points: entry.points.map(decodePoint),
+    marks: entry.marks,
+  });
+  return 'added';
+}
+
+/** Writes whichever of the photo's file and record is absent. */
+async function mergePhoto(
+  { platform, records }: BackupDependencies,
+  backup: Backup,
+  photo: Photo,
+): Promise<MergeResult> {
+  const storage = createPhotoStorage(records);
+  const hasFile = (await platform.photoFiles.resolveUri(photo.uri)) !== null;
+  const hasRecord = await storage.hasPhoto(photo);
+  if (!hasFile) await platform.photoFiles.writeFile(photo.uri, await backup.readPhotoFile(photo));
+  if (!hasRecord) await storage.writePhoto(photo);
+  return hasFile && hasRecord ? 'existing' : 'added';
+}
+
+async function mergePlan(
+  { records, plans }: BackupDependencies,
+  { plan, route }: PlanEntry,
+): Promise<MergeResult> {
+  if ((await plans.listPlans()).some(({ id }) => id === plan.id)) return 'existing';
+  // Rejects if the plan is missing from that list because its record is invalid.
+  await createPlanStorage(records).readPlan(plan.id);
+  if (route) await writePlanRoute(records, plan.id, route);
+  await plans.addPlan(plan);
+  return 'added';
+}
+
+/**
+ * Adds what the phone lacks of a validated backup, and overwrites nothing, so a repeat continues an
+ * interrupted merge. Updates `report` after each item, so that it is also accurate after a rejection.
+ */
+export async function mergeBackup(
+  dependencies: BackupDependencies,
+  backup: Backup,
+  report: RestoreReport,
+  options: TaskOptions,
+): Promise<void> {
+  const { settings, planIds, walkIds } = backup.manifest;
+
+  if (!(await hasSettings(dependencies.records))) {
+    await dependencies.settings.updateSettings(settings);
+    report.areSettingsRestored = true;
+  }
+
+  for (const planId of planIds) {
+    const result = await mergePlan(dependencies, await backup.readPlan(planId)).catch(handleInvalidRecord);
+    report[result].planCount += 1;
+  }
+
+  await forEachWithProgress(walkIds, options, async (walkId, walkOptions) => {
+    const entry = await backup.readWalk(walkId);
+    const walkResult = await mergeWalk(dependencies, entry).catch(handleInvalidRecord);
+    report[walkResult].walkCount += 1;
+
+    await forEachWithProgress(entry.photos, walkOptions, async (photo) => {
+      const photoResult =
+        walkResult === 'blocked' ? 'blocked' : await mergePhoto(dependencies, backup, photo);
+      report[photoResult].photoCount += 1;
+    });
+  });
+}

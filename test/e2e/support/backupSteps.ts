@@ -1,0 +1,35 @@
+import { readFile } from 'node:fs/promises';
+import type { AppDriver } from './appDriver';
+
+export async function openBackupScreen(app: AppDriver): Promise<void> {
+  await app.pressButton('Settings');
+  await app.pressButton(/^Back up and restore/);
+  await app.waitForText('Your logbook in one file');
+}
+
+/** Stores one walk with four photos, and three plans. */
+export async function loadSampleLogbook(app: AppDriver): Promise<void> {
+  await app.runDevAction('Sample history', 'Load one walk');
+  await app.runDevAction('Photos on the last walk', 'Add 4');
+  await app.runDevAction('Sample plans', 'Three upcoming');
+}
+
+export async function makeBackup(app: AppDriver): Promise<void> {
+  await openBackupScreen(app);
+  await app.pressButton('Make a backup');
+  await app.waitForText('Your backup is ready to save');
+}
+
+export async function downloadBackup(app: AppDriver): Promise<Buffer> {
+  await makeBackup(app);
+  const download = app.page.waitForEvent('download');
+  await app.pressButton('Save or send');
+  await app.pressButton('Close');
+  return readFile(await (await download).path());
+}
+
+export async function restoreBackup(app: AppDriver, buffer: Buffer): Promise<void> {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton(/^Restore from a backup/);
+  await (await fileChooser).setFiles({ name: 'Fellmark backup.zip', mimeType: 'application/zip', buffer });
+}
