@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { type MenuItem, MenuSheet } from '../components/ui';
 import { formatTime } from '../domain/format';
+import { formatTimeRelativeTo } from '../domain/plans/formatPlan';
 import type { Plan } from '../domain/plans/plan';
 import { isPlanForToday } from '../domain/plans/planStatus';
 import { useServices } from './useServices';
@@ -27,7 +28,7 @@ export function useStartPlannedWalk() {
 
   const buildItem = (plan: Plan): MenuItem => ({
     title: plan.destination,
-    subtitle: `${formatTime(plan.startAtMs, units)}–${formatTime(plan.dueBackAtMs, units)}`,
+    subtitle: `${formatTime(plan.startAtMs, units)}–${formatTimeRelativeTo(plan.dueBackAtMs, plan.startAtMs, units)}`,
     icon: 'calendar-outline',
     onSelect: () => startPlannedWalk(plan),
   });

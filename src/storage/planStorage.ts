@@ -31,7 +31,8 @@ export function createPlanStorage(records: RecordStorage) {
 
   return {
     listPlanIds,
-    hasPlan: (planId: string) => records.hasRecord(getPlanKey(planId)),
+    /** Rejects with InvalidRecordError for a damaged plan. */
+    readPlan: (planId: string) => records.readRecord(getPlanKey(planId), PLAN_FORMAT),
     readPlans: async () => records.readRecords((await readIndex()).map(getPlanKey), PLAN_FORMAT),
 
     async writePlan(plan: Plan): Promise<void> {

@@ -19,11 +19,6 @@ export function formatCoordinate(coordinate: Coordinate): string {
   return getGridReference(coordinate) ?? formatDegrees(coordinate);
 }
 
-/** Formats as "Sat 16 Jan, 08:30". */
-export function formatDateAndTime(timestampMs: number, units: Units): string {
-  return `${formatDate(timestampMs, 'short')}, ${formatTime(timestampMs, units)}`;
-}
-
 /** Formats as "17:00" on the day of `referenceMs`, and otherwise as "17:00 on Sun 17 Jan". */
 export function formatTimeRelativeTo(timestampMs: number, referenceMs: number, units: Units): string {
   const time = formatTime(timestampMs, units);

@@ -10,6 +10,7 @@ import { PlanActions } from './components/PlanActions';
 import { PlanHero } from './components/PlanHero';
 import { PlanMap } from './components/PlanMap';
 import { PreparationSection } from './components/PreparationSection';
+import { SaveMapSection } from './offlineMap/SaveMapSection';
 
 export function PlanDetailScreen({ navigation, route }: RootScreenProps<'PlanDetail'>) {
   const { plans, context } = usePlans();
@@ -34,7 +35,7 @@ export function PlanDetailScreen({ navigation, route }: RootScreenProps<'PlanDet
     <StackScreen
       title="Plan"
       action={
-        isOpen && <IconButton icon="pencil-outline" accessibilityLabel="Edit plan" onPress={openEditor} />
+        isOpen && <IconButton icon="create-outline" accessibilityLabel="Edit plan" onPress={openEditor} />
       }
       footer={
         canStart && <Button label="Start this walk" icon="play" onPress={() => startPlannedWalk(plan)} />
@@ -44,6 +45,7 @@ export function PlanDetailScreen({ navigation, route }: RootScreenProps<'PlanDet
       {isPlanCurrent(plan, context) && <SafetyCard plan={plan} context={context} />}
       <PlanMap plan={plan} />
       {isOpen && <PreparationSection plan={plan} context={context} onEdit={openEditor} />}
+      {isOpen && <SaveMapSection plan={plan} onEdit={openEditor} />}
       <PlanActions plan={plan} isOpen={isOpen} onEdit={openEditor} />
       {startSheets}
     </StackScreen>

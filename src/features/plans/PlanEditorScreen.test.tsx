@@ -135,7 +135,7 @@ describe('feedback', () => {
 
   test.each([
     [8, 'Due back must be after the start.'],
-    [18, /due back after sunset/],
+    [18, /^Sunset is around 16:.*head torch/],
   ])('a due-back hour of %d shows %s', async (hour, expectedText) => {
     await openEditor();
 

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
-import { AppText, Button, SegmentedPicker, StackScreen, TextField } from '../../components/ui';
+import { AppText, SegmentedPicker, StackScreen, TextField } from '../../components/ui';
 import { DIFFICULTY_LABELS } from '../../domain/plans/formatPlan';
 import { DIFFICULTIES } from '../../domain/plans/plan';
 import { trimDraft, validateDraft } from '../../domain/plans/planDraft';
@@ -13,6 +13,7 @@ import type { RootScreenProps } from '../../types/navigation';
 import { ContactFields } from './components/ContactFields';
 import { FreeLimitNotice } from './components/FreeLimitNotice';
 import { MapPinLink } from './components/MapPinLink';
+import { SaveButtons } from './components/SaveButtons';
 import { TimeFields } from './components/TimeFields';
 import { UnsavedChangesGuard } from './components/UnsavedChangesGuard';
 import { usePlanDraft } from './usePlanDraft';
@@ -53,7 +54,9 @@ export function PlanEditorScreen({ navigation, route: { params } }: RootScreenPr
     <StackScreen
       title={storedPlan ? 'Edit plan' : 'Plan a walk'}
       scrollViewRef={scrollViewRef}
-      footer={<Button label="Save plan" isBusy={saveStatus !== 'idle'} onPress={() => submitDraft(false)} />}
+      footer={
+        <SaveButtons contactName={details.contactName} isBusy={saveStatus !== 'idle'} onSave={submitDraft} />
+      }
     >
       <View style={styles.fields}>
         <FreeLimitNotice planId={planId} details={details} />
@@ -87,21 +90,12 @@ export function PlanEditorScreen({ navigation, route: { params } }: RootScreenPr
         </View>
         <ContactFields draft={draft} errors={submittedErrors} onChange={changeDraft} />
       </View>
-      {details.contactName !== '' && (
-        <Button
-          label={`Save and text ${details.contactName}`}
-          variant="outline"
-          icon="chatbubble-outline"
-          isDisabled={saveStatus !== 'idle'}
-          onPress={() => submitDraft(true)}
-        />
-      )}
       <UnsavedChangesGuard isEnabled={isEdited && saveStatus !== 'saved'} />
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { flexGrow: 1, gap: SPACING.sectionGap, paddingTop: 6 },
+  fields: { gap: SPACING.sectionGap, paddingTop: 6 },
   difficulty: { gap: 6 },
 });

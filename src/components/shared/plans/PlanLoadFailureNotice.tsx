@@ -7,7 +7,7 @@ export function PlanLoadFailureNotice() {
     <Notice
       tone="danger"
       title="Your plans couldn’t be loaded"
-      message="They and their reminders are unchanged."
+      message="Nothing has been changed."
       action={{ label: 'Reload', onPress: loadPlans }}
     />
   );

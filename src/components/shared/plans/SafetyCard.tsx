@@ -7,7 +7,7 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { usePhone } from '../../../hooks/usePhone';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useUnits } from '../../../hooks/useUnits';
-import { AppText, Button, Card } from '../../ui';
+import { AppText, Button, Card, Divider } from '../../ui';
 import { RunningLateSheet } from './RunningLateSheet';
 import { SafelyDownSheet } from './SafelyDownSheet';
 
@@ -20,8 +20,8 @@ export function SafetyCard({ plan, context }: { plan: Plan; context: PlanContext
   const isOverdue = isPlanOverdue(plan, context);
 
   return (
-    <Card>
-      <View style={rowStyle}>
+    <Card style={styles.card}>
+      <View style={[rowStyle, styles.contact]}>
         <View style={styles.summary}>
           <AppText variant="bodyBold">
             {hasContact(plan) ? `You told ${plan.contactName}` : 'Nobody told yet'}
@@ -34,26 +34,29 @@ export function SafetyCard({ plan, context }: { plan: Plan; context: PlanContext
             </AppText>
             {` · ${formatTimeLeft(plan.dueBackAtMs, context.nowMs).replaceAll(' ', '\u00A0')}`}
           </AppText>
+          <AppText variant="caption">Fellmark alerts nobody for you.</AppText>
         </View>
         <ContactButton plan={plan} />
       </View>
+      <Divider />
       <View style={rowStyle}>
         <Button
           label="Running late"
-          variant="outline"
+          variant="link"
+          icon="time-outline"
           isCompact
           style={styles.action}
           onPress={() => setOpenSheet('runningLate')}
         />
         <Button
           label="Safely down"
-          variant="outline"
+          variant="link"
+          icon="checkmark-circle-outline"
           isCompact
           style={styles.action}
           onPress={() => setOpenSheet('safelyDown')}
         />
       </View>
-      <AppText variant="secondary">Fellmark alerts nobody if you’re late.</AppText>
       {openSheet === 'runningLate' && <RunningLateSheet plan={plan} onClose={closeSheet} />}
       {openSheet === 'safelyDown' && <SafelyDownSheet plan={plan} onClose={closeSheet} />}
     </Card>
@@ -85,8 +88,11 @@ function ContactButton({ plan }: { plan: Plan }) {
 }
 
 const styles = StyleSheet.create({
+  // Compact, so that the emergency numbers below it stay on the first screen.
+  card: { gap: 0, paddingTop: 12, paddingBottom: 0 },
+  contact: { paddingBottom: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   column: { gap: 8 },
   summary: { flexGrow: 1, flexShrink: 1 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 0 },
 });

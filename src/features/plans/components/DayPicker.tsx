@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { AppText, Card, IconButton, Touchable } from '../../../components/ui';
 import { formatDate } from '../../../domain/format';
+import { useServices } from '../../../hooks/useServices';
 import { RADII } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeContext';
 
@@ -15,12 +16,15 @@ type Props = { selectedMs: number; minDateMs: number; onSelect: (dayMs: number) 
 
 export function DayPicker({ selectedMs, minDateMs, onSelect }: Props) {
   const selectedDate = formatDate(selectedMs, 'iso');
+  const minDate = formatDate(minDateMs, 'iso');
+  const today = formatDate(useServices().platform.clock.getNowMs(), 'iso');
   return (
     <Card style={styles.card}>
       <Calendar
         current={selectedDate}
-        minDate={formatDate(minDateMs, 'iso')}
-        markedDates={{ [selectedDate]: { selected: true } }}
+        minDate={minDate}
+        // The library never gives today the 'disabled' state, even before `minDate`.
+        markedDates={{ [today]: { disabled: today < minDate }, [selectedDate]: { selected: true } }}
         firstDay={MONDAY_INDEX}
         hideExtraDays
         customHeader={MonthHeader}
@@ -61,7 +65,7 @@ function MonthHeader({ month, addMonth }: HeaderProps) {
 type DayProps = {
   date?: DateData;
   state?: string;
-  marking?: { selected?: boolean };
+  marking?: { selected?: boolean; disabled?: boolean };
   onPress?: (date: DateData) => void;
 };
 
@@ -73,7 +77,7 @@ function DayButton({ date, state, marking, onPress }: DayProps) {
   return (
     <Touchable
       accessibilityLabel={marking?.selected ? `${label}, selected` : label}
-      disabled={state === 'disabled'}
+      disabled={state === 'disabled' || marking?.disabled}
       hitSlop={2}
       onPress={() => onPress?.(date)}
       style={[

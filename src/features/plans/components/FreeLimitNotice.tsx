@@ -14,7 +14,7 @@ export function FreeLimitNotice({ planId, details }: { planId: string; details: 
   return (
     <Notice
       tone="accent"
-      title={`You’ve used your ${FREE_UPCOMING_PLAN_LIMIT} free upcoming plans`}
+      title={`All ${FREE_UPCOMING_PLAN_LIMIT} free plans are in use`}
       message="A plan for today is always free."
       action={{ label: 'See Plus', onPress: () => navigation.navigate('Paywall') }}
     />

@@ -29,7 +29,7 @@ export function PreparationSection({ plan, context, onEdit }: Props) {
         ) : (
           <ListRow
             title="Add someone to tell"
-            subtitle="They raise the alarm if you’re not back"
+            subtitle="So they can raise the alarm"
             leading={<IconBadge icon="person-add-outline" />}
             onPress={onEdit}
           />

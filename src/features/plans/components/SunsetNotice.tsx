@@ -21,7 +21,7 @@ export function SunsetNotice({ plan: { destinationCoordinate, dueBackAtMs } }: {
   return (
     <Notice
       icon="moon"
-      message={`You’re due back after sunset, ${preposition} ${formatTime(sunsetMs, units)}. Pack a head torch.`}
+      message={`Sunset is ${preposition} ${formatTime(sunsetMs, units)}, before you’re due back. Pack a head torch.`}
     />
   );
 }

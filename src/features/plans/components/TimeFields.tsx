@@ -1,9 +1,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { AppText, FieldError, Touchable } from '../../../components/ui';
-import { formatTime } from '../../../domain/format';
-import { formatDateAndTime } from '../../../domain/plans/formatPlan';
+import { AppText, FieldError, Figure, Touchable } from '../../../components/ui';
+import { formatDate, formatTime } from '../../../domain/format';
 import type { PlanDetails } from '../../../domain/plans/plan';
 import { moveStart } from '../../../domain/plans/planDraft';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
@@ -25,20 +24,16 @@ type Props = {
 
 export function TimeFields({ draft, error, isStartFixed, onChange }: Props) {
   const styles = useThemedStyles(createStyles);
-  const units = useUnits();
   const isLargeText = useIsLargeText();
   const { clock } = useServices().platform;
   const { startAtMs, dueBackAtMs } = draft;
-  const dueBackText = isSameDay(startAtMs, dueBackAtMs)
-    ? `Same day, ${formatTime(dueBackAtMs, units)}`
-    : formatDateAndTime(dueBackAtMs, units);
 
   return (
     <View style={styles.column}>
       <View style={isLargeText ? styles.column : styles.row}>
         <DateTimeField
           title="Start"
-          text={formatDateAndTime(startAtMs, units)}
+          dateText={formatDate(startAtMs, 'short')}
           timestampMs={startAtMs}
           minDateMs={Math.min(clock.getNowMs(), startAtMs)}
           isDisabled={isStartFixed}
@@ -46,7 +41,7 @@ export function TimeFields({ draft, error, isStartFixed, onChange }: Props) {
         />
         <DateTimeField
           title="Due back"
-          text={dueBackText}
+          dateText={isSameDay(startAtMs, dueBackAtMs) ? 'Same day' : formatDate(dueBackAtMs, 'short')}
           timestampMs={dueBackAtMs}
           minDateMs={startAtMs}
           error={error}
@@ -59,13 +54,15 @@ export function TimeFields({ draft, error, isStartFixed, onChange }: Props) {
 }
 
 type FieldProps = Omit<DateTimeSheetProps, 'onClose'> & {
-  text: string;
+  dateText: string;
   error?: string;
   isDisabled?: boolean;
 };
 
-function DateTimeField({ text, error, isDisabled, ...sheetProps }: FieldProps) {
+function DateTimeField({ dateText, error, isDisabled, ...sheetProps }: FieldProps) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  const timeText = formatTime(sheetProps.timestampMs, useUnits());
   const [isOpen, setIsOpen] = useState(false);
 
   function openSheet() {
@@ -74,15 +71,16 @@ function DateTimeField({ text, error, isDisabled, ...sheetProps }: FieldProps) {
   }
 
   return (
-    <View style={[styles.field, !useIsLargeText() && styles.halfField]}>
+    <View style={[styles.field, !isLargeText && styles.halfField]}>
       <AppText variant="label">{sheetProps.title}</AppText>
       <Touchable
-        accessibilityLabel={`${sheetProps.title}: ${text}`}
+        accessibilityLabel={`${sheetProps.title}: ${dateText}, ${timeText}`}
         disabled={isDisabled}
         onPress={openSheet}
         style={[styles.box, error !== undefined && styles.invalidBox]}
       >
-        <AppText>{text}</AppText>
+        <Figure value={timeText} />
+        <AppText variant="secondary">{dateText}</AppText>
       </Touchable>
       <FieldError message={error} />
       {isOpen && <DateTimeSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
@@ -97,7 +95,8 @@ const createStyles = (colors: Palette) =>
     field: { gap: 6 },
     halfField: { flex: 1 },
     box: {
-      padding: 13,
+      paddingHorizontal: 14,
+      paddingVertical: 8,
       borderRadius: RADII.control,
       borderWidth: 1.5,
       borderColor: colors.card,

@@ -35,10 +35,10 @@ test('shows a refusal beside the switch', async () => {
   expect(screen.getByText(/Notifications are blocked/)).toBeOnTheScreen();
 });
 
-test('stores the interval when the slider is released', async () => {
+test('stores the interval that the slider is moved to', async () => {
   const { services } = await enableDrinkReminder();
 
-  await runAndFlush(() => fireEvent(screen.getByLabelText('Drink reminder interval'), 'slidingComplete', 90));
+  await runAndFlush(() => fireEvent(screen.getByLabelText('Drink reminder interval'), 'valueChange', 90));
 
   expect(screen.getByText('every 1 h 30 min')).toBeOnTheScreen();
   expect(services.settings.store.getState().settings.drinkMin).toBe(90);

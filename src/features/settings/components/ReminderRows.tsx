@@ -46,8 +46,8 @@ export function ReminderRows() {
         <>
           <Divider />
           <IntervalSlider
-            storedMin={settings.drinkMin}
-            onCommit={(drinkMin) => changeSettings({ drinkMin })}
+            intervalMin={settings.drinkMin}
+            onChange={(drinkMin) => changeSettings({ drinkMin })}
           />
           <ReminderNotice />
         </>
@@ -56,22 +56,14 @@ export function ReminderRows() {
   );
 }
 
-function IntervalSlider({
-  storedMin,
-  onCommit,
-}: {
-  storedMin: number;
-  onCommit: (intervalMin: number) => void;
-}) {
-  const { colors } = useTheme();
-  const [draggedMin, setDraggedMin] = useState<number | null>(null);
-  const intervalMin = draggedMin ?? storedMin;
-  const intervalText = `every ${formatDuration(intervalMin * 60)}`;
+type SliderProps = { intervalMin: number; onChange: (intervalMin: number) => void };
 
-  function commitInterval(valueMin: number) {
-    onCommit(valueMin);
-    setDraggedMin(null);
-  }
+/** Reports every step, because a screen reader adjusts the slider without ever releasing it. */
+function IntervalSlider({ intervalMin, onChange }: SliderProps) {
+  const { colors } = useTheme();
+  // The stored value lags a drag, and passing it back would pull the thumb from under the finger.
+  const [initialMin] = useState(intervalMin);
+  const intervalText = `every ${formatDuration(intervalMin * 60)}`;
 
   return (
     <View style={styles.sliderRow}>
@@ -79,15 +71,14 @@ function IntervalSlider({
         aria-label="Drink reminder interval"
         aria-valuenow={intervalMin}
         aria-valuetext={intervalText}
-        value={intervalMin}
+        value={initialMin}
         minimumValue={DRINK_INTERVAL_RANGE_MIN.minimum}
         maximumValue={DRINK_INTERVAL_RANGE_MIN.maximum}
         step={INTERVAL_STEP_MIN}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.accent}
-        onValueChange={setDraggedMin}
-        onSlidingComplete={commitInterval}
+        onValueChange={onChange}
         style={styles.slider}
       />
       <AppText variant="bodyMedium" align="right" style={styles.interval}>
