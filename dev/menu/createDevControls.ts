@@ -1,5 +1,6 @@
 import { createCompassControls } from '../controls/compassControls';
 import { createDeviceControls } from '../controls/deviceControls';
+import { createOfflineMapControls } from '../controls/offlineMapControls';
 import { createPhotoControls } from '../controls/photoControls';
 import { createPlanControls } from '../controls/planControls';
 import { createSafetyControls } from '../controls/safetyControls';
@@ -11,6 +12,7 @@ import type { DevContext, DevControl } from './devControl';
 const CONTROL_FACTORIES = [
   createWalkControls,
   createPlanControls,
+  createOfflineMapControls,
   createSubscriptionControls,
   createServerControls,
   createCompassControls,

@@ -18,6 +18,8 @@ const DATE_PATTERNS = {
   dayMonthAndYear: 'd MMMM yyyy',
   /** January 2027 */
   monthAndYear: 'MMMM yyyy',
+  /** Jan */
+  shortMonth: 'MMM',
   /** J */
   monthInitial: 'MMMMM',
   /** 2027-01-02 */
