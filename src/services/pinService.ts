@@ -127,3 +127,5 @@ export function createPinService({ platform, records }: Dependencies) {
     },
   };
 }
+
+export type PinService = ReturnType<typeof createPinService>;
