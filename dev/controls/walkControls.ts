@@ -6,6 +6,7 @@ import { FAIRFIELD_HORSESHOE } from '../samples/sampleRoutes';
 import { convertWaypoint } from '../samples/simulateSampleWalk';
 import { createGpsSimulator, GOOD_ACCURACY_M } from '../standIns/gpsSimulator';
 import { createReplayControls } from './replayControls';
+import { createRouteControl } from './routeControls';
 
 const AMBLESIDE = convertWaypoint(FAIRFIELD_HORSESHOE.waypoints[0]!);
 const POOR_ACCURACY_M = 85;
@@ -47,6 +48,7 @@ export function createWalkControls(context: DevContext): DevControl[] {
 
   return [
     ...createReplayControls(context, gps),
+    createRouteControl(context, gps),
     {
       label: 'Sample history',
       actions: {

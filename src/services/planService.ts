@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { Plan, PlanDetails } from '../domain/plans/plan';
+import type { PlanDraft } from '../domain/plans/planDraft';
 import { exceedsFreeLimit, isPlanForToday, type PlanContext } from '../domain/plans/planStatus';
 import type { Platform } from '../platform/platform';
 import { createPlanStorage } from '../storage/planStorage';
@@ -129,7 +130,7 @@ export function createPlanService({ platform, records, entitlement, recording, w
       });
     },
 
-    setDraft(draftKey: string, draft: PlanDetails | undefined): void {
+    setDraft(draftKey: string, draft: PlanDraft | undefined): void {
       store.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey]: draft } }));
     },
   };

@@ -15,6 +15,8 @@ import { RouteDiagram } from './RouteDiagram';
 
 type Props = LineOptions &
   MarkerOptions & {
+    /** Keeps these in view, in place of the routes and pins. */
+    focusPoints?: readonly Coordinate[];
     /** A map with a top inset is taken to extend under the status bar. */
     insets?: MapInsets;
     onPressCoordinate?: (coordinate: Coordinate) => void;
@@ -35,7 +37,7 @@ function isAtRouteEnd(position: Coordinate, route: readonly Coordinate[] = []): 
 /** A route on the platform's map, or on a RouteDiagram whenever there is no map or it has no style. */
 export function RouteMap(props: Props) {
   const { route, plannedRoute, isColoredByBand, highlightedBand, pins, walkerPosition } = props;
-  const { insets = NO_INSETS, onPressCoordinate, style } = props;
+  const { focusPoints, insets = NO_INSETS, onPressCoordinate, style } = props;
   const { maps } = useServices().platform;
   const { colors } = useTheme();
   const statusBarHeight = Math.min(useSafeAreaInsets().top, insets.top);
@@ -49,10 +51,10 @@ export function RouteMap(props: Props) {
   );
   // A walker at the end of the route is left out of the bounds, so that a fix alone does not redraw it.
   const offRoutePosition = walkerPosition && !isAtRouteEnd(walkerPosition, route) ? walkerPosition : null;
-  const bounds = useMemo(
-    () => getBounds([route ?? [], plannedRoute ?? [], pins ?? [], offRoutePosition ?? []].flat()),
-    [route, plannedRoute, pins, offRoutePosition],
-  );
+  const bounds = useMemo(() => {
+    const points = focusPoints ?? [route ?? [], plannedRoute ?? [], pins ?? []].flat();
+    return getBounds(offRoutePosition ? [...points, offRoutePosition] : points);
+  }, [focusPoints, route, plannedRoute, pins, offRoutePosition]);
   const content = { lines, markers: buildMapMarkers(props), bounds, insets, onPressCoordinate };
 
   return (

@@ -94,5 +94,20 @@ export function describeGpxProblem(problem: GpxProblem): ProblemText {
         title: 'There’s no walk in this recording',
         message: 'It has too few usable points to measure a distance. Export the whole recording.',
       };
+    case 'routeTooShort':
+      return {
+        title: 'This route is too short to follow',
+        message: 'Its points are all in much the same place. Export the whole route.',
+      };
+    case 'routeTooLong':
+      return {
+        title: 'This route is too long for one plan',
+        message: 'It’s longer than the Pennine Way. Export one stage at a time, and check for a stray point.',
+      };
+    case 'tooManyRoutes':
+      return {
+        title: 'This file has too many routes',
+        message: `It holds more than ${formatNumber(problem.maxRouteCount)}. Export the one you’re walking on its own.`,
+      };
   }
 }

@@ -1,5 +1,5 @@
 import { GpxError } from './gpxError';
-import type { Gpx, GpxPoint, GpxWaypoint } from './gpxTypes';
+import type { Gpx, GpxPath, GpxPoint, GpxWaypoint } from './gpxTypes';
 import { parsePoint, parseWaypoint, type PointElement } from './parsePoint';
 import type { XmlHandler } from './readXml';
 
@@ -7,6 +7,8 @@ const POINT_ELEMENTS = new Set(['trkpt', 'rtept', 'wpt']);
 
 /** The values that are read at any depth within a point. All others must be its direct children. */
 const EXTENSION_ELEMENTS = new Set(['hAcc', 'vAcc', 'accuracy_horizontal', 'accuracy_vertical', 'speed']);
+
+const isPathElement = (name: string | undefined) => name === 'trk' || name === 'rte';
 
 /** Apps that have no heights write 0 for every point. */
 function clearZeroHeights(points: GpxPoint[]): void {
@@ -18,10 +20,12 @@ function clearZeroHeights(points: GpxPoint[]): void {
 export function createGpxCollector(): XmlHandler & { getGpx(): Gpx } {
   const segments: GpxPoint[][] = [];
   const trackSegments: GpxPoint[][] = [];
+  const paths: GpxPath[] = [];
   const waypoints: GpxWaypoint[] = [];
   const namesByParent = new Map<string | undefined, string>();
-  const path: string[] = [];
+  const openElements: string[] = [];
   let creator: string | null = null;
+  let currentPath: GpxPath = { name: null, segments: [] };
   let segment: GpxPoint[] = [];
   let point: PointElement | null = null;
   let pointDepth = 0;
@@ -36,41 +40,53 @@ export function createGpxCollector(): XmlHandler & { getGpx(): Gpx } {
     if (segment.length === 0) return;
     clearZeroHeights(segment);
     segments.push(segment);
+    currentPath.segments.push(segment);
     if (name === 'trkseg') trackSegments.push(segment);
     segment = [];
   }
 
+  function closePath(): void {
+    if (currentPath.segments.length > 0) paths.push(currentPath);
+    currentPath = { name: null, segments: [] };
+  }
+
+  function addName(parent: string | undefined, text: string): void {
+    if (!namesByParent.has(parent)) namesByParent.set(parent, text);
+    if (isPathElement(parent)) currentPath.name = text;
+  }
+
   return {
     openElement(name, attributes, lineNumber) {
-      if (path.length === 0) {
+      if (openElements.length === 0) {
         if (name !== 'gpx') throw new GpxError({ code: 'notGpx' });
         creator = attributes.creator ?? null;
-      } else if (!point && POINT_ELEMENTS.has(name) && !path.includes('extensions')) {
+      } else if (!point && POINT_ELEMENTS.has(name) && !openElements.includes('extensions')) {
         const { lat, lon } = attributes;
         point = { lineNumber, values: new Map<string, string | undefined>().set('lat', lat).set('lon', lon) };
-        pointDepth = path.length;
+        pointDepth = openElements.length;
       }
-      path.push(name);
+      openElements.push(name);
     },
 
     closeElement(text) {
-      const name = path.pop() ?? '';
-      if (point && path.length === pointDepth) {
+      const name = openElements.pop() ?? '';
+      if (point && openElements.length === pointDepth) {
         closePoint(name, point);
       } else if (point) {
-        const isChild = path.length === pointDepth + 1;
+        const isChild = openElements.length === pointDepth + 1;
         if (text && (isChild || EXTENSION_ELEMENTS.has(name))) point.values.set(name, text);
       } else if (name === 'trkseg' || name === 'rte') {
         closeSegment(name);
-      } else if (name === 'name' && text && !namesByParent.has(path.at(-1))) {
-        namesByParent.set(path.at(-1), text);
+      } else if (name === 'name' && text) {
+        addName(openElements.at(-1), text);
       }
+      if (isPathElement(name)) closePath();
     },
 
     getGpx() {
       clearZeroHeights(waypoints);
       const names = ['trk', 'rte', 'metadata', 'gpx'].map((parent) => namesByParent.get(parent));
-      return { creator, name: names.find(Boolean) ?? null, segments, trackSegments, waypoints };
+      return { creator, name: names.find(Boolean) ?? null, segments, trackSegments, paths, waypoints };
     },
   };
 }

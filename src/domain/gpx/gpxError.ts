@@ -10,7 +10,9 @@ export type GpxProblem =
   | { code: 'invalidValue'; lineNumber: number; field: GpxField; value: string }
   | { code: 'noSegments'; waypointCount: number }
   | { code: 'tooManyWaypoints'; maxWaypointCount: number }
-  | { code: 'noTimes' | 'noDistance' };
+  | { code: 'noTimes' | 'noDistance' }
+  | { code: 'routeTooShort' | 'routeTooLong' }
+  | { code: 'tooManyRoutes'; maxRouteCount: number };
 
 /** Reports a file that cannot be used. The screen turns `problem` into the walker's message. */
 export class GpxError extends Error {

@@ -15,6 +15,9 @@ export type GpxWaypoint = GpxPoint & {
   type: string | null;
 };
 
+/** One `trk` or `rte`. */
+export type GpxPath = { name: string | null; segments: GpxPoint[][] };
+
 export type Gpx = {
   /** The app that wrote the file. */
   creator: string | null;
@@ -23,5 +26,7 @@ export type Gpx = {
   segments: GpxPoint[][];
   /** The entries of `segments` that came from a `trkseg`. Only these can be a recording. */
   trackSegments: GpxPoint[][];
+  /** The entries of `segments`, grouped by their `trk` or `rte`. */
+  paths: GpxPath[];
   waypoints: GpxWaypoint[];
 };

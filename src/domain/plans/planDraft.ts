@@ -5,6 +5,7 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { getPhoneNumberError } from '../phone/getPhoneNumberError';
+import type { PlannedRoute } from '../routes/plannedRoute';
 import { hasContact, type Plan, type PlanDetails } from './plan';
 
 /** Plan times are multiples of this. */
@@ -12,6 +13,9 @@ export const TIME_STEP_MIN = 5;
 
 const DEFAULT_START_HOUR = 9;
 const DEFAULT_DURATION_H = 6;
+
+/** The editor's form. `route` is absent until the walker attaches one or, as null, removes it. */
+export type PlanDraft = PlanDetails & { route?: PlannedRoute | null };
 
 export type PlanErrors = Partial<Record<keyof PlanDetails, string>>;
 

@@ -3,11 +3,13 @@ import { isSameYear } from 'date-fns/isSameYear';
 import {
   formatDate,
   formatDistance,
+  formatDuration,
   formatHeight,
   formatShortDuration,
   formatTime,
   type Units,
 } from '../format';
+import type { NaismithEstimate } from '../track/naismith';
 import type { TrackStats } from '../track/trackTypes';
 import type { Walk } from './walk';
 
@@ -22,6 +24,10 @@ export function formatWalkStats(stats: TrackStats, units: Units) {
     movingTime: formatShortDuration(stats.movingS),
     totalTime: formatShortDuration(stats.totalS),
   };
+}
+
+export function formatNaismithParts({ distanceS, ascentS }: NaismithEstimate): string {
+  return `${formatDuration(distanceS)} for distance + ${formatDuration(ascentS)} for ascent`;
 }
 
 /** Formats in `style`, or with the year when it is not the year of `nowMs`. */

@@ -8,9 +8,10 @@ import { useStartPlannedWalk } from '../../hooks/useStartPlannedWalk';
 import type { RootScreenProps } from '../../types/navigation';
 import { PlanActions } from './components/PlanActions';
 import { PlanHero } from './components/PlanHero';
-import { PlanMap } from './components/PlanMap';
 import { PreparationSection } from './components/PreparationSection';
 import { SaveMapSection } from './offlineMap/SaveMapSection';
+import { PlanRoute } from './route/PlanRoute';
+import { RouteAnalysisSection } from './route/RouteAnalysisSection';
 
 export function PlanDetailScreen({ navigation, route }: RootScreenProps<'PlanDetail'>) {
   const { plans, context } = usePlans();
@@ -43,9 +44,10 @@ export function PlanDetailScreen({ navigation, route }: RootScreenProps<'PlanDet
     >
       <PlanHero plan={plan} context={context} />
       {isPlanCurrent(plan, context) && <SafetyCard plan={plan} context={context} />}
-      <PlanMap plan={plan} />
+      <PlanRoute plan={plan} isOpen={isOpen} />
       {isOpen && <PreparationSection plan={plan} context={context} onEdit={openEditor} />}
       {isOpen && <SaveMapSection plan={plan} onEdit={openEditor} />}
+      <RouteAnalysisSection planId={plan.id} />
       <PlanActions plan={plan} isOpen={isOpen} onEdit={openEditor} />
       {startSheets}
     </StackScreen>

@@ -5,9 +5,12 @@ import { DIFFICULTY_LABELS } from '../../domain/plans/formatPlan';
 import { DIFFICULTIES } from '../../domain/plans/plan';
 import { trimDraft, validateDraft } from '../../domain/plans/planDraft';
 import { isPlanOpen } from '../../domain/plans/planStatus';
+import { fillDestination } from '../../domain/routes/fillDestination';
 import { MAX_TITLE_LENGTH } from '../../domain/walks/walk';
+import { usePlanRoute } from '../../hooks/usePlanRoute';
 import { usePlans } from '../../hooks/usePlans';
 import { useServices } from '../../hooks/useServices';
+import type { RouteEntry } from '../../store/routeStore';
 import { SPACING } from '../../theme/layout';
 import type { RootScreenProps } from '../../types/navigation';
 import { ContactFields } from './components/ContactFields';
@@ -16,6 +19,8 @@ import { MapPinLink } from './components/MapPinLink';
 import { SaveButtons } from './components/SaveButtons';
 import { TimeFields } from './components/TimeFields';
 import { UnsavedChangesGuard } from './components/UnsavedChangesGuard';
+import { DueBackSuggestion } from './route/DueBackSuggestion';
+import { RouteField } from './route/RouteField';
 import { usePlanDraft } from './usePlanDraft';
 import { useSavePlan } from './useSavePlan';
 
@@ -27,11 +32,15 @@ export function PlanEditorScreen({ navigation, route: { params } }: RootScreenPr
   const storedPlan = plans.find(({ id }) => id === params?.planId);
   const [planId] = useState(() => storedPlan?.id ?? cryptography.createUuid());
   const { draft, draftKey, isEdited, changeDraft } = usePlanDraft(storedPlan, params?.isForToday ?? false);
-  const { saveStatus, savePlan } = useSavePlan(planId);
+  const { route: editedRoute, ...fields } = draft;
+  const storedEntry = usePlanRoute(planId);
+  const routeEntry: RouteEntry =
+    editedRoute === undefined ? storedEntry : { status: 'ready', route: editedRoute };
+  const { saveStatus, savePlan } = useSavePlan(planId, editedRoute);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
 
-  const details = trimDraft(draft);
+  const details = trimDraft(fields);
   const openPlan = storedPlan && isPlanOpen(storedPlan, context) ? storedPlan : undefined;
   const errors = validateDraft(details, context.nowMs, openPlan?.dueBackAtMs);
   const submittedErrors = isSubmitted ? errors : {};
@@ -72,12 +81,25 @@ export function PlanEditorScreen({ navigation, route: { params } }: RootScreenPr
             onChangeText={(destination) => changeDraft({ destination })}
           />
           <MapPinLink coordinate={draft.destinationCoordinate} onPress={openMapPin} />
-          <TimeFields
-            draft={draft}
-            error={errors.dueBackAtMs}
-            isStartFixed={Boolean(storedPlan?.walkId)}
-            onChange={changeDraft}
+          <RouteField
+            {...routeEntry}
+            onChange={(route) => changeDraft({ route, ...fillDestination(draft, route, routeEntry.route) })}
           />
+          <View style={styles.times}>
+            <TimeFields
+              draft={draft}
+              error={errors.dueBackAtMs}
+              isStartFixed={Boolean(storedPlan?.walkId)}
+              onChange={changeDraft}
+            />
+            {routeEntry.route && (
+              <DueBackSuggestion
+                route={routeEntry.route}
+                plan={draft}
+                onSelect={(dueBackAtMs) => changeDraft({ dueBackAtMs })}
+              />
+            )}
+          </View>
         </View>
         <View style={styles.difficulty}>
           <AppText variant="label">Difficulty</AppText>
@@ -97,5 +119,6 @@ export function PlanEditorScreen({ navigation, route: { params } }: RootScreenPr
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.sectionGap, paddingTop: 6 },
+  times: { gap: SPACING.cardGap },
   difficulty: { gap: 6 },
 });

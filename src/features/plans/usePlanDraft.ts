@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import type { Plan, PlanDetails } from '../../domain/plans/plan';
-import { createDraft } from '../../domain/plans/planDraft';
+import type { Plan } from '../../domain/plans/plan';
+import { createDraft, type PlanDraft } from '../../domain/plans/planDraft';
 import { useServices } from '../../hooks/useServices';
 
 /** Holds the editor's form in the plan store, where it survives the PIN lock. */
 export function usePlanDraft(storedPlan: Plan | undefined, isForToday: boolean) {
   const { pin, plans, platform } = useServices();
   const draftKey = storedPlan?.id ?? (isForToday ? 'today' : 'new');
-  const [initialDraft] = useState<PlanDetails>(
+  const [initialDraft] = useState<PlanDraft>(
     () => storedPlan ?? createDraft(platform.clock.getNowMs(), isForToday, plans.store.getState().plans),
   );
   const draft = useStore(plans.store, (state) => state.drafts[draftKey]) ?? initialDraft;
@@ -25,6 +25,6 @@ export function usePlanDraft(storedPlan: Plan | undefined, isForToday: boolean) 
     draft,
     draftKey,
     isEdited: !shallow(draft, initialDraft),
-    changeDraft: (changes: Partial<PlanDetails>) => plans.setDraft(draftKey, { ...draft, ...changes }),
+    changeDraft: (changes: Partial<PlanDraft>) => plans.setDraft(draftKey, { ...draft, ...changes }),
   };
 }

@@ -2,16 +2,22 @@ import { useEffect, useState } from 'react';
 import { REMINDER_PROBLEM_TEXT } from '../../components/shared/plans/ReminderNotice';
 import { showToast } from '../../components/ui';
 import type { PlanDetails } from '../../domain/plans/plan';
+import type { PlanDraft } from '../../domain/plans/planDraft';
 import { buildPlanMessage } from '../../domain/plans/planMessages';
 import { usePhone } from '../../hooks/usePhone';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { useUnits } from '../../hooks/useUnits';
 
-/** Saves valid details, asks for the reminder's permission, and leaves the editor. */
-export function useSavePlan(planId: string) {
+const FAILURE_MESSAGES = {
+  planFailed: 'The plan couldn’t be saved. Free some space and try again.',
+  routeFailed: 'The plan was saved, but not its route. Free some space and save again.',
+};
+
+/** Saves valid details and any change of route, asks for the reminder's permission, and leaves the editor. */
+export function useSavePlan(planId: string, editedRoute: PlanDraft['route']) {
   const navigation = useRootNavigation();
-  const { plans, reminders } = useServices();
+  const { plans, reminders, routes } = useServices();
   const units = useUnits();
   const { draftText } = usePhone();
   const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'saved'>('idle');
@@ -31,14 +37,22 @@ export function useSavePlan(planId: string) {
     showToast({ tone: 'info', message: `Plan saved. ${message}`, action });
   }
 
+  async function storePlanAndRoute(details: PlanDetails) {
+    const result = await plans.savePlan(planId, details).catch(() => 'planFailed' as const);
+    if (result !== 'saved' || editedRoute === undefined) return result;
+    return routes.saveRoute(planId, editedRoute).then(
+      () => result,
+      () => 'routeFailed' as const,
+    );
+  }
+
   async function savePlan(details: PlanDetails, shouldText: boolean): Promise<void> {
     setSaveStatus('saving');
-    const result = await plans.savePlan(planId, details).catch(() => 'failed' as const);
+    const result = await storePlanAndRoute(details);
     if (result !== 'saved') {
       setSaveStatus('idle');
       if (result === 'limitReached') navigation.navigate('Paywall');
-      else
-        showToast({ tone: 'error', message: 'The plan couldn’t be saved. Free some space and try again.' });
+      else showToast({ tone: 'error', message: FAILURE_MESSAGES[result] });
       return;
     }
 

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { LocationFix } from '../../domain/track/locationFix';
 import { createCurrentWalk, type CurrentWalk, type Mark, type Walk } from '../../domain/walks/walk';
+import type { FixBatchHandler } from '../../platform/location';
 import type { Platform } from '../../platform/platform';
 import { removeCurrentWalk, writeCurrentWalk } from '../../storage/currentWalkStorage';
 import type { RecordStorage } from '../../storage/recordStorage';
@@ -24,6 +25,7 @@ export function createRecordingService({ platform, records, locationAccess, walk
   const { clock, cryptography, lifecycle, location } = platform;
   const store = createRecordingStore();
   const mutex = new Mutex();
+  const fixListeners: FixBatchHandler[] = [];
   let currentRecorder: WalkRecorder | null = null;
 
   function publishRecorder(recorder: WalkRecorder | null): void {
@@ -78,6 +80,15 @@ export function createRecordingService({ platform, records, locationAccess, walk
   /** Holds the batches that arrive while the stored walk cannot be read. */
   const pendingBatches: LocationFix[][] = [];
 
+  async function storeFixes(fixes: LocationFix[]): Promise<void> {
+    pendingBatches.push(fixes);
+    if (!(await loadOnce())) return;
+    const batches = pendingBatches.splice(0);
+    if (!currentRecorder) return stopUpdates();
+    for (const batch of batches) currentRecorder.addFixes(batch, clock.getNowMs());
+    await saveWalk(currentRecorder);
+  }
+
   return {
     store,
     refreshRecording,
@@ -91,16 +102,13 @@ export function createRecordingService({ platform, records, locationAccess, walk
     },
 
     /** The background task's handler. Resolves once the batch is stored; never rejects for a storage failure. */
-    recordFixes(fixes: LocationFix[]): Promise<void> {
-      return mutex.runExclusive(async () => {
-        pendingBatches.push(fixes);
-        if (!(await loadOnce())) return;
-        const batches = pendingBatches.splice(0);
-        if (!currentRecorder) return stopUpdates();
-        for (const batch of batches) currentRecorder.addFixes(batch, clock.getNowMs());
-        await saveWalk(currentRecorder);
-      });
+    async recordFixes(fixes: LocationFix[]): Promise<void> {
+      await mutex.runExclusive(() => storeFixes(fixes));
+      for (const listener of fixListeners) await listener(fixes);
     },
+
+    /** The background task waits for `listener`, because the system may suspend the app once the task ends. */
+    addFixListener: (listener: FixBatchHandler) => void fixListeners.push(listener),
 
     /** Does nothing while a walk is in progress. Rejects, starting nothing, when storage fails. */
     startWalk(planDetails?: PlanDetails): Promise<void> {

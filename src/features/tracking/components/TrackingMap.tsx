@@ -9,6 +9,7 @@ import { useLocationAccess } from '../../../hooks/useLocationAccess';
 import { useServices } from '../../../hooks/useServices';
 import type { Recording } from '../../../store/recordingStore';
 import { SPACING } from '../../../theme/layout';
+import { useRouteOverlay } from '../route/useRouteOverlay';
 import { TrackingHeader } from './TrackingHeader';
 import { PANEL_CORNER_RADIUS } from './TrackingPanel';
 
@@ -17,6 +18,7 @@ export function TrackingMap({ recording }: { recording: Recording }) {
   const { drawnRoute, marks, bestFix } = recording;
   const { links } = useServices().platform;
   const { isSubscriber } = useEntitlement();
+  const { plannedRoute, focusPoints } = useRouteOverlay(drawnRoute);
   const access = useLocationAccess();
   const marginTop = useSafeAreaInsets().top + SPACING.cardGap;
   const [overlayHeight, setOverlayHeight] = useState(ICON_BUTTON_SIZE);
@@ -29,6 +31,8 @@ export function TrackingMap({ recording }: { recording: Recording }) {
     <View style={styles.container}>
       <RouteMap
         route={drawnRoute}
+        plannedRoute={plannedRoute}
+        focusPoints={focusPoints}
         isColoredByBand={isSubscriber}
         pins={marks}
         walkerPosition={bestFix}

@@ -7,6 +7,7 @@ import type { Recording } from '../../../store/recordingStore';
 import { SPACING } from '../../../theme/layout';
 import type { Palette } from '../../../theme/palettes';
 import { useThemedStyles } from '../../../theme/ThemeContext';
+import { RouteStatus } from '../route/RouteStatus';
 import { useIsShortScreen } from '../useIsShortScreen';
 import { LiveStats } from './LiveStats';
 import { MarkGrid } from './MarkGrid';
@@ -35,6 +36,7 @@ export function TrackingPanel({ recording, onFinish }: { recording: Recording; o
         style={styles.scrollView}
         contentContainerStyle={[styles.content, { gap }]}
       >
+        <RouteStatus recording={recording} />
         <LiveStats recording={recording} />
         <MarkGrid walkId={recording.walk.id} />
       </ScrollView>

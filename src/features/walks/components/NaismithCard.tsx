@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Figure } from '../../../components/ui';
 import { formatDuration, formatPercent } from '../../../domain/format';
 import { compareWithNaismith, type TrackStats } from '../../../domain/track';
+import { formatNaismithParts } from '../../../domain/walks/formatWalk';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { ColorToken } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/ThemeContext';
@@ -37,7 +38,8 @@ function describeDifference(differenceS: number): string {
 
 /** Compares moving time with Naismith's estimate, which must be at least a minute. */
 export function NaismithCard({ stats }: { stats: TrackStats }) {
-  const { estimateS, distanceS, ascentS, actualS, differenceS, differenceRatio } = compareWithNaismith(stats);
+  const comparison = compareWithNaismith(stats);
+  const { estimateS, actualS, differenceS, differenceRatio } = comparison;
   const maxDurationS = Math.max(estimateS, actualS);
   return (
     <Card style={styles.card}>
@@ -58,9 +60,7 @@ export function NaismithCard({ stats }: { stats: TrackStats }) {
       </View>
       <DurationBar label="You" durationS={actualS} maxDurationS={maxDurationS} color="accent" />
       <DurationBar label="Estimate" durationS={estimateS} maxDurationS={maxDurationS} color="outline" />
-      <AppText variant="caption">
-        {`${formatDuration(distanceS)} for distance + ${formatDuration(ascentS)} for ascent`}
-      </AppText>
+      <AppText variant="caption">{formatNaismithParts(comparison)}</AppText>
     </Card>
   );
 }

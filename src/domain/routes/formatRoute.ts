@@ -1,0 +1,48 @@
+import { formatCount, formatDistance, formatDuration, formatHeight, type Units } from '../format';
+import type { Coordinate } from '../geo/coordinate';
+import { getBearingDeg, getDistanceM } from '../geo/distance';
+import type { TrackAnalysis } from '../track';
+import { MIN_WALK_COUNT, type Pace } from './pace';
+import { getRouteAnalysis, type PlannedRoute } from './plannedRoute';
+import { projectOntoRoute, type RouteIndex } from './routeIndex';
+
+const DIRECTIONS = 'north north-east east south-east south south-west west north-west'.split(' ');
+
+/** Shorter distances read better in the height unit, as accuracies do. */
+const MIN_LONG_DISTANCE_M = 1000;
+
+/** A smaller share of the distance without altitudes hardly changes the time. */
+const MIN_REPORTED_SHARE_WITHOUT_ALTITUDE = 0.05;
+
+/** Formats as "16.6 km · 1,055 m of ascent". */
+export function formatRouteFigures(route: PlannedRoute, units: Units): string {
+  const { distanceM, ascentM, maxAltM } = getRouteAnalysis(route).stats;
+  const ascent = maxAltM === null ? 'no heights' : `${formatHeight(ascentM, units)} of ascent`;
+  return `${formatDistance(distanceM, units)} · ${ascent}`;
+}
+
+/** Says whose pace an estimate uses. */
+export function describePace({ walkCount }: Pace): string {
+  return walkCount > 0
+    ? `At your own pace, with your usual stops, from ${formatCount(walkCount, 'recent walk')}.`
+    : `At a typical pace, with stops. After ${MIN_WALK_COUNT} hill walks, Fellmark uses yours.`;
+}
+
+/** Returns a warning if missing heights make the route's time too short, or else null. */
+export function describeMissingHeights({ stats, distanceWithoutAltitudeM }: TrackAnalysis): string | null {
+  if (stats.maxAltM === null)
+    return 'This route has no heights, so its time leaves out the climb. Allow longer.';
+  return distanceWithoutAltitudeM / stats.distanceM >= MIN_REPORTED_SHARE_WITHOUT_ALTITUDE
+    ? 'Part of this route has no heights, so its time leaves out that climb. Allow longer.'
+    : null;
+}
+
+/** Formats as "The route is 180 m to the north-west." */
+export function describeRouteOffset(index: RouteIndex, position: Coordinate, units: Units): string {
+  const [nearest = position] = projectOntoRoute(index, position, 0);
+  const offsetM = getDistanceM(position, nearest);
+  const distance =
+    offsetM < MIN_LONG_DISTANCE_M ? formatHeight(offsetM, units) : formatDistance(offsetM, units);
+  const directionIndex = Math.round((getBearingDeg(position, nearest) / 360) * DIRECTIONS.length);
+  return `The route is ${distance} to the ${DIRECTIONS[directionIndex] ?? 'north'}.`;
+}

@@ -1,0 +1,44 @@
+import { useStore } from 'zustand';
+import { RouteLoadFailureNotice } from '../../../components/shared/plans/RouteLoadFailureNotice';
+import { Notice } from '../../../components/ui';
+import { describeRouteOffset } from '../../../domain/routes/formatRoute';
+import { useServices } from '../../../hooks/useServices';
+import { useUnits } from '../../../hooks/useUnits';
+import type { Recording } from '../../../store/recordingStore';
+import { useIsShortScreen } from '../useIsShortScreen';
+import { RemainingRoute } from './RemainingRoute';
+
+/** Where the walker stands against the plan's route. Renders nothing for a walk without one. */
+export function RouteStatus({ recording }: { recording: Recording }) {
+  const guidance = useStore(useServices().guidance.store, (state) => state.guidance);
+  const isShortScreen = useIsShortScreen();
+  const units = useUnits();
+  const { walk, bestFix } = recording;
+
+  if (!guidance) return walk.planId !== null && <RouteLoadFailureNotice planId={walk.planId} />;
+
+  const { status } = guidance.progress;
+  if (status === 'finished') {
+    return (
+      <Notice
+        tone="accent"
+        icon={{ material: 'flag-checkered' }}
+        message="You’ve reached the end of your route."
+      />
+    );
+  }
+
+  const remainingRoute = <RemainingRoute guidance={guidance} recording={recording} />;
+  if (status !== 'offRoute' || !bestFix) return remainingRoute;
+  return (
+    <>
+      <Notice
+        tone="danger"
+        icon="trail-sign"
+        title="You’re off your route"
+        message={describeRouteOffset(guidance.index, bestFix, units)}
+      />
+      {!isShortScreen && remainingRoute}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { Mutex } from 'async-mutex';
+import { describeRouteOffset } from '../../domain/routes/formatRoute';
+import { getRoutePoints } from '../../domain/routes/plannedRoute';
+import { buildRouteIndex } from '../../domain/routes/routeIndex';
+import { advanceProgress, INITIAL_PROGRESS } from '../../domain/routes/routeProgress';
+import { isFixUsable, type LocationFix } from '../../domain/track';
+import type { Platform } from '../../platform/platform';
+import type { RecordStorage } from '../../storage/recordStorage';
+import {
+  readRouteProgress,
+  removeRouteProgress,
+  writeRouteProgress,
+} from '../../storage/routeProgressStorage';
+import { createGuidanceStore, type Guidance } from '../../store/guidanceStore';
+import type { RecordingService } from '../recording/recordingService';
+import type { SettingsService } from '../settingsService';
+import type { RouteService } from './routeService';
+
+type Dependencies = {
+  platform: Platform;
+  records: RecordStorage;
+  recording: RecordingService;
+  routes: RouteService;
+  settings: SettingsService;
+};
+
+export const OFF_ROUTE_NOTIFICATION_ID = 'offRoute';
+
+const isOffRoute = ({ progress }: Guidance) => progress.status === 'offRoute';
+
+/** Follows the walk in progress along its plan's route, with or without a screen. */
+export function createGuidanceService({ platform, records, recording, routes, settings }: Dependencies) {
+  const { notifications } = platform;
+  const store = createGuidanceStore();
+  const mutex = new Mutex();
+
+  const getWalk = () => recording.store.getState().recording?.walk;
+  const cancelAlert = () => notifications.cancelNotification(OFF_ROUTE_NOTIFICATION_ID);
+
+  /** Resolves to `current` for as long as the walk and its route stay the same. */
+  async function loadGuidance(current: Guidance | null): Promise<Guidance | null> {
+    const walk = getWalk();
+    if (!walk?.planId) return null;
+    const { route } = await routes.loadRoute(walk.planId);
+    if (!route) return null;
+    if (current?.walkId === walk.id && current.route === route) return current;
+
+    const index = buildRouteIndex(getRoutePoints(route));
+    // Without the stored progress, matching starts again from the next fix.
+    const stored = await readRouteProgress(records).catch(() => null);
+    const isResumed = stored?.walkId === walk.id && stored.routeLengthM === index.lengthM;
+    return { walkId: walk.id, route, index, progress: isResumed ? stored.progress : INITIAL_PROGRESS };
+  }
+
+  async function synchronizeGuidance(): Promise<Guidance | null> {
+    const previous = store.getState().guidance;
+    const guidance = await loadGuidance(previous);
+    store.setState({ guidance });
+    if (previous && !guidance) await Promise.allSettled([cancelAlert(), removeRouteProgress(records)]);
+    return guidance;
+  }
+
+  async function updateAlert(guidance: Guidance, fix: LocationFix): Promise<void> {
+    if (!isOffRoute(guidance)) return cancelAlert();
+    if (getWalk()?.status !== 'recording') return;
+    // A background start has loaded no settings.
+    await settings.loadSettings();
+    await notifications.scheduleNotification({
+      id: OFF_ROUTE_NOTIFICATION_ID,
+      channel: 'offRoute',
+      title: 'You’re off your route',
+      body: describeRouteOffset(guidance.index, fix, settings.getUnits()),
+      trigger: { type: 'immediate' },
+    });
+  }
+
+  async function applyFixes(fixes: LocationFix[]): Promise<void> {
+    const previous = await synchronizeGuidance();
+    const lastFix = fixes.findLast(isFixUsable);
+    if (!previous || !lastFix) return;
+    const { walkId, index } = previous;
+    const progress = fixes.reduce((state, fix) => advanceProgress(state, fix, index), previous.progress);
+    if (progress === previous.progress) return;
+
+    const guidance = { ...previous, progress };
+    store.setState({ guidance });
+    // Tracking shows the status even if these fail. In this order, process death can repeat an alert but not lose it.
+    if (isOffRoute(guidance) !== isOffRoute(previous))
+      await updateAlert(guidance, lastFix).catch(() => undefined);
+    await writeRouteProgress(records, { walkId, routeLengthM: index.lengthM, progress }).catch(
+      () => undefined,
+    );
+  }
+
+  const requestSynchronization = () => void mutex.runExclusive(synchronizeGuidance);
+  routes.store.subscribe(requestSynchronization);
+  recording.store.subscribe((current, previous) => {
+    if (current.recording?.walk !== previous.recording?.walk) requestSynchronization();
+  });
+  recording.addFixListener((fixes) => mutex.runExclusive(() => applyFixes(fixes)));
+
+  return { store };
+}

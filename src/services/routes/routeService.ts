@@ -1,0 +1,56 @@
+import { Mutex } from 'async-mutex';
+import type { Plan } from '../../domain/plans/plan';
+import type { PlannedRoute } from '../../domain/routes/plannedRoute';
+import type { RecordStorage } from '../../storage/recordStorage';
+import { readPlanRoute, removePlanRoute, writePlanRoute } from '../../storage/routeStorage';
+import { createRouteStore, type RouteEntry } from '../../store/routeStore';
+import type { PlanService } from '../planService';
+
+type Dependencies = { records: RecordStorage; plans: PlanService };
+
+const includesPlan = (plans: Plan[], planId: string) => plans.some(({ id }) => id === planId);
+
+/** Keeps the route of each plan. A route is read when first needed, never at launch. */
+export function createRouteService({ records, plans }: Dependencies) {
+  const store = createRouteStore();
+  const mutex = new Mutex();
+
+  function publishEntry(planId: string, entry: RouteEntry): RouteEntry {
+    store.setState(({ entries }) => ({ entries: { ...entries, [planId]: entry } }));
+    return entry;
+  }
+
+  // Deleting or restoring a plan changes its route's record without passing through this service.
+  plans.store.subscribe((current, previous) => {
+    const validEntries = Object.entries(store.getState().entries).filter(
+      ([planId]) => includesPlan(current.plans, planId) && includesPlan(previous.plans, planId),
+    );
+    store.setState({ entries: Object.fromEntries(validEntries) });
+  });
+
+  return {
+    store,
+
+    /** Reads the plan's route unless already read. A failure goes to the entry's `status`. */
+    loadRoute(planId: string): Promise<RouteEntry> {
+      return mutex.runExclusive(() => {
+        const entry = store.getState().entries[planId];
+        if (entry?.status === 'ready') return entry;
+        return readPlanRoute(records, planId).then(
+          (route) => publishEntry(planId, { status: 'ready', route }),
+          () => entry ?? publishEntry(planId, { status: 'failed', route: null }),
+        );
+      });
+    },
+
+    /** Attaches or replaces the plan's route, or removes it when `route` is null. Rejects if storage fails. */
+    saveRoute(planId: string, route: PlannedRoute | null): Promise<void> {
+      return mutex.runExclusive(async () => {
+        await (route ? writePlanRoute(records, planId, route) : removePlanRoute(records, planId));
+        publishEntry(planId, { status: 'ready', route });
+      });
+    },
+  };
+}
+
+export type RouteService = ReturnType<typeof createRouteService>;
