@@ -1,13 +1,14 @@
 // Usage: npm run dev -- [--port <Metro port>] [--lan]
 import { parseArgs } from 'node:util';
 import execa, { type ExecaChildProcess } from 'execa';
-import { LOOPBACK_HOST, PORTS, PROJECT_ID, TEST_LOGIN_EMAIL } from './server/devServerSettings';
+import { LOOPBACK_HOST, TEST_LOGIN_EMAIL } from './server/devServerSettings';
 import {
   assertPrerequisites,
   buildEmulatorProject,
   EMULATOR_ARGUMENTS,
   EMULATOR_ENV,
 } from './server/emulatorProject';
+import { grantTestAccess } from './server/grantTestAccess';
 import { startMailServer } from './server/mailServer';
 
 const { port, lan: isLan } = parseArgs({
@@ -36,26 +37,11 @@ async function startEmulators(): Promise<void> {
   });
 }
 
-async function grantTestLogin(): Promise<void> {
-  const endDate = `${new Date().getFullYear() + 1}-12-31`;
-  await execa(
-    'npm',
-    ['run', 'grant-access', '--', TEST_LOGIN_EMAIL, '--project', PROJECT_ID, '--until', endDate],
-    {
-      env: {
-        ...EMULATOR_ENV,
-        FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.auth}`,
-        FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.firestore}`,
-      },
-    },
-  );
-}
-
 async function startBackend(): Promise<void> {
   assertPrerequisites();
   await startMailServer((email, code) => console.log(`\n  Sign-in code for ${email}: ${code}\n`));
   await startEmulators();
-  await grantTestLogin();
+  await grantTestAccess(TEST_LOGIN_EMAIL, `${new Date().getFullYear() + 1}-12-31`);
   console.log(`
   The emulators are ready. To unlock Fellmark Plus, open Settings > Sign in to claim access
   and enter ${TEST_LOGIN_EMAIL}. The code appears here.

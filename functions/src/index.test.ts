@@ -1,15 +1,17 @@
 import * as functions from './index';
 
-test('deploys six functions, each with only the secrets that it needs', () => {
-  const secretNames = Object.entries(functions).map(([name, { __endpoint }]) => [
+const SIGN_IN_SECRETS = [{ key: 'SMTP_URL' }, { key: 'CODE_HASH_KEY' }];
+
+test('deploys six functions, and binds secrets only for sign-in and purchases', () => {
+  const secrets = Object.entries(functions).map(([name, { __endpoint }]) => [
     name,
-    __endpoint.secretEnvironmentVariables?.map(({ key }) => key),
+    __endpoint.secretEnvironmentVariables,
   ]);
 
-  expect(Object.fromEntries(secretNames)).toEqual({
-    requestCode: ['SMTP_URL', 'CODE_HASH_KEY'],
-    verifyCode: ['SMTP_URL', 'CODE_HASH_KEY'],
-    verifyPurchase: ['APPLE_PRIVATE_KEY'],
+  expect(Object.fromEntries(secrets)).toEqual({
+    requestCode: SIGN_IN_SECRETS,
+    verifyCode: SIGN_IN_SECRETS,
+    verifyPurchase: [{ key: 'APPLE_PRIVATE_KEY' }],
     registerDevice: [],
     unregisterDevice: [],
     deleteAccount: [],

@@ -1,10 +1,10 @@
-import execa from 'execa';
 import { getAuth } from 'firebase-admin/auth';
-import { PROJECT_ID } from '../../dev/server/devServerSettings';
+import { grantTestAccess } from '../../dev/server/grantTestAccess';
 import { setGrant } from '../../functions/src/account/grants';
 import { hasAccount } from '../../functions/src/account/users';
 import { getGrantDocument, getUserDocument } from '../../functions/src/documents';
-import { generateEmail, postToFunction, signIn } from './support/emulatorClient';
+import { generateEmail } from '../support/generateEmail';
+import { postToFunction, signIn } from './support/emulatorClient';
 
 const DEVICE = { token: 'fcm:APA91b/token', model: 'Pixel 9', appVersion: '1.0.0' };
 const GRANT_END_MS = Date.parse('2099-06-30T23:59:59.999+01:00');
@@ -18,16 +18,7 @@ describe('operator grants', () => {
   test('grant-access gives a new account a claim that ends at British midnight', async () => {
     const email = generateEmail();
 
-    await execa('npm', [
-      'run',
-      'grant-access',
-      '--',
-      email.toUpperCase(),
-      '--project',
-      PROJECT_ID,
-      '--until',
-      '2099-06-30',
-    ]);
+    await grantTestAccess(email.toUpperCase(), '2099-06-30');
 
     expect((await signIn(email)).account.grantExpiresAtMs).toBe(GRANT_END_MS);
   });

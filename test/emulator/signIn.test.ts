@@ -3,7 +3,8 @@ import { readMailedCode } from '../../dev/server/mailServer';
 import { setGrant } from '../../functions/src/account/grants';
 import { hasAccount } from '../../functions/src/account/users';
 import { getCodeDocument, getUid } from '../../functions/src/documents';
-import { connectClient, generateEmail, postToFunction, requestCode, signIn } from './support/emulatorClient';
+import { generateEmail } from '../support/generateEmail';
+import { connectClient, postToFunction, requestCode, signIn } from './support/emulatorClient';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

@@ -3,16 +3,15 @@ import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import * as adminApp from 'firebase-admin/app';
-import { FUNCTIONS_REGION } from '../../../src/domain/server/callableContract';
-import { createFirebaseClient } from '../../../src/platform/native/firebase/firebaseClient';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../../dev/server/devServerSettings';
 import { readMailedCode } from '../../../dev/server/mailServer';
+import { FUNCTIONS_REGION } from '../../../src/domain/server/callableContract';
+import { createFirebaseClient } from '../../../src/platform/native/firebase/firebaseClient';
+import { generateEmail } from '../../support/generateEmail';
 
 const admin = adminApp.initializeApp({ projectId: PROJECT_ID });
 
 afterAll(() => Promise.all([adminApp.deleteApp(admin), ...getApps().map(deleteApp)]));
-
-export const generateEmail = () => `${randomUUID()}@fellmark.test`;
 
 /** Connects the app's own Firebase adapter to the emulators, as a newly installed app. */
 export function connectClient() {
