@@ -2,6 +2,13 @@ import { Switch } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/ThemeContext';
 
+declare module 'react-native' {
+  interface SwitchProps {
+    /** react-native-web reads this in place of `thumbColor` while the switch is on. */
+    activeThumbColor?: string;
+  }
+}
+
 type Props = {
   accessibilityLabel: string;
   isOn: boolean;
@@ -26,6 +33,7 @@ export function Toggle({ accessibilityLabel, isOn, onChange, isDisabled }: Props
       hitSlop={12}
       onValueChange={changeValue}
       thumbColor={colors.onFill}
+      activeThumbColor={colors.onFill}
       trackColor={{ false: colors.outline, true: colors.accent }}
     />
   );
