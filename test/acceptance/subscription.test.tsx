@@ -41,6 +41,35 @@ describe('acceptance check 12: trial purchase', () => {
     expect(screen.getByRole('button', CLIMBING_ROW)).toBeOnTheScreen();
   });
 
+  test('a free walker cannot add photos', async () => {
+    await openPastWalk();
+
+    expect(screen.queryByText('Add photos')).toBeNull();
+  });
+
+  test('buying Monthly with the trial unlocks photos on a past walk', async () => {
+    await openPastWalk();
+    await pressButton('See Fellmark Plus');
+    await buyMonthlyTrial();
+
+    await pressButton(/^Add photos/);
+    await pressButton('Choose from library');
+
+    expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
+
+  test('buying Monthly with the trial unlocks photos on the walk in progress', async () => {
+    await pressButton('Start walk');
+    await pressButton('Photo');
+    await pressButton('See Fellmark Plus');
+    await buyMonthlyTrial();
+
+    await pressButton('Photo');
+    await pressButton('Take a photo');
+
+    expect(screen.getByText('1 photo added')).toBeOnTheScreen();
+  });
+
   test('Settings shows when the trial ends', async () => {
     await pressButton('Settings');
     await pressButton('Subscribe');

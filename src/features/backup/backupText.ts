@@ -26,7 +26,7 @@ export const PHASE_TEXT: Record<BackupPhase, SheetText> = {
 export const PROBLEM_TEXT: Record<BackupProblem, SheetText> = {
   notBackup: {
     title: 'This isn’t a Fellmark backup',
-    message: 'Look for a zip file whose name starts “Fellmark backup”. GPX files are imported from History.',
+    message: 'Look for a zip file whose name starts “Fellmark”. GPX files are imported from History.',
   },
   truncated: {
     title: 'This backup is incomplete',
@@ -79,7 +79,8 @@ export function describeRestore(outcome: RestoreOutcome, report: RestoreReport):
   if (outcome === 'failed') {
     return {
       title: 'Couldn’t finish restoring',
-      message: 'Your phone may be full. Free some space, then restore the same file again to add the rest.',
+      message:
+        'Check that your phone has free space and can still open the file, then restore it again to add the rest.',
     };
   }
   const existingItems = formatItemCounts(report.existing);

@@ -71,12 +71,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
         )}
         {photo && (
           <>
-            <PhotoPager
-              ref={pagerRef}
-              photos={photos}
-              initialIndex={Math.min(initialIndex, lastIndex)}
-              onIndexChange={setPageIndex}
-            />
+            <PhotoPager ref={pagerRef} photos={photos} initialIndex={index} onIndexChange={setPageIndex} />
             <View style={[styles.bar, { marginBottom: insets.bottom }]}>
               <View style={styles.buttonSlot}>
                 {index > 0 && (

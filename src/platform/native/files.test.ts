@@ -67,3 +67,40 @@ test('deletes the previously shared file', async () => {
 
   expect(getFirstSharedFile().exists).toBe(false);
 });
+
+test('reads a range of the picked file, up to its end', async () => {
+  stubPickedDocument(6);
+
+  const file = await nativeFiles.pickFile();
+
+  expect(String.fromCharCode(...(await file!.readBytes(3, 100)))).toBe('x/>');
+});
+
+test('retries a range once after its handle fails', async () => {
+  stubPickedDocument(6);
+  const file = await nativeFiles.pickFile();
+  jest.spyOn(File.prototype, 'open').mockImplementationOnce(() => {
+    throw new Error('Bad file descriptor');
+  });
+
+  expect(await file!.readBytes(0, 4)).toHaveLength(4);
+});
+
+test('shares the parts of an export as one file', async () => {
+  const file = nativeFiles.createExportFile({ name: 'backup.zip', mimeType: 'application/zip' });
+  file.appendBytes(Uint8Array.of(1, 2));
+  file.appendBytes(Uint8Array.of(3));
+  file.close();
+
+  await file.share();
+
+  expect(await getFirstSharedFile().bytes()).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+test('removes the last export on request', async () => {
+  await nativeFiles.shareTextFile(GPX_FILE);
+
+  await nativeFiles.removeExportFile();
+
+  expect(getFirstSharedFile().exists).toBe(false);
+});

@@ -34,7 +34,7 @@ export function createBackupService(dependencies: BackupDependencies) {
   }
 
   async function writeFile(signal: AbortSignal): Promise<BackupStep> {
-    const fileName = `Fellmark backup ${formatDate(clock.getNowMs(), 'iso')}.zip`;
+    const fileName = `Fellmark ${formatDate(clock.getNowMs(), 'iso')}.zip`;
     const file = files.createExportFile({ name: fileName, mimeType: ZIP_MIME_TYPE });
     try {
       const zip = createZipWriter((bytes) => file.appendBytes(bytes));

@@ -10,7 +10,7 @@ import {
 } from '../support/backupSteps';
 import type { Scenes } from '../support/scenes';
 
-const FILE_NAME = 'Fellmark backup 2027-01-09.zip';
+const FILE_NAME = 'Fellmark 2027-01-09.zip';
 const NEWER_BACKUP = Buffer.from(zipSync({ 'fellmark-backup.json': strToU8('{"version":2}') }));
 
 /** Sets a step that would pass too quickly, or need too large a logbook, to reach through the screens. */

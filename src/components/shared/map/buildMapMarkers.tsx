@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import type { Coordinate } from '../../../domain/geo/coordinate';
-import type { MarkType } from '../../../domain/walks/walk';
 import type { MapMarker } from '../../../platform/maps';
 import { MARK_APPEARANCE } from '../markAppearance';
 import { FinishSymbol, PinSymbol, PositionSymbol, StartSymbol } from './MapSymbols';
@@ -8,9 +7,10 @@ import { FinishSymbol, PinSymbol, PositionSymbol, StartSymbol } from './MapSymbo
 const PIN_APPEARANCE = {
   ...MARK_APPEARANCE,
   destination: { name: 'Destination', icon: { material: 'flag-variant' } },
+  photo: { name: 'Photo', icon: 'camera' },
 } as const;
 
-export type MapPin = Coordinate & { id: string; type: MarkType | 'destination' };
+export type MapPin = Coordinate & { id: string; type: keyof typeof PIN_APPEARANCE };
 
 export type MarkerOptions = {
   route?: readonly Coordinate[];

@@ -17,7 +17,7 @@ export function PhotoUpgradeSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       controller={sheet}
       title="Photos come with Fellmark Plus"
-      message="Keep photos with each walk, pinned to the spot where you took them. They stay on this phone."
+      message="Keep photos with each walk, pinned to where you took them. They stay on this phone."
     >
       {isRecording && <Notice tone="accent" icon="walk" message="Your walk carries on while you look." />}
       <Button label={isLocked ? 'Unlock to see Fellmark Plus' : 'See Fellmark Plus'} onPress={openPaywall} />

@@ -5,6 +5,10 @@ import { formatNumber } from '../../../domain/format';
 
 type Props = { icon: IconName; title: string; subtitle: string; counts: ItemCounts };
 
+function buildStat(count: number, noun: string) {
+  return { label: count === 1 ? noun : `${noun}s`, value: formatNumber(count) };
+}
+
 export function ItemCountsCard({ icon, title, subtitle, counts }: Props) {
   return (
     <Card>
@@ -17,11 +21,10 @@ export function ItemCountsCard({ icon, title, subtitle, counts }: Props) {
       </View>
       <Divider />
       <StatGrid
-        size="medium"
         stats={[
-          { label: 'Walks', value: formatNumber(counts.walkCount) },
-          { label: 'Photos', value: formatNumber(counts.photoCount) },
-          { label: 'Plans', value: formatNumber(counts.planCount) },
+          buildStat(counts.walkCount, 'Walk'),
+          buildStat(counts.photoCount, 'Photo'),
+          buildStat(counts.planCount, 'Plan'),
         ]}
       />
     </Card>

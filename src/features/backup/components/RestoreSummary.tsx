@@ -4,15 +4,18 @@ import { formatItemCounts } from '../backupText';
 import { ItemCountsCard } from './ItemCountsCard';
 
 export function RestoreSummary({ report }: { report: RestoreReport }) {
+  const hasAddedItems = formatItemCounts(report.added) !== '';
   const blockedItems = formatItemCounts(report.blocked);
   return (
     <>
-      <ItemCountsCard
-        icon="download-outline"
-        title="Added to this phone"
-        subtitle="Nothing was overwritten"
-        counts={report.added}
-      />
+      {hasAddedItems && (
+        <ItemCountsCard
+          icon="download-outline"
+          title="Added to this phone"
+          subtitle="Nothing was overwritten"
+          counts={report.added}
+        />
+      )}
       {blockedItems !== '' && (
         <Notice
           title={`${blockedItems} not restored`}

@@ -5,6 +5,7 @@ import { interpolateVertex } from '../../../domain/drawing/interpolateVertex';
 import type { GradientBand, TrackAnalysis } from '../../../domain/track';
 import type { Mark, Walk } from '../../../domain/walks/walk';
 import { useEntitlement } from '../../../hooks/useEntitlement';
+import { useWalkPins } from '../../../hooks/useWalkPins';
 import { MAP_MARGINS } from '../../../platform/maps';
 import { WALK_HEADER_HEIGHT } from './WalkHeader';
 
@@ -24,6 +25,7 @@ export function WalkMap({ walk, analysis, marks, highlightedBand, cursorStore, h
   const { isSubscriber } = useEntitlement();
   const { distanceM } = useStore(cursorStore);
   const { top } = useSafeAreaInsets();
+  const pins = useWalkPins(walk.id, marks);
   const route = analysis?.route ?? [];
   const hasRoute = route.length > 0;
 
@@ -33,7 +35,7 @@ export function WalkMap({ walk, analysis, marks, highlightedBand, cursorStore, h
       isRouteFinished
       isColoredByBand={isSubscriber && hasRoute}
       highlightedBand={highlightedBand}
-      pins={marks}
+      pins={pins}
       cursorPosition={distanceM === null ? null : interpolateVertex(route, 'distanceM', distanceM)}
       // The header's buttons cover only the corners, so the route needs no margin below them.
       insets={{ top: top + WALK_HEADER_HEIGHT - MAP_MARGINS.top, bottom: 0 }}

@@ -40,7 +40,7 @@ export function PhotoSection({ walkId }: { walkId: string }) {
           <ListGroup>
             <ListRow
               title={addAction.label}
-              subtitle="Keep the day’s pictures with this walk"
+              subtitle="Keep the day’s pictures here"
               leading={<IconBadge icon="camera-outline" />}
               onPress={addAction.onPress}
             />
