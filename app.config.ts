@@ -16,6 +16,9 @@ const PURPOSE_STRINGS = {
   camera:
     'Fellmark uses the camera to flash the torch as a distress signal, and to take photos of your walks.',
   photos: 'Fellmark adds the photos you choose to your walks. They stay on this phone.',
+  // Never shown. expo-location links Core Motion, and App Store Connect rejects such a binary without this string.
+  motion:
+    'Fellmark does not read your motion and fitness activity. Its location library includes this feature.',
 };
 
 /**
@@ -92,7 +95,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PURPOSE_STRINGS.foregroundLocation,
         locationAlwaysAndWhenInUsePermission: PURPOSE_STRINGS.backgroundLocation,
         locationAlwaysPermission: PURPOSE_STRINGS.backgroundLocation,
-        motionUsagePermission: false,
+        motionUsagePermission: PURPOSE_STRINGS.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -104,7 +107,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: NOTIFICATION_ICON, color: PALETTES.light.accentFill }],
     // Its extraction rules also keep app data out of device-to-device transfers, which ignore allowBackup.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
-    ['expo-sensors', { motionPermission: false }],
+    ['expo-sensors', { motionPermission: PURPOSE_STRINGS.motion }],
     [
       'expo-splash-screen',
       {

@@ -28,16 +28,14 @@ describe('Info.plist', () => {
     ['NSLocationAlwaysAndWhenInUseUsageDescription', /^Fellmark .*locked/],
     ['NSCameraUsageDescription', /^Fellmark .*torch.*photos/],
     ['NSPhotoLibraryUsageDescription', /^Fellmark .*photos you choose/],
+    ['NSMotionUsageDescription', /^Fellmark does not read your motion/],
   ])('gives the purpose in %s', (key, expectedPattern) => {
     expect(infoPlist[key]).toMatch(expectedPattern);
   });
 
-  test.each(['NSMicrophoneUsageDescription', 'NSFaceIDUsageDescription', 'NSMotionUsageDescription'])(
-    'omits %s',
-    (key) => {
-      expect(infoPlist).not.toHaveProperty(key);
-    },
-  );
+  test.each(['NSMicrophoneUsageDescription', 'NSFaceIDUsageDescription'])('omits %s', (key) => {
+    expect(infoPlist).not.toHaveProperty(key);
+  });
 
   test('allows no landscape orientation', () => {
     expect(infoPlist.UISupportedInterfaceOrientations).toEqual([
