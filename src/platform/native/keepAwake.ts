@@ -6,8 +6,9 @@ const TAG = 'fellmark';
 
 export const nativeKeepAwake: KeepAwake = {
   setEnabled(isEnabled) {
-    const request = isEnabled ? activateKeepAwakeAsync(TAG) : deactivateKeepAwake(TAG);
-    // Android rejects once the activity is destroyed, when there is no screen left to keep awake.
-    request.catch(() => undefined);
+    // Android rejects both calls once the activity is destroyed. TAG then stays active, and the library
+    // would skip the next activity's window, so it is always deactivated first. The calls run in order.
+    deactivateKeepAwake(TAG).catch(() => undefined);
+    if (isEnabled) activateKeepAwakeAsync(TAG).catch(() => undefined);
   },
 };
