@@ -2,7 +2,7 @@ import type { LocationFix } from '../../src/domain/track/locationFix';
 import { generateFixes, type NoiseName } from './simulator/generateFixes';
 import { generatePath, type GroundTruth } from './simulator/generatePath';
 import { createRandom } from './simulator/random';
-import { type Scenario, type ScenarioName, SCENARIOS } from './simulator/scenarios';
+import { type Leg, type Scenario, type ScenarioName, SCENARIOS } from './simulator/scenarios';
 
 const DEFAULT_START = { timestampMs: Date.UTC(2024, 5, 1, 8), lat: 54.4541, lon: -3.2117, altM: 100 };
 
@@ -36,4 +36,17 @@ export function simulateWalk(options: SimulationOptions): { fixes: LocationFix[]
     .filter((_, second) => isSampled(second) && !isInGap(second))
     .map((fix) => (speed === 'absent' ? { ...fix, speedMps: null } : fix));
   return { fixes, truth };
+}
+
+/** Simulates `legs` at a steady pace and heading, so that the figures follow from arithmetic. */
+export function simulateFixes(
+  legs: readonly Leg[],
+  options?: Omit<SimulationOptions, 'scenario'>,
+): LocationFix[] {
+  return simulateWalk({ ...options, scenario: { legs, isUniform: true } }).fixes;
+}
+
+/** Returns a leg due north. At the default 1 m/s, its seconds equal its metres. */
+export function buildLeg(lengthM: number, gradient = 0, speedMps = 1): Leg {
+  return { lengthM, gradient, speedMps };
 }

@@ -11,74 +11,84 @@ const WALKING_SPEED_MPS = 1.2;
 /** Consecutive backdated fixes that establish a clock change when the position is not continuous. */
 const CONFIRMATION_FIX_COUNT = 10;
 
-const getHistoryKey = (fix: LocationFix) => Math.floor(fix.timestampMs / HISTORY_PERIOD_MS);
+const getPeriodIndex = (fix: LocationFix) => Math.floor(fix.timestampMs / HISTORY_PERIOD_MS);
 
 /**
  * Returns a function that maps each fix, in delivery order, onto a timeline on which the device clock is
- * never set back. It returns null for a fix that is merely old: a redelivery or a cached position.
+ * never set back. It returns null for a redelivered fix from before a clock change.
  */
 export function createClockCorrector(storedPoints: readonly LocationFix[]) {
-  /** Where the walker was at each device time; tells a redelivery from a clock change. */
-  const history = new Map(storedPoints.map((point) => [getHistoryKey(point), point]));
-  /** The history period of `latestFix`. Only the first fix of a period needs inspection. */
+  /** Where the walker was in each period of device time; tells a redelivery from a clock change. */
+  const history = new Map(storedPoints.map((point) => [getPeriodIndex(point), point]));
+  /** Like every time in this function, its timestamp is the device's, without offsetMs. */
+  let latestFix = storedPoints.at(-1);
   let periodStartMs = 0;
   let periodEndMs = 0;
-  /** Carries its device timestamp, without offsetMs. */
-  let latestFix = storedPoints.at(-1);
   let intervalMs = 1000;
   let offsetMs = 0;
+  let clockChangeMs = -Infinity;
   let backdatedRun = { fixCount: 0, endMs: -Infinity };
 
+  function startPeriod(fix: LocationFix) {
+    const periodIndex = getPeriodIndex(fix);
+    history.set(periodIndex, fix);
+    latestFix = fix;
+    periodStartMs = periodIndex * HISTORY_PERIOD_MS;
+    periodEndMs = periodStartMs + HISTORY_PERIOD_MS;
+  }
+
   function isRedelivery(fix: LocationFix): boolean {
-    const key = getHistoryKey(fix);
-    const recordedFix = history.get(key) ?? history.get(key - 1) ?? history.get(key + 1);
+    const index = getPeriodIndex(fix);
+    const recordedFix = history.get(index) ?? history.get(index - 1) ?? history.get(index + 1);
     return recordedFix !== undefined && getDistanceM(recordedFix, fix) <= REDELIVERY_RADIUS_M;
   }
 
-  function extendBackdatedRun({ timestampMs }: LocationFix): number {
+  function extendBackdatedRun({ timestampMs }: LocationFix) {
     const stepMs = timestampMs - backdatedRun.endMs;
     const isConsecutive = stepMs > 0 && stepMs <= MIN_CLOCK_CHANGE_MS;
     backdatedRun = { fixCount: isConsecutive ? backdatedRun.fixCount + 1 : 1, endMs: timestampMs };
-    return backdatedRun.fixCount;
   }
 
-  /** Estimates the real time from `latest` to the backdated `fix`; null unless the clock has changed. */
+  /** Estimates the real time from `latest` to the backdated `fix`; null if `fix` is merely old. */
   function estimateElapsedMs(latest: LocationFix, fix: LocationFix): number | null {
+    if (isRedelivery(fix)) return null;
     const distanceM = getDistanceM(latest, fix);
-    const continuousDistanceM = CONTINUITY_RADIUS_M + (2 * WALKING_SPEED_MPS * intervalMs) / 1000;
-    if (distanceM <= continuousDistanceM) return intervalMs;
-    if (extendBackdatedRun(fix) < CONFIRMATION_FIX_COUNT) return null;
+    if (distanceM <= CONTINUITY_RADIUS_M + (2 * WALKING_SPEED_MPS * intervalMs) / 1000) return intervalMs;
+    extendBackdatedRun(fix);
+    if (backdatedRun.fixCount < CONFIRMATION_FIX_COUNT) return null;
     return Math.round(distanceM / WALKING_SPEED_MPS) * 1000;
   }
 
-  /** Handles a step of over MIN_CLOCK_CHANGE_MS in either direction. Returns false to drop `fix`. */
-  function adjustOffset(latest: LocationFix, fix: LocationFix): boolean {
-    if (isRedelivery(fix)) return false;
-    const stepMs = fix.timestampMs - latest.timestampMs;
-    if (stepMs < 0) {
-      const elapsedMs = estimateElapsedMs(latest, fix);
-      if (elapsedMs === null) return false;
-      offsetMs += elapsedMs - stepMs;
-    } else if (offsetMs > 0) {
-      const isClockRestored = Math.abs(stepMs - offsetMs) <= MIN_CLOCK_CHANGE_MS;
-      if (isClockRestored) offsetMs += intervalMs - stepMs;
-    }
-    return true;
+  function handleBackwardStep(latest: LocationFix, fix: LocationFix) {
+    const elapsedMs = estimateElapsedMs(latest, fix);
+    if (elapsedMs === null) return;
+    offsetMs += latest.timestampMs + elapsedMs - fix.timestampMs;
+    clockChangeMs = latest.timestampMs;
+    startPeriod(fix);
   }
 
-  /** Compares `fix` with the latest one and adds it to the history. Returns false to drop it. */
-  function inspectFix(fix: LocationFix): boolean {
+  /** A long forward step is a loss of signal, unless it undoes the offset. */
+  function handleForwardStep(fix: LocationFix, stepMs: number) {
+    const isClockRestored =
+      offsetMs > MIN_CLOCK_CHANGE_MS && Math.abs(stepMs - offsetMs) <= MIN_CLOCK_CHANGE_MS;
+    if (isClockRestored) offsetMs += intervalMs - stepMs;
+    startPeriod(fix);
+  }
+
+  const applyOffset = (fix: LocationFix) => ({ ...fix, timestampMs: fix.timestampMs + offsetMs });
+
+  /** Returns false to drop `fix`. */
+  function handlePeriodChange(fix: LocationFix): boolean {
     const latest = latestFix ?? fix;
     const stepMs = fix.timestampMs - latest.timestampMs;
-    const isLongStep = Math.abs(stepMs) > MIN_CLOCK_CHANGE_MS;
-    if (isLongStep && !adjustOffset(latest, fix)) return false;
-    if (!isLongStep && stepMs > 0) intervalMs = stepMs;
-    const key = getHistoryKey(fix);
-    history.set(key, fix);
-    if (isLongStep || stepMs >= 0) {
-      latestFix = fix;
-      periodStartMs = key * HISTORY_PERIOD_MS;
-      periodEndMs = periodStartMs + HISTORY_PERIOD_MS;
+    if (stepMs < -MIN_CLOCK_CHANGE_MS) {
+      handleBackwardStep(latest, fix);
+    } else if (stepMs > MIN_CLOCK_CHANGE_MS) {
+      if (fix.timestampMs <= clockChangeMs && isRedelivery(fix)) return false;
+      handleForwardStep(fix, stepMs);
+    } else if (stepMs >= 0) {
+      intervalMs = stepMs || intervalMs;
+      startPeriod(fix);
     }
     return true;
   }
@@ -86,7 +96,7 @@ export function createClockCorrector(storedPoints: readonly LocationFix[]) {
   return function correctClock(fix: LocationFix): LocationFix | null {
     const { timestampMs } = fix;
     if (timestampMs >= periodStartMs && timestampMs < periodEndMs) latestFix = fix;
-    else if (!inspectFix(fix)) return null;
-    return offsetMs === 0 ? fix : { ...fix, timestampMs: timestampMs + offsetMs };
+    else if (!handlePeriodChange(fix)) return null;
+    return offsetMs === 0 ? fix : applyOffset(fix);
   };
 }

@@ -3,7 +3,7 @@ import { getStepLengthM } from '../stepMeasures';
 import type { TrackPoint } from '../trackTypes';
 import type { MovingPoint, Sample } from './sample';
 
-const MIN_STEP_M = 3;
+export const MIN_STEP_M = 3;
 
 export type DistanceState = {
   distanceM: number;

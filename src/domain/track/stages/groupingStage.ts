@@ -1,11 +1,5 @@
 import type { Stage } from '../stage';
-import {
-  hasAltitude,
-  isAltitudeNoisy,
-  replaceAltitude,
-  type Sample,
-  type SampleWithAltitude,
-} from './sample';
+import { hasAltitude, isAltitudeNoisy, type Sample, type SampleWithAltitude } from './sample';
 
 const NOISY_GROUP_LENGTH_M = 18;
 const LEVEL_GROUP_LENGTH_M = 12;
@@ -41,9 +35,11 @@ export function createGroupingStage(state: GroupingState, next: Stage<Sample>): 
     const { samples } = state;
     const middleSample = samples[Math.floor(samples.length / 2)];
     if (!middleSample) return;
-    const altitudeSumM = samples.reduce((sumM, sample) => sumM + sample.altM, 0);
+    const { point, movingS, isGap } = middleSample;
+    const distanceM = samples.reduce((sumM, sample) => sumM + sample.distanceM, 0) / samples.length;
+    const altM = samples.reduce((sumM, sample) => sumM + sample.altM, 0) / samples.length;
     state.samples = [];
-    next.push(replaceAltitude(middleSample, altitudeSumM / samples.length));
+    next.push({ point, movingS, isGap, distanceM, altM });
   }
 
   function emitGroupKeepingEnd() {
@@ -64,14 +60,17 @@ export function createGroupingStage(state: GroupingState, next: Stage<Sample>): 
     return Math.abs(sample.altM - state.meanAltM) < LEVEL_RANGE_M ? LEVEL_GROUP_LENGTH_M : 0;
   }
 
-  function groupSample(sample: SampleWithAltitude, stepM: number) {
+  function groupSample(sample: SampleWithAltitude, previousDistanceM: number) {
+    const stepM = sample.distanceM - previousDistanceM;
     state.meanAltM += (sample.altM - state.meanAltM) * Math.min(1, stepM / MEAN_LENGTH_M);
     const groupLengthM = getGroupLengthM(sample);
     if (stepM >= groupLengthM) return emitUngrouped(sample);
+    // A full group waits for the next sample, because its last one may turn out to end the section.
+    if (previousDistanceM - state.startDistanceM >= groupLengthM) {
+      emitGroup();
+      state.startDistanceM = previousDistanceM;
+    }
     state.samples.push(sample);
-    if (sample.distanceM - state.startDistanceM < groupLengthM) return;
-    emitGroup();
-    state.startDistanceM = sample.distanceM;
   }
 
   return {
@@ -79,8 +78,7 @@ export function createGroupingStage(state: GroupingState, next: Stage<Sample>): 
       const { previousSample } = state;
       const currentSample = hasAltitude(sample) ? sample : null;
       state.previousSample = currentSample;
-      if (previousSample && currentSample)
-        return groupSample(currentSample, sample.distanceM - previousSample.distanceM);
+      if (previousSample && currentSample) return groupSample(currentSample, previousSample.distanceM);
       if (currentSample) state.meanAltM = currentSample.altM;
       emitUngrouped(sample);
     },

@@ -85,7 +85,7 @@ export function createPauseStage(state: PauseState, next: Stage<MovingPoint>): S
     }
   }
 
-  function handleStepAfterDelay(anchor: TrackPoint, step: Step, displacementM: number) {
+  function handleStepAfterDelay(step: Step, displacementM: number, anchor: TrackPoint) {
     state.pendingSteps = [];
     state.isPaused = displacementM < RESUME_DISTANCE_M && state.fastStepCount < RESUME_STEP_COUNT;
     if (state.isPaused) return;
@@ -105,7 +105,7 @@ export function createPauseStage(state: PauseState, next: Stage<MovingPoint>): S
       const elapsedS = startsAtAnchor ? step.intervalS : getElapsedS(anchor, point);
       state.fastStepCount = step.speedMps > RESUME_SPEED_MPS ? state.fastStepCount + 1 : 0;
       if (elapsedS < PAUSE_DELAY_S) handleStepBeforeDelay(step, displacementM);
-      else handleStepAfterDelay(anchor, step, displacementM);
+      else handleStepAfterDelay(step, displacementM, anchor);
       if (state.anchor === anchor && displacementM <= DRIFT_RADIUS_M) state.departurePoint = point;
     },
     flush() {

@@ -6,7 +6,9 @@ const MAX_SEGMENT_LENGTH_M = 1500;
 
 /** How far a sample may lie from the straight line of its segment: minM + ratio × recentLengthM. */
 const PRECISE_TOLERANCE = { minM: 2, ratio: 0.003 };
-const NOISY_TOLERANCE = { minM: 3.5, ratio: 0.009 };
+const NOISY_TOLERANCE = { minM: 3.2, ratio: 0.009 };
+/** On a slope, an error in distance appears as an error in altitude. */
+const DISTANCE_ERROR_M = 10;
 const INITIAL_RECENT_LENGTH_M = 600;
 /** Weight of the latest segment in the exponential moving average `recentLengthM`. */
 const LENGTH_WEIGHT = 0.25;
@@ -39,7 +41,7 @@ function findEvenSlope(start: Sample, samples: Sample[], toleranceM: number): Sa
   const gradient = (end.altM - start.altM) / (end.distanceM - start.distanceM);
   const interceptM = start.altM - gradient * start.distanceM;
   let slopeSampleCount = samples.length;
-  let maxDeviationM = toleranceM;
+  let maxDeviationM = toleranceM + DISTANCE_ERROR_M * Math.abs(gradient);
   for (let index = 0; index < samples.length; index += 1) {
     const { distanceM, altM } = samples[index] ?? end;
     const deviationM = Math.abs((altM ?? 0) - interceptM - gradient * distanceM);

@@ -1,4 +1,5 @@
 import type { Stage } from '../stage';
+import { MIN_STEP_M } from './distanceStage';
 import {
   hasAltitude,
   isAltitudeNoisy,
@@ -16,7 +17,7 @@ const WINDOW_SIZE = 2 * WINDOW_RADIUS + 1;
  * rather than noise.
  */
 const PRECISE_LIMITS = { denseLengthM: 60, noiseM: 2 };
-const NOISY_LIMITS = { denseLengthM: 120, noiseM: 8 };
+const NOISY_LIMITS = { denseLengthM: 100, noiseM: 4 };
 
 export type SmoothingState = {
   /** The latest samples. The last WINDOW_RADIUS of them have not been emitted. */
@@ -26,6 +27,14 @@ export type SmoothingState = {
 export const createSmoothingState = (): SmoothingState => ({ samples: [] });
 
 const getLimits = (sample: Sample) => (isAltitudeNoisy(sample) ? NOISY_LIMITS : PRECISE_LIMITS);
+
+/** The last sample of a section can lie up to MIN_STEP_M beyond its counted distance. */
+const getSpacingM = (a: Sample, b: Sample) => Math.max(Math.abs(a.distanceM - b.distanceM), MIN_STEP_M);
+
+/** Returns the median of three values, which is `value` clamped between the other two. */
+function clampBetween(value: number, firstLimit: number, secondLimit: number): number {
+  return Math.max(Math.min(firstLimit, secondLimit), Math.min(Math.max(firstLimit, secondLimit), value));
+}
 
 /** Returns the mean over the widest centred window that fits in `samples` and keeps the ground's shape. */
 function getCenteredMeanM(
@@ -48,7 +57,7 @@ function getCenteredMeanM(
   return smoothedM;
 }
 
-/** An end has no centred window, so it is averaged with the line through its two neighbours. */
+/** An end has no centred window, so it follows Tukey's end-point rule, which leaves an even slope as it is. */
 function getEndAltitudeM(
   end: SampleWithAltitude,
   near?: SampleWithAltitude,
@@ -56,9 +65,10 @@ function getEndAltitudeM(
 ): number {
   const { denseLengthM, noiseM } = getLimits(end);
   if (!near || !far || Math.abs(far.distanceM - end.distanceM) > denseLengthM) return end.altM;
-  const gradient = (far.altM - near.altM) / (far.distanceM - near.distanceM);
-  const correctionM = (near.altM + gradient * (end.distanceM - near.distanceM) - end.altM) / 2;
-  return Math.abs(correctionM) <= noiseM ? end.altM + correctionM : end.altM;
+  const extrapolatedM =
+    near.altM + ((near.altM - far.altM) * getSpacingM(end, near)) / getSpacingM(near, far);
+  const medianM = clampBetween(end.altM, near.altM, extrapolatedM);
+  return clampBetween(medianM, end.altM - noiseM, end.altM + noiseM);
 }
 
 function getSmoothedAltitudeM(

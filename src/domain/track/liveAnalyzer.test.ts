@@ -1,0 +1,94 @@
+import { expectWithin } from '../../../test/support/expectWithin';
+import { buildLeg, simulateFixes, simulateWalk } from '../../../test/support/simulateWalk';
+import { createFixProcessor, processFixes } from './fixes/fixProcessor';
+import { createLiveAnalyzer } from './liveAnalyzer';
+import type { LocationFix } from './locationFix';
+
+function getSnapshotAfter(fixes: LocationFix[]) {
+  const analyzer = createLiveAnalyzer();
+  analyzer.addPoints(createFixProcessor().addFixes(fixes));
+  return analyzer.getSnapshot();
+}
+
+describe.each(['doppler', 'absent'] as const)('with %s speed', (speed) => {
+  test.each([
+    { situation: 'walking', legs: [], isAutoPaused: false },
+    { situation: 'standing for 40 s', legs: [{ stopS: 40 }], isAutoPaused: false },
+    { situation: 'standing for 60 s', legs: [{ stopS: 60 }], isAutoPaused: true },
+    {
+      situation: 'moving 5 m during a stop',
+      legs: [{ stopS: 60 }, buildLeg(5), { stopS: 10 }],
+      isAutoPaused: true,
+    },
+    { situation: 'leaving a stop at 1 m/s', legs: [{ stopS: 60 }, buildLeg(16)], isAutoPaused: false },
+    {
+      situation: 'climbing 15 m from a stop at 0.3 m/s',
+      legs: [{ stopS: 60 }, buildLeg(15, 0.3, 0.3)],
+      isAutoPaused: true,
+    },
+    {
+      situation: 'climbing 25 m from a stop at 0.3 m/s',
+      legs: [{ stopS: 60 }, buildLeg(25, 0.3, 0.3)],
+      isAutoPaused: false,
+    },
+  ])('isAutoPaused is $isAutoPaused after $situation', ({ legs, isAutoPaused }) => {
+    const fixes = simulateFixes([buildLeg(200), ...legs], { speed });
+
+    expect(getSnapshotAfter(fixes).isAutoPaused).toBe(isAutoPaused);
+  });
+});
+
+test('the live band follows the last 80 m of ground', () => {
+  const snapshot = getSnapshotAfter(simulateFixes([buildLeg(600, -0.2), buildLeg(100, 0.15)]));
+
+  expect(snapshot.band).toBe('climbing');
+  expectWithin(snapshot.gradient, 0.15, 0.01);
+});
+
+test('there is no live band in the first 20 m', () => {
+  const snapshot = getSnapshotAfter(simulateFixes([buildLeg(19, 0.2)]));
+
+  expect(snapshot).toMatchObject({ band: null, gradient: null });
+});
+
+test('the live band does not reach back across a manual pause', () => {
+  const fixes = simulateFixes([buildLeg(210, 0.2)]).map((fix, index) => ({
+    ...fix,
+    sectionIndex: Math.floor(index / 200),
+  }));
+
+  expect(getSnapshotAfter(fixes).band).toBeNull();
+});
+
+test('the altitude is that of the latest point', () => {
+  const snapshot = getSnapshotAfter(simulateFixes([buildLeg(500, 0.1)], { start: { altM: 300 } }));
+
+  expectWithin(snapshot.altM, 350, 0.5);
+});
+
+test('the snapshot keeps its identity until a point is added', () => {
+  const analyzer = createLiveAnalyzer();
+  const snapshot = analyzer.getSnapshot();
+
+  analyzer.addPoints([]);
+
+  expect(analyzer.getSnapshot()).toBe(snapshot);
+});
+
+test('the route never exceeds 1,500 vertices', () => {
+  const analyzer = createLiveAnalyzer();
+  const points = processFixes(simulateWalk({ scenario: 'mountain', noise: 'barometric' }).fixes);
+
+  const vertexCounts = points.map((point) => {
+    analyzer.addPoints([point]);
+    return analyzer.getSnapshot().route.length;
+  });
+
+  expect(Math.max(...vertexCounts)).toBeLessThanOrEqual(1500);
+});
+
+test('the route runs from the start to the latest point', () => {
+  const { route, stats } = getSnapshotAfter(simulateWalk({ scenario: 'mountain' }).fixes);
+
+  expect([route[0]?.distanceM, route.at(-1)?.distanceM]).toEqual([0, stats.distanceM]);
+});
