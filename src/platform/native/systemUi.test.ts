@@ -41,10 +41,19 @@ test.each([
   ['ios', false, 'disableAppSwitcherProtectionAsync'],
   ['android', true, 'preventScreenCaptureAsync'],
   ['android', false, 'allowScreenCaptureAsync'],
-] as const)('on %s, isHidden %s calls %s', (os, isHidden, functionName) => {
+] as const)('on %s, isHidden %s calls %s', async (os, isHidden, functionName) => {
   jest.replaceProperty(Platform, 'OS', os);
 
   nativeSystemUi.setSnapshotHidden(isHidden);
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(jest.mocked(ScreenCapture)[functionName]).toHaveBeenCalled();
+});
+
+test('resets the library before hiding on Android, so that a recreated activity is hidden too', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  nativeSystemUi.setSnapshotHidden(true);
+
+  expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalled();
 });

@@ -14,8 +14,10 @@ function setIosSnapshotHidden(isHidden: boolean): Promise<void> {
 }
 
 /** Android blanks the snapshot through FLAG_SECURE, which also blocks screenshots. */
-function setAndroidSnapshotHidden(isHidden: boolean): Promise<void> {
-  return isHidden ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+async function setAndroidSnapshotHidden(isHidden: boolean): Promise<void> {
+  // Reset first: the library skips a repeated request, but a recreated activity has a window without the flag.
+  await ScreenCapture.allowScreenCaptureAsync();
+  if (isHidden) await ScreenCapture.preventScreenCaptureAsync();
 }
 
 export const nativeSystemUi: SystemUi = {
