@@ -10,7 +10,7 @@ const buildTimes = (start: Date, durationMin: number) => ({
   dueBackAtMs: addMinutes(start, durationMin).getTime(),
 });
 
-/** Returns sets of sample plans, dated relative to `nowMs`, by their label in the dev menu. */
+/** Builders of sample plans, dated relative to `nowMs`, by their label in the dev menu. */
 export const SAMPLE_PLAN_BUILDERS: Record<string, (nowMs: number) => Plan[]> = {
   Today: (nowMs) => [
     buildPlan({

@@ -43,7 +43,7 @@ describe('storage', () => {
     const platform = await storePlans(buildPlan());
     platform.storage.items.set(`${getPlanContentPrefix('plan-1')}attachment`, '{}');
     const { plans } = await launchServices(platform);
-    platform.storage.failures.isWriteFailing = true;
+    jest.spyOn(platform.storage, 'setItem').mockRejectedValue(new Error('Disk is full'));
 
     await plans.deletePlan('plan-1');
 

@@ -2,12 +2,20 @@ import * as z from 'zod/mini';
 
 export const DIFFICULTIES = ['easy', 'moderate', 'hard', 'severe'] as const;
 
+const createRangeSchema = (minimum: number, maximum: number) =>
+  z.number().check(z.gte(minimum), z.lte(maximum));
+
+/** Bounded because a plan can come from a backup file, and formatting an out-of-range time throws. */
+const timestampSchema = createRangeSchema(0, Date.UTC(9999, 0));
+
 /** The fields that the walker edits. */
 const planDetailsSchema = z.object({
   destination: z.string(),
-  destinationCoordinate: z.nullable(z.object({ lat: z.number(), lon: z.number() })),
-  startAtMs: z.number(),
-  dueBackAtMs: z.number(),
+  destinationCoordinate: z.nullable(
+    z.object({ lat: createRangeSchema(-90, 90), lon: createRangeSchema(-180, 180) }),
+  ),
+  startAtMs: timestampSchema,
+  dueBackAtMs: timestampSchema,
   difficulty: z.enum(DIFFICULTIES),
   /** Empty, like `contactPhone`, while the plan has no contact. */
   contactName: z.string(),

@@ -1,3 +1,4 @@
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../components/ui';
 import { formatDate, formatTime, type Units } from '../../../domain/format';
@@ -49,22 +50,22 @@ export function PlanRow({ plan, context }: Props) {
   );
 }
 
-function getTileColors({ plan, context }: Props) {
+function getTileColors(plan: Plan, context: PlanContext) {
   if (isPlanOverdue(plan, context)) return { fill: 'dangerFill', content: 'onFill' } as const;
   if (isPlanCurrent(plan, context)) return { fill: 'accentFill', content: 'onFill' } as const;
   return { fill: 'accentTint', content: 'accent' } as const;
 }
 
-function DateTile(props: Props) {
+function DateTile({ plan, context }: Props) {
   const { colors } = useTheme();
-  const { fill, content } = getTileColors(props);
+  const { fill, content } = getTileColors(plan, context);
   return (
     <View style={[styles.tile, { backgroundColor: colors[fill] }]}>
-      <AppText variant="label" color={content} style={styles.weekday}>
-        {formatDate(props.plan.startAtMs, 'weekday')}
+      <AppText variant="label" color={content} style={styles.tileLabel}>
+        {formatDate(plan.startAtMs, isSameMonth(plan.startAtMs, context.nowMs) ? 'weekday' : 'shortMonth')}
       </AppText>
       <AppText variant="heading" color={content} style={styles.day}>
-        {formatDate(props.plan.startAtMs, 'day')}
+        {formatDate(plan.startAtMs, 'day')}
       </AppText>
     </View>
   );
@@ -74,6 +75,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
   text: { flex: 1 },
   tile: { alignItems: 'center', minWidth: 46, padding: 5, borderRadius: RADII.control },
-  weekday: { letterSpacing: 0.3 },
+  tileLabel: { letterSpacing: 0.3 },
   day: { lineHeight: 20 },
 });
