@@ -16,17 +16,29 @@ export async function loadStoredState(services: Services): Promise<void> {
   ]);
 }
 
-/** Runs the launch work that follows loadStoredState. A task that fails does not stop the others. */
-export async function runStartupTasks(services: Services): Promise<void> {
+/** Android mounts App again, with the same services, whenever it recreates the activity. */
+const monitoredServices = new WeakSet<Services>();
+
+/** Starts the subscriptions, which last as long as the process. */
+async function startMonitoringOnce(services: Services): Promise<void> {
+  if (monitoredServices.has(services)) return;
+  monitoredServices.add(services);
   services.pin.startAutoLock();
   services.entitlement.startExpiryChecks();
   await Promise.allSettled([
     services.recording.startMonitoring(),
-    services.backup.removeStaleExport(),
-    services.photos.recoverPendingPhotos(),
     services.plans.startMonitoring(),
     services.reminders.startReconciliation(),
     services.purchases.startSynchronization(),
     services.account.startSynchronization(),
+  ]);
+}
+
+/** Runs the launch work that follows loadStoredState. A task that fails does not stop the others. */
+export async function runStartupTasks(services: Services): Promise<void> {
+  await Promise.allSettled([
+    startMonitoringOnce(services),
+    services.backup.removeStaleExport(),
+    services.photos.recoverPendingPhotos(),
   ]);
 }
