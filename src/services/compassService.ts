@@ -8,13 +8,13 @@ import type { LocationFix } from '../domain/track/locationFix';
 import type { Platform } from '../platform/platform';
 import type { Unsubscribe } from '../platform/unsubscribe';
 import { type CompassState, createCompassStore, NO_TARGET } from '../store/compassStore';
-import type { createPinService } from './pinService';
+import type { PinService } from './pinService';
 import type { PlanService } from './planService';
 import type { RecordingService } from './recording/recordingService';
 
 type Dependencies = {
   platform: Platform;
-  pin: ReturnType<typeof createPinService>;
+  pin: PinService;
   plans: PlanService;
   recording: RecordingService;
 };

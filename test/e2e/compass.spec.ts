@@ -10,3 +10,12 @@ test('shows the turn prompt above the tab bar on a 360 × 640 screen without scr
 
   await expect(app.getText(/^Turn left/)).toBeInViewport({ ratio: 1 });
 });
+
+test('shows the distance to go and its reminder on a 360 × 640 screen without scrolling', async ({ app }) => {
+  await app.pressButton('Compass');
+  await app.waitForText('WSW · grid');
+
+  await app.runDevAction('Compass target', '3 km away');
+
+  await expect(app.getLabelled(/3.0 km to go/)).toBeInViewport({ ratio: 1 });
+});

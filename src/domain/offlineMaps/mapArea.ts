@@ -4,7 +4,7 @@ import { toRadians } from '../geo/angles';
 import type { Coordinate } from '../geo/coordinate';
 import { METRES_PER_LAT_DEGREE } from '../geo/distance';
 
-export type AreaSize = { widthM: number; heightM: number };
+type AreaSize = { widthM: number; heightM: number };
 
 export type MapArea = {
   source: 'pin' | 'route';

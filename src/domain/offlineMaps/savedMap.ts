@@ -1,4 +1,6 @@
 import * as z from 'zod/mini';
+import { formatFileSize, type Units } from '../format';
+import { formatAreaSize, getAreaSize } from './mapArea';
 
 export const mapDetailsSchema = z.object({
   /** Unique to one download, so that a plan keeps its previous map until the next is complete. */
@@ -24,4 +26,9 @@ export const INITIAL_PROGRESS: DownloadProgress = { fraction: 0, sizeBytes: 0, i
 export function selectPlanMap(maps: readonly SavedMap[], planId: string): SavedMap | undefined {
   const planMaps = maps.filter((map) => map.planId === planId);
   return planMaps.find((map) => map.isComplete) ?? planMaps[0];
+}
+
+/** Formats as "16 × 12 km · 24.0 MB". */
+export function formatMapSize(map: SavedMap, units: Units): string {
+  return `${formatAreaSize(getAreaSize(map.bounds), units)} · ${formatFileSize(map.sizeBytes)}`;
 }

@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IllustratedCard } from '../../components/shared/IllustratedCard';
+import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
 import {
   Button,
   Card,
@@ -17,7 +18,6 @@ import { groupWalksByMonth } from '../../domain/walks/walkHistory';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/layout';
-import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
 import { WalkRow } from './components/WalkRow';
 import { YearTotalsCard } from './components/YearTotalsCard';
 import { GpxImportSheet } from './gpx/GpxImportSheet';

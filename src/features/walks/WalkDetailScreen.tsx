@@ -1,7 +1,7 @@
 import { IllustratedCard } from '../../components/shared/IllustratedCard';
+import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
 import { Button, Card, LoadingMessage, StackScreen, StateMessage } from '../../components/ui';
 import type { RootScreenProps } from '../../types/navigation';
-import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
 import { WalkDetail } from './components/WalkDetail';
 import { useWalkSummary } from './useWalkSummary';
 

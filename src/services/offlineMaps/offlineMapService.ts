@@ -9,7 +9,7 @@ import {
 } from '../../store/offlineMapStore';
 import { pollDownload } from './pollDownload';
 
-export type MapRequest = Pick<MapDetails, 'planId' | 'title' | 'bounds'>;
+type MapRequest = Pick<MapDetails, 'planId' | 'title' | 'bounds'>;
 
 type SaveOutcome = 'saved' | 'cancelled' | DownloadFailure;
 

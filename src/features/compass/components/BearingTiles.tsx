@@ -22,9 +22,10 @@ export function BearingTiles({ onEditTarget }: { onEditTarget: () => void }) {
 
 function TargetTile({ onPress }: { onPress: () => void }) {
   const targetDeg = useCompass((state) => state.targetDeg);
+  const emptyLabel = useCompass((state) => (state.waypoint ? 'no bearing' : 'not set'));
   const target = targetDeg === null ? null : formatBearing(targetDeg);
   return (
-    <Touchable accessibilityLabel={`Target: ${target ?? 'not set'}`} onPress={onPress}>
+    <Touchable accessibilityLabel={`Target: ${target ?? emptyLabel}`} onPress={onPress}>
       <Card aria-hidden style={styles.targetCard}>
         <Stat label="Target" value={target ?? UNKNOWN_VALUE} size="medium" />
         <Icon name="pencil" color="accent" />

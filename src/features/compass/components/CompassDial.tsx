@@ -14,8 +14,8 @@ import { TargetMarker, TurnArc } from './TargetMarker';
 
 /** The height of the title, the corner figures, the turn prompt and the tab bar. */
 const RESERVED_HEIGHT = 270;
-/** The height of WaypointCard and its gap. */
-const WAYPOINT_CARD_HEIGHT = 70;
+/** Added to RESERVED_HEIGHT while WaypointCard is shown. */
+const WAYPOINT_RESERVED_HEIGHT = 62;
 /** Below this size the heading does not fit in the hub. */
 const MIN_DIAL_SIZE = 270;
 
@@ -25,7 +25,7 @@ const INDEX_MARK_PATH = `M0 ${-CARD_RADIUS + 4} l-10 -20 h20 Z`;
 function useDialSize(): number {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const waypointHeight = useCompass((state) => (state.waypoint ? WAYPOINT_CARD_HEIGHT : 0));
+  const waypointHeight = useCompass((state) => (state.waypoint ? WAYPOINT_RESERVED_HEIGHT : 0));
   const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT - waypointHeight;
   return Math.max(MIN_DIAL_SIZE, Math.min(DIAL_SIZE, width - 2 * SPACING.gutter, availableHeight));
 }

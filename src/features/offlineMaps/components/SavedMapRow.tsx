@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, ConfirmSheet, IconBadge, IconButton, showToast } from '../../../components/ui';
-import { formatDate, formatFileSize } from '../../../domain/format';
-import { formatAreaSize, getAreaSize } from '../../../domain/offlineMaps/mapArea';
-import type { SavedMap } from '../../../domain/offlineMaps/savedMap';
+import { formatDate } from '../../../domain/format';
+import { formatMapSize, type SavedMap } from '../../../domain/offlineMaps/savedMap';
 import { useServices } from '../../../hooks/useServices';
 import { useUnits } from '../../../hooks/useUnits';
 
@@ -32,9 +31,7 @@ export function SavedMapRow({ map }: { map: SavedMap }) {
         )}
         <View accessible style={styles.text}>
           <AppText variant="bodyMedium">{title}</AppText>
-          <AppText variant="secondary">
-            {`${formatAreaSize(getAreaSize(map.bounds), units)} · ${formatFileSize(map.sizeBytes)}`}
-          </AppText>
+          <AppText variant="secondary">{formatMapSize(map, units)}</AppText>
           {map.isComplete ? (
             <AppText variant="secondary">{`Saved ${formatDate(map.savedAtMs, 'dayMonthAndYear')}`}</AppText>
           ) : (

@@ -87,7 +87,7 @@ export function SaveMapCard(props: Props) {
   const { actionLabel, ...status }: SavePrompt = getProblemPrompt(props) ?? {
     icon: 'map-outline',
     title: `${size} round your ${area.source}`,
-    message: `Contours and paths, best saved on Wi-Fi. A map can cover up to ${maxSize}.`,
+    message: `See contours and paths with no signal. Best saved on Wi-Fi. The limit is ${maxSize}.`,
     actionLabel: 'Save map',
   };
   return (

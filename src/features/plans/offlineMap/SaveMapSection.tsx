@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { MapDownloadCard } from '../../../components/shared/MapDownloadCard';
 import { Button, Card, IconBadge, ListGroup, ListRow, LoadingMessage, Section } from '../../../components/ui';
-import { formatFileSize } from '../../../domain/format';
-import { formatAreaSize, getAreaSize, getMapArea, isAreaCovered } from '../../../domain/offlineMaps/mapArea';
-import { type SavedMap, selectPlanMap } from '../../../domain/offlineMaps/savedMap';
+import { getMapArea, isAreaCovered } from '../../../domain/offlineMaps/mapArea';
+import { formatMapSize, type SavedMap, selectPlanMap } from '../../../domain/offlineMaps/savedMap';
 import type { Plan } from '../../../domain/plans/plan';
 import { getRoutePoints } from '../../../domain/routes/plannedRoute';
 import { useOfflineMaps } from '../../../hooks/useOfflineMaps';
@@ -19,7 +18,7 @@ type Props = { plan: Plan; onEdit: () => void };
 export function SaveMapSection(props: Props) {
   const { platform } = useServices();
   return (
-    <Section title="Map with no signal">
+    <Section title="Offline map">
       {platform.offlineMaps ? (
         <PlanMapStatus {...props} />
       ) : (
@@ -70,7 +69,7 @@ function PlanMapStatus({ plan, onEdit }: Props) {
       <ListGroup>
         <ListRow
           title="Add a pin or a route"
-          subtitle="Then you can save the map round it"
+          subtitle="Then save the map round it"
           leading={<IconBadge icon="map-outline" />}
           onPress={onEdit}
         />
@@ -88,7 +87,7 @@ function SavedMapLink({ map }: { map: SavedMap }) {
     <ListGroup>
       <ListRow
         title="Saved on this phone"
-        subtitle={`${formatAreaSize(getAreaSize(map.bounds), units)} · ${formatFileSize(map.sizeBytes)}`}
+        subtitle={formatMapSize(map, units)}
         leading={<IconBadge icon="checkmark" />}
         onPress={() => navigation.navigate('OfflineMaps')}
       />

@@ -1,6 +1,6 @@
+import { ReadFailureCard } from '../../../components/shared/ReadFailureCard';
 import { Card, LoadingMessage, Notice } from '../../../components/ui';
 import type { ContentStatus } from '../useWalkContent';
-import { ReadFailureCard } from '../../../components/shared/ReadFailureCard';
 
 export function ContentStatusMessage({ status, onRetry }: { status: ContentStatus; onRetry: () => void }) {
   switch (status) {

@@ -1,3 +1,4 @@
+import * as z from 'zod/mini';
 import {
   type DownloadProgress,
   INITIAL_PROGRESS,
@@ -15,6 +16,8 @@ type PackStatus = Awaited<ReturnType<OfflinePack['status']>>;
 /** The SDK downloads whole batches of zoom levels: 0–5, 6–10, 11–14 and 15–16. The map follows a walker at 14. */
 const ZOOM_RANGE = { minZoom: 6, maxZoom: 14 };
 
+const packMetadataSchema = z.object({ details: z.string() });
+
 /** Ignores `state` and `percentage`, which are "complete" and NaN while both resource counts are 0. */
 function convertStatus(status: PackStatus): DownloadProgress {
   const { completedResourceCount, requiredResourceCount, completedResourceSize } = status;
@@ -24,7 +27,8 @@ function convertStatus(status: PackStatus): DownloadProgress {
 
 function parseDetails(pack: OfflinePack): MapDetails | null {
   try {
-    return mapDetailsSchema.parse(JSON.parse(pack.metadata.details));
+    const { details } = packMetadataSchema.parse(pack.metadata);
+    return mapDetailsSchema.parse(JSON.parse(details));
   } catch {
     return null;
   }

@@ -1,0 +1,218 @@
+import { screen } from '@testing-library/react-native';
+import type { FakePlatform } from '../../../../test/fakes/createFakePlatform';
+import { buildJanuaryPlan, buildPlan } from '../../../../test/support/buildPlan';
+import { openCompass, openCompassOnSummit, waitForSample } from '../../../../test/support/compassScreens';
+import { enterPin, returnFromBackground, TEST_PIN } from '../../../../test/support/pin';
+import { storePlans } from '../../../../test/support/plans';
+import { markGate } from '../../../../test/support/recording';
+import { advanceTime, fillField, pressButton, runAndFlush } from '../../../../test/support/renderApp';
+import { deliverSummitFix } from '../../../../test/support/safetyScreens';
+import { feedFixes, simulateLevelWalk } from '../../../../test/support/walks';
+import { fromGridPoint } from '../../../domain/geo/nationalGrid';
+
+/** Returns a position on the grid relative to the centre of the square NY 215 072. */
+const offsetFromSquare = (eastM: number, northM: number) =>
+  fromGridPoint({ eastingM: 321_550 + eastM, northingM: 507_250 + northM });
+
+const PLAN = buildPlan({ destinationCoordinate: offsetFromSquare(0, 0) });
+
+async function moveWalker(platform: FakePlatform, eastM: number, northM: number, hAccM = 8) {
+  await deliverSummitFix(platform, { ...offsetFromSquare(eastM, northM), hAccM });
+  await waitForSample();
+}
+
+async function submitGridReference(text = 'ny215072') {
+  await pressButton(/^Target:/);
+  await pressButton('Grid ref');
+  await fillField('Grid reference or degrees', text);
+  await pressButton('Set target');
+}
+
+async function selectWaypoint(name: RegExp) {
+  await pressButton(/^Target:/);
+  await pressButton(name);
+}
+
+describe('a typed grid reference', () => {
+  async function targetSquareFrom(eastM: number, northM: number, hAccM?: number) {
+    const app = await openCompass();
+    await submitGridReference();
+    await moveWalker(app.platform, eastM, northM, hAccM);
+    return app;
+  }
+
+  test('shows the distance to go, with the reminder about crags', async () => {
+    await targetSquareFrom(3000, 0);
+
+    expect(screen.getByLabelText('NY 215 072: 3.0 km to go. A straight line may cross crags.')).toBeVisible();
+  });
+
+  test('gives the turn from the grid heading of 247° to grid west', async () => {
+    await targetSquareFrom(3000, 0);
+
+    expect(screen.getByText('Turn right 23°')).toBeVisible();
+  });
+
+  test('follows the position', async () => {
+    const { platform } = await targetSquareFrom(3000, 0);
+
+    await moveWalker(platform, 500, 500);
+
+    expect(screen.getByLabelText('Target: 225°')).toBeVisible();
+  });
+
+  test.each([
+    ['km', /: 90 m to go/],
+    ['mi', /: 100 yd to go/],
+  ] as const)('with distanceUnit %s, gives 91 m as %s', async (distanceUnit, expectedLabel) => {
+    const { services } = await targetSquareFrom(91, 0);
+
+    await runAndFlush(() => services.settings.updateSettings({ distanceUnit }));
+
+    expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+  });
+
+  test.each([
+    [8, 'You’ve arrived'],
+    [85, 'Too close for this GPS signal'],
+  ])('10 m away with hAccM %d, shows "%s" instead of a bearing', async (hAccM, expectedText) => {
+    await targetSquareFrom(10, 0, hAccM);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+    expect(screen.getByLabelText('Target: no bearing')).toBeVisible();
+  });
+
+  test('warns when the fix becomes old', async () => {
+    const { platform } = await targetSquareFrom(3000, 0);
+
+    platform.clock.shiftNowMs(60_000);
+    await advanceTime(5000);
+
+    expect(screen.getByText('This bearing may be out of date')).toBeVisible();
+  });
+
+  test('has no bearing without a position', async () => {
+    await openCompass();
+
+    await submitGridReference();
+
+    expect(screen.getByText('No bearing yet')).toBeVisible();
+  });
+
+  test('is refused with the cause when invalid', async () => {
+    await openCompass();
+
+    await submitGridReference('215 072');
+
+    expect(screen.getByText(/^Start the grid reference with its two letters/)).toBeVisible();
+  });
+
+  test('no longer changes the target once a fixed bearing replaces it', async () => {
+    const { platform, services } = await targetSquareFrom(3000, 0);
+    await runAndFlush(() => services.compass.setTarget(10));
+
+    await moveWalker(platform, 500, 500);
+
+    expect(screen.getByLabelText('Target: 010°')).toBeVisible();
+  });
+});
+
+describe('the walk in progress', () => {
+  /** Walks 2 km north, marking a gate after 500 m. */
+  async function walkPastGate() {
+    const { platform, services } = await openCompass();
+    const fixes = simulateLevelWalk(2000);
+    await runAndFlush(async () => {
+      await services.recording.startWalk();
+      await feedFixes(platform, fixes.slice(0, 501));
+      await markGate(services);
+      await feedFixes(platform, fixes.slice(501));
+    });
+    return services;
+  }
+
+  test.each([
+    [/^Start of the walk/, /^Start of the walk: 2.0 km to go/],
+    [/^Gate/, /^Gate, 09:08: 1.5 km to go/],
+  ])('offers %s', async (name, expectedLabel) => {
+    await walkPastGate();
+
+    await selectWaypoint(name);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+  });
+
+  test('clears its target when it finishes', async () => {
+    const { recording } = await walkPastGate();
+    await selectWaypoint(/^Start of the walk/);
+
+    await runAndFlush(() => recording.finishWalk());
+
+    expect(screen.getByLabelText('Target: not set')).toBeVisible();
+  });
+});
+
+describe('the pin of a plan', () => {
+  async function targetPinFromEast() {
+    const app = await openCompass(await storePlans(PLAN));
+    await moveWalker(app.platform, 3000, 0);
+    await selectWaypoint(/Plan’s pin/);
+    return app;
+  }
+
+  async function targetPinAndLock() {
+    const { platform, services } = await targetPinFromEast();
+    await runAndFlush(() => services.pin.setPin(TEST_PIN));
+    await returnFromBackground(platform, 600_000);
+  }
+
+  async function openLockedCompass() {
+    await targetPinAndLock();
+    await pressButton('Emergency, no PIN needed');
+    await pressButton('Compass');
+  }
+
+  test('is followed when it moves', async () => {
+    const { services } = await targetPinFromEast();
+    const destinationCoordinate = offsetFromSquare(3000, -1000);
+
+    await runAndFlush(() => services.plans.savePlan(PLAN.id, { ...PLAN, destinationCoordinate }));
+
+    expect(screen.getByLabelText('Target: 180°')).toBeVisible();
+  });
+
+  test('is not offered before its day', async () => {
+    await openCompassOnSummit(
+      await storePlans(buildJanuaryPlan(20, { destinationCoordinate: offsetFromSquare(0, 0) })),
+    );
+
+    await pressButton(/^Target:/);
+    await pressButton('Place');
+
+    expect(screen.getByText('No places yet')).toBeVisible();
+  });
+
+  test('shows neither its name nor its bearing while locked', async () => {
+    await openLockedCompass();
+
+    expect(screen.queryByLabelText(/Helvellyn/)).toBeNull();
+    expect(screen.getByLabelText('Target: not set')).toBeVisible();
+  });
+
+  test('is not offered while locked', async () => {
+    await openLockedCompass();
+
+    await pressButton(/^Target:/);
+    await pressButton('Place');
+
+    expect(screen.getByText('No places yet')).toBeVisible();
+  });
+
+  test('is the target again after unlocking', async () => {
+    await targetPinAndLock();
+
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByLabelText(/^Helvellyn: 3.0 km to go/)).toBeVisible();
+  });
+});
