@@ -8,6 +8,9 @@ import { projectOntoRoute, type RouteIndex } from './routeIndex';
 
 const DIRECTIONS = 'north north-east east south-east south south-west west north-west'.split(' ');
 
+/** Keeps GPS scatter from changing the text, which screen readers announce. */
+const OFFSET_STEP_M = 10;
+
 /** Shorter distances read better in the height unit, as accuracies do. */
 const MIN_LONG_DISTANCE_M = 1000;
 
@@ -40,7 +43,7 @@ export function describeMissingHeights({ stats, distanceWithoutAltitudeM }: Trac
 /** Formats as "The route is 180 m to the north-west." */
 export function describeRouteOffset(index: RouteIndex, position: Coordinate, units: Units): string {
   const [nearest = position] = projectOntoRoute(index, position, 0);
-  const offsetM = getDistanceM(position, nearest);
+  const offsetM = Math.round(getDistanceM(position, nearest) / OFFSET_STEP_M) * OFFSET_STEP_M;
   const distance =
     offsetM < MIN_LONG_DISTANCE_M ? formatHeight(offsetM, units) : formatDistance(offsetM, units);
   const directionIndex = Math.round((getBearingDeg(position, nearest) / 360) * DIRECTIONS.length);

@@ -94,7 +94,8 @@ export function* readGpxRoutes(xml: string, fileName: string): IncrementalTask<P
   if (!areStages && !areListable)
     throw new GpxError({ code: 'tooManyRoutes', maxRouteCount: MAX_ROUTE_COUNT });
 
-  const options = [areStages ? createPolyline(baseName, parts.flat()) : [], areListable ? polylines : []]
+  const joinedName = `${baseName} (${parts.length} routes joined)`;
+  const options = [areStages ? createPolyline(joinedName, parts.flat()) : [], areListable ? polylines : []]
     .flat()
     .filter(({ lengthM }) => lengthM <= MAX_LENGTH_M);
   if (options.length === 0) throw new GpxError({ code: 'routeTooLong' });

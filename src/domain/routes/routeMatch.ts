@@ -17,9 +17,11 @@ export type RoutePosition = Omit<Candidate, 'costM'>;
 const MAX_PROJECTION_COUNT = 16;
 
 /** The most that one step can cost, which makes a shortcut of any length possible. */
-const JUMP_COST_M = 300;
+const JUMP_COSTS_M = { forward: 250, backward: 300 };
 /** Each metre walked backwards costs two, so the direction changes after 200 m. */
 const REVERSAL_COST_M = 400;
+/** A step this long ends a diversion or a loss of signal, after which either direction is likely. */
+const LONG_STEP = { minLengthM: 200, reversalCostM: 40 };
 /** GPS error and the drawing of the route explain an offset up to this, so it costs nothing. */
 const OFFSET_TOLERANCE_M = 25;
 
@@ -64,8 +66,10 @@ export function createCandidates(projections: readonly Projection[], lengthM: nu
 
 function getTransitionCostM(from: RoutePosition, to: RoutePosition, stepM: number): number {
   const progressM = (to.distanceM - from.distanceM) * (to.isReversed ? -1 : 1);
-  const reversalCostM = from.isReversed === to.isReversed ? 0 : REVERSAL_COST_M;
-  return Math.min(Math.abs(progressM - stepM), JUMP_COST_M) + reversalCostM;
+  const jumpCostM = progressM > 0 ? JUMP_COSTS_M.forward : JUMP_COSTS_M.backward;
+  const mismatchCostM = Math.min(Math.abs(progressM - stepM), jumpCostM);
+  if (from.isReversed === to.isReversed) return mismatchCostM;
+  return mismatchCostM + (stepM >= LONG_STEP.minLengthM ? LONG_STEP.reversalCostM : REVERSAL_COST_M);
 }
 
 /** Ranks the candidates of a position `stepM` from the one that gave `previous`, which must not be empty. */

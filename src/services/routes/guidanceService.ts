@@ -65,11 +65,12 @@ export function createGuidanceService({ platform, records, recording, routes, se
     if (getWalk()?.status !== 'recording') return;
     // A background start has loaded no settings.
     await settings.loadSettings();
+    const offsetText = describeRouteOffset(guidance.index, fix, settings.getUnits());
     await notifications.scheduleNotification({
       id: OFF_ROUTE_NOTIFICATION_ID,
       channel: 'offRoute',
       title: 'You’re off your route',
-      body: describeRouteOffset(guidance.index, fix, settings.getUnits()),
+      body: `${offsetText} A straight line back may cross crags.`,
       trigger: { type: 'immediate' },
     });
   }

@@ -17,7 +17,7 @@ const LONG_ROUTE_WITHOUT_HEIGHTS = buildRouteElement(
 
 async function openSamplePlan(app: AppDriver) {
   await app.runDevAction('Sample route', 'Plan it for today');
-  await app.pressButton(/^Fairfield Horseshoe(?!.*ascent)/);
+  await app.pressButton(/^Fairfield Horseshoe/);
 }
 
 async function failToLoadRoute(app: AppDriver) {
@@ -71,6 +71,11 @@ export const scenes: Scenes = {
     await openSamplePlan(app);
     await app.scrollToText('Highest');
   },
+  'routes-detail-free': async (app) => {
+    await openSamplePlan(app);
+    await app.waitForText('Off-route alert');
+    await app.scrollToText('Along the route');
+  },
   'routes-detail-own-pace': async (app) => {
     await app.runDevAction('Subscription', 'Subscriber');
     await openSamplePlan(app);
@@ -98,8 +103,23 @@ export const scenes: Scenes = {
     await app.page.evaluate(() => fellmarkDev.platform.clock.shiftNowMs(4 * 3_600_000));
     await app.waitForText(/^After due back/);
   },
+  'routes-tracking-long-no-heights': async (app) => {
+    await followSampleRoute(app);
+    await app.page.evaluate(() =>
+      fellmarkDev.services.routes.saveRoute('sample-fairfield', {
+        name: 'North to the border',
+        points: [
+          [54.434, -2.963, null],
+          [54.7, -2.85, null],
+          [55.1, -2.9, null],
+        ],
+      }),
+    );
+    await app.waitForText('Climb not counted');
+  },
   'routes-tracking-off-route': async (app) => {
     await followSampleRoute(app);
+    // The preview shows a notification as a toast, which would cover the map.
     await app.runDevAction('Reminders', 'Failing');
     await app.runDevAction('Sample route', 'Stray east');
     await app.waitForText('You’re off your route');

@@ -1,10 +1,13 @@
 import { ReminderNotice } from '../../../components/shared/plans/ReminderNotice';
 import { IconBadge, ListGroup, ListRow, Section } from '../../../components/ui';
+import { formatHeight } from '../../../domain/format';
 import { formatTimeRelativeTo } from '../../../domain/plans/formatPlan';
 import { hasContact, type Plan } from '../../../domain/plans/plan';
 import { buildPlanMessage } from '../../../domain/plans/planMessages';
 import { isPlanOverdue, type PlanContext } from '../../../domain/plans/planStatus';
+import { OFF_ROUTE_OFFSET_M } from '../../../domain/routes/routeProgress';
 import { usePhone } from '../../../hooks/usePhone';
+import { usePlanRoute } from '../../../hooks/usePlanRoute';
 import { useUnits } from '../../../hooks/useUnits';
 import { SunsetNotice } from './SunsetNotice';
 
@@ -14,6 +17,7 @@ type Props = { plan: Plan; context: PlanContext; onEdit: () => void };
 export function PreparationSection({ plan, context, onEdit }: Props) {
   const units = useUnits();
   const { draftText } = usePhone();
+  const { route } = usePlanRoute(plan.id);
   if (isPlanOverdue(plan, context)) return null;
 
   return (
@@ -39,6 +43,13 @@ export function PreparationSection({ plan, context, onEdit }: Props) {
           subtitle="For you only. Fellmark alerts nobody."
           leading={<IconBadge icon="alarm-outline" />}
         />
+        {route && (
+          <ListRow
+            title="Off-route alert"
+            subtitle={`If you stray ${formatHeight(OFF_ROUTE_OFFSET_M, units)}, even with the phone in your pocket`}
+            leading={<IconBadge icon="trail-sign-outline" />}
+          />
+        )}
       </ListGroup>
       <ReminderNotice />
       <SunsetNotice plan={plan} />

@@ -1,6 +1,7 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Figure, Icon, Notice } from '../../../components/ui';
-import { formatDuration } from '../../../domain/format';
+import { formatDate, formatDuration, formatTime } from '../../../domain/format';
 import { formatTimeRelativeTo } from '../../../domain/plans/formatPlan';
 import type { PlanDetails } from '../../../domain/plans/plan';
 import { describeMissingHeights, describePace } from '../../../domain/routes/formatRoute';
@@ -29,7 +30,10 @@ export function DueBackSuggestion({ route, plan: { startAtMs, dueBackAtMs }, onS
       <View style={styles.row}>
         <View accessible role="group" aria-label={`Suggested due back: ${time}`} style={styles.time}>
           <AppText variant="label">Suggested due back</AppText>
-          <Figure value={time} size="medium" />
+          <Figure value={formatTime(suggestedMs, units)} size="medium" />
+          {!isSameDay(suggestedMs, startAtMs) && (
+            <AppText variant="secondary">{formatDate(suggestedMs, 'short')}</AppText>
+          )}
         </View>
         {suggestedMs === dueBackAtMs ? (
           <View style={styles.row}>

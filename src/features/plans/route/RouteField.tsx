@@ -43,7 +43,7 @@ export function RouteField({ status, route, onChange }: Props) {
     return (
       <ListRow
         title="Attach a GPX route"
-        subtitle="From OS Maps or another planner"
+        subtitle="From any route planner"
         leading={badge}
         onPress={chooseFile}
       />

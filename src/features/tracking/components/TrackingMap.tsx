@@ -7,6 +7,7 @@ import { ICON_BUTTON_SIZE, Notice } from '../../../components/ui';
 import { useEntitlement } from '../../../hooks/useEntitlement';
 import { useLocationAccess } from '../../../hooks/useLocationAccess';
 import { useServices } from '../../../hooks/useServices';
+import { useWalkPins } from '../../../hooks/useWalkPins';
 import type { Recording } from '../../../store/recordingStore';
 import { SPACING } from '../../../theme/layout';
 import { useRouteOverlay } from '../route/useRouteOverlay';
@@ -15,7 +16,8 @@ import { PANEL_CORNER_RADIUS } from './TrackingPanel';
 
 /** The live route, under the header and any notices. */
 export function TrackingMap({ recording }: { recording: Recording }) {
-  const { drawnRoute, marks, bestFix } = recording;
+  const { walk, drawnRoute, marks, bestFix } = recording;
+  const pins = useWalkPins(walk.id, marks);
   const { links } = useServices().platform;
   const { isSubscriber } = useEntitlement();
   const { plannedRoute, focusPoints } = useRouteOverlay(drawnRoute);
@@ -34,7 +36,7 @@ export function TrackingMap({ recording }: { recording: Recording }) {
         plannedRoute={plannedRoute}
         focusPoints={focusPoints}
         isColoredByBand={isSubscriber}
-        pins={marks}
+        pins={pins}
         walkerPosition={bestFix}
         insets={insets}
         style={styles.map}

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { returnFromBackground, TEST_PIN } from '../../../../test/support/pin';
+import { runAndFlush } from '../../../../test/support/renderApp';
+import { storePlanWithRoute, walkPath } from '../../../../test/support/routes';
+import { parsePoints, SUMMIT_AND_BACK } from '../../../../test/support/routeShapes';
+import { renderTracking } from '../../../../test/support/tracking';
+import { RouteMap } from '../../../components/shared/RouteMap';
+
+const HOUR_MS = 3_600_000;
+
+async function renderAfterWalking(path: string, routePoints = SUMMIT_AND_BACK) {
+  const app = await renderTracking(await storePlanWithRoute(routePoints));
+  await runAndFlush(() => walkPath(app.platform, path));
+  return app;
+}
+
+async function renderLocked() {
+  const { platform, services } = await renderAfterWalking('0,0 0,1500');
+  await runAndFlush(() => services.pin.setPin(TEST_PIN));
+  await returnFromBackground(platform, HOUR_MS);
+}
+
+// A line on the map has no role or label to find it by.
+const getPlannedLine = (): unknown => screen.UNSAFE_getByType(RouteMap).props.plannedRoute;
+
+test('draws the planned route', async () => {
+  await renderAfterWalking('0,0 0,100');
+
+  expect(getPlannedLine()).toHaveLength(SUMMIT_AND_BACK.length);
+});
+
+test('shows the distance and ascent left', async () => {
+  await renderAfterWalking('0,0 0,1500');
+
+  expect(screen.getByLabelText('Distance left: 8.5 km')).toBeVisible();
+  expect(screen.getByLabelText('Ascent left: 420 m')).toBeVisible();
+});
+
+test('sets the expected finish against sunset and due back', async () => {
+  await renderAfterWalking('0,0 0,1500');
+
+  // 09:25, 144 min by Naismith's rule and 24 min of stops.
+  expect(screen.getByLabelText('Expected finish: 12:13')).toBeVisible();
+  expect(screen.getByText(/^Before sunset 16:/)).toBeVisible();
+  expect(screen.getByText('Before due back 17:00')).toBeVisible();
+});
+
+test('warns when a long stop puts the finish after sunset and due back', async () => {
+  const { platform } = await renderAfterWalking('0,0 0,1500');
+
+  await returnFromBackground(platform, 5 * HOUR_MS);
+
+  expect(screen.getByText(/^After sunset 16:/)).toBeVisible();
+  expect(screen.getByText('After due back 17:00')).toBeVisible();
+});
+
+test('says that the climb is not counted on a route with no heights', async () => {
+  await renderAfterWalking('0,0 0,100', parsePoints('0,0 0,3000'));
+
+  expect(screen.getByText('Climb not counted')).toBeVisible();
+});
+
+test('off the route, says where it is', async () => {
+  await renderAfterWalking('0,0 0,500 -180,500');
+
+  expect(screen.getByText('The route is 180 m to the east.')).toBeVisible();
+});
+
+test('says when the route is complete', async () => {
+  await renderAfterWalking('0,0 0,1000', parsePoints('0,0 0,1000'));
+
+  expect(screen.getByText('You’ve reached the end of your route.')).toBeVisible();
+});
+
+test('while locked, still shows the distance left', async () => {
+  await renderLocked();
+
+  expect(screen.getByLabelText('Distance left: 8.5 km')).toBeVisible();
+});
+
+test('while locked, shows no contact, destination, planned line or due-back time', async () => {
+  await renderLocked();
+
+  expect(screen.queryByText(/Sam|Helvellyn|High Fell|due back|17:00/i)).toBeNull();
+  expect(getPlannedLine()).toBeUndefined();
+});

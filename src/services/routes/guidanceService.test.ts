@@ -1,0 +1,151 @@
+import type { FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { expectWithin } from '../../../test/support/expectWithin';
+import { launchServices } from '../../../test/support/launchServices';
+import { storePlanWithRoute, walkPath } from '../../../test/support/routes';
+import { buildRoute, parsePoints } from '../../../test/support/routeShapes';
+import { getRemainingDistanceM } from '../../domain/routes/routeMatch';
+import { getRoutePosition } from '../../domain/routes/routeProgress';
+import { createServices } from '../createServices';
+
+const STRAY_PATH = '0,500 200,500';
+
+/** Starts the planned walk, and walks its first 500 m. */
+async function startOnRoute() {
+  const platform = await storePlanWithRoute();
+  const services = await launchServices(platform);
+  await services.recording.startWalk({ planId: 'plan-1', title: 'Helvellyn' });
+  await walkPath(platform, '0,0 0,500');
+  return { platform, services };
+}
+
+/** Starts a new process as the system does for a batch of fixes: with no screen and no launch work. */
+function restartInBackground(platform: FakePlatform) {
+  const services = createServices(platform);
+  platform.location.defineBackgroundTask(services.recording.recordFixes);
+  return services;
+}
+
+describe('the off-route alert', () => {
+  test('says where the route is', async () => {
+    const { platform } = await startOnRoute();
+
+    await walkPath(platform, STRAY_PATH);
+
+    expect(platform.notifications.delivered).toMatchObject([
+      {
+        channel: 'offRoute',
+        title: 'You’re off your route',
+        body: 'The route is 200 m to the west. A straight line back may cross crags.',
+      },
+    ]);
+  });
+
+  test('comes once while the walker wanders about the 100 m line', async () => {
+    const { platform } = await startOnRoute();
+
+    for (const path of [STRAY_PATH, '200,500 70,500', '70,500 300,500']) await walkPath(platform, path);
+
+    expect(platform.notifications.delivered).toHaveLength(1);
+  });
+
+  test('comes again after the walker has rejoined the route', async () => {
+    const { platform } = await startOnRoute();
+
+    for (const path of [STRAY_PATH, '200,500 0,500', STRAY_PATH]) await walkPath(platform, path);
+
+    expect(platform.notifications.delivered).toHaveLength(2);
+  });
+
+  test('is withdrawn when the walker rejoins the route', async () => {
+    const { platform } = await startOnRoute();
+    await walkPath(platform, STRAY_PATH);
+    const cancelNotification = jest.spyOn(platform.notifications, 'cancelNotification');
+
+    await walkPath(platform, '200,500 0,500');
+
+    expect(cancelNotification).toHaveBeenCalledWith('offRoute');
+  });
+
+  test('comes from a background start, in the walker’s units', async () => {
+    const { platform, services } = await startOnRoute();
+    await services.settings.updateSettings({ heightUnit: 'ft' });
+    restartInBackground(platform);
+
+    await walkPath(platform, '150,500 200,500');
+
+    expect(platform.notifications.delivered[0]?.body).toContain('656 ft');
+  });
+
+  test('is not repeated after process death', async () => {
+    const { platform } = await startOnRoute();
+    await walkPath(platform, STRAY_PATH);
+    restartInBackground(platform);
+
+    await walkPath(platform, '200,500 400,500');
+
+    expect(platform.notifications.delivered).toHaveLength(1);
+  });
+
+  test('comes when storage is full', async () => {
+    const { platform } = await startOnRoute();
+    platform.storage.failures.isWriteFailing = true;
+
+    await walkPath(platform, STRAY_PATH);
+
+    expect(platform.notifications.delivered).toHaveLength(1);
+  });
+
+  test('does not come during a manual pause', async () => {
+    const { platform, services } = await startOnRoute();
+    await services.recording.pauseWalk();
+
+    await walkPath(platform, STRAY_PATH);
+
+    expect(platform.notifications.delivered).toEqual([]);
+  });
+
+  test('does not come once the plan is deleted', async () => {
+    const { platform, services } = await startOnRoute();
+    await services.plans.deletePlan('plan-1');
+
+    await walkPath(platform, STRAY_PATH);
+
+    expect(platform.notifications.delivered).toEqual([]);
+  });
+
+  test('does not come for a replacement route that the walker has yet to reach', async () => {
+    const { platform, services } = await startOnRoute();
+    await services.routes.saveRoute('plan-1', buildRoute(parsePoints('2000,0 2000,3000')));
+
+    await walkPath(platform, STRAY_PATH);
+
+    expect(platform.notifications.delivered).toEqual([]);
+  });
+
+  test('does not fail the background task when it cannot be shown', async () => {
+    const { platform } = await startOnRoute();
+    platform.notifications.isSchedulingFailing = true;
+
+    await expect(walkPath(platform, STRAY_PATH)).resolves.toBeUndefined();
+  });
+});
+
+test('the way back of an out-and-back is still the way back after process death', async () => {
+  const { platform } = await startOnRoute();
+  await walkPath(platform, '0,500 0,5000 0,4000');
+  const { guidance } = restartInBackground(platform);
+
+  await walkPath(platform, '0,4000');
+
+  const { progress, index } = guidance.store.getState().guidance!;
+  expectWithin(getRemainingDistanceM(getRoutePosition(progress), index.lengthM), 4000, 35);
+});
+
+test('discarding the walk removes the stored position', async () => {
+  const { platform, services } = await startOnRoute();
+
+  await services.recording.discardWalk();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(platform.storage.items.has('routeProgress')).toBe(false);
+});

@@ -1,0 +1,10 @@
+import { test } from './support/appDriver';
+import { followSampleRoute } from './support/routeSteps';
+
+test('straying from a planned route raises the alert', async ({ app }) => {
+  await followSampleRoute(app);
+
+  await app.runDevAction('Sample route', 'Stray east');
+
+  await app.waitForText(/to the west\. A straight line back may cross crags\.$/);
+});
