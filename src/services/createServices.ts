@@ -40,9 +40,9 @@ export function createServices(platform: Platform) {
   const walks = createWalkService({ platform, records });
   const purchases = createPurchaseService({ platform, records, entitlement });
   const postcode = createPostcodeService({ platform });
-  const position = createPositionService({ platform });
   const distress = createDistressService({ platform });
   const recording = createRecordingService({ platform, records, locationAccess, walks });
+  const position = createPositionService({ platform, recording });
   const gpx = createGpxService({ platform, walks });
   const plans = createPlanService({ platform, records, entitlement, recording, walks });
   const reminders = createReminderService({ platform, entitlement, plans, recording, settings });
