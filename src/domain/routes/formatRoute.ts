@@ -1,10 +1,12 @@
-import { formatCount, formatDistance, formatDuration, formatHeight, type Units } from '../format';
+import { formatCount, formatDistance, formatHeight, type Units } from '../format';
 import type { Coordinate } from '../geo/coordinate';
 import { getBearingDeg, getDistanceM } from '../geo/distance';
 import type { TrackAnalysis } from '../track';
 import { MIN_WALK_COUNT, type Pace } from './pace';
 import { getRouteAnalysis, type PlannedRoute } from './plannedRoute';
 import { projectOntoRoute, type RouteIndex } from './routeIndex';
+
+export const OFF_ROUTE_TITLE = 'You’re off your route';
 
 const DIRECTIONS = 'north north-east east south-east south south-west west north-west'.split(' ');
 

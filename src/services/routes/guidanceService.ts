@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { describeRouteOffset } from '../../domain/routes/formatRoute';
+import { describeRouteOffset, OFF_ROUTE_TITLE } from '../../domain/routes/formatRoute';
 import { getRoutePoints } from '../../domain/routes/plannedRoute';
 import { buildRouteIndex } from '../../domain/routes/routeIndex';
 import { advanceProgress, INITIAL_PROGRESS } from '../../domain/routes/routeProgress';
@@ -69,7 +69,7 @@ export function createGuidanceService({ platform, records, recording, routes, se
     await notifications.scheduleNotification({
       id: OFF_ROUTE_NOTIFICATION_ID,
       channel: 'offRoute',
-      title: 'You’re off your route',
+      title: OFF_ROUTE_TITLE,
       body: `${offsetText} A straight line back may cross crags.`,
       trigger: { type: 'immediate' },
     });

@@ -1,4 +1,3 @@
-import type { PlannedRoute } from '../../domain/routes/plannedRoute';
 import { readGpxRoutes } from '../../domain/routes/readGpxRoutes';
 import type { Platform } from '../../platform/platform';
 import { createRouteImportStore } from '../../store/routeImportStore';

@@ -66,6 +66,14 @@ test('off the route, says where it is', async () => {
   expect(screen.getByText('The route is 180 m to the east.')).toBeVisible();
 });
 
+test('off the route, gives no direction from an old fix', async () => {
+  const { platform } = await renderAfterWalking('0,0 0,500 -180,500');
+
+  await returnFromBackground(platform, HOUR_MS);
+
+  expect(screen.getByText('Waiting for GPS to show the way back.')).toBeVisible();
+});
+
 test('says when the route is complete', async () => {
   await renderAfterWalking('0,0 0,1000', parsePoints('0,0 0,1000'));
 

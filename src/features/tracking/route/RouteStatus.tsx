@@ -1,18 +1,16 @@
 import { useStore } from 'zustand';
 import { RouteLoadFailureNotice } from '../../../components/shared/plans/RouteLoadFailureNotice';
 import { Notice } from '../../../components/ui';
-import { describeRouteOffset } from '../../../domain/routes/formatRoute';
 import { useServices } from '../../../hooks/useServices';
-import { useUnits } from '../../../hooks/useUnits';
 import type { Recording } from '../../../store/recordingStore';
 import { useIsShortScreen } from '../useIsShortScreen';
+import { OffRouteNotice } from './OffRouteNotice';
 import { RemainingRoute } from './RemainingRoute';
 
 /** Where the walker stands against the plan's route. Renders nothing for a walk without one. */
 export function RouteStatus({ recording }: { recording: Recording }) {
   const guidance = useStore(useServices().guidance.store, (state) => state.guidance);
   const isShortScreen = useIsShortScreen();
-  const units = useUnits();
   const { walk, bestFix } = recording;
 
   if (!guidance) return walk.planId !== null && <RouteLoadFailureNotice planId={walk.planId} />;
@@ -32,12 +30,7 @@ export function RouteStatus({ recording }: { recording: Recording }) {
   if (status !== 'offRoute' || !bestFix) return remainingRoute;
   return (
     <>
-      <Notice
-        tone="danger"
-        icon="trail-sign"
-        title="You’re off your route"
-        message={describeRouteOffset(guidance.index, bestFix, units)}
-      />
+      <OffRouteNotice index={guidance.index} fix={bestFix} />
       {!isShortScreen && remainingRoute}
     </>
   );
