@@ -4,10 +4,16 @@ import { storePlans } from '../../test/support/plans';
 import { getRecording, launchAndStartWalk } from '../../test/support/recording';
 import { grantSubscription } from '../../test/support/subscription';
 import { getPlanContentPrefix } from '../storage/planStorage';
-import { createServices } from './createServices';
+import { createServices, type Services } from './createServices';
 
 const PLAN_LINK = { planId: 'plan-1', title: 'Helvellyn' };
 const buildPlans = (...daysOfMonth: number[]) => daysOfMonth.map((day) => buildJanuaryPlan(day));
+
+async function launchPlannedWalk(): Promise<Services> {
+  const services = await launchServices(await storePlans(buildPlan()));
+  await services.recording.startWalk(PLAN_LINK);
+  return services;
+}
 
 describe('storage', () => {
   test('a launch loads the plans in date order', async () => {
@@ -66,6 +72,15 @@ describe('the free limit', () => {
     expect(await plans.listPlans()).toHaveLength(3);
   });
 
+  test.each([
+    ['today’s plan', buildPlan()],
+    ['a cancelled plan', buildJanuaryPlan(20, { id: 'plan-1', outcome: 'cancelled' })],
+  ])('refuses to reschedule %s as a fourth', async (_, plan) => {
+    const { plans } = await launchServices(await storePlans(plan, ...buildPlans(10, 11, 12)));
+
+    expect(await plans.savePlan('plan-1', buildJanuaryPlan(13))).toBe('limitReached');
+  });
+
   test('does not apply to a subscriber', async () => {
     const platform = await storePlans(...buildPlans(10, 11, 12));
     await grantSubscription(platform);
@@ -95,8 +110,7 @@ describe('the link to a walk', () => {
   });
 
   test('Finish marks the plan done', async () => {
-    const { plans, recording } = await launchServices(await storePlans(buildPlan()));
-    await recording.startWalk(PLAN_LINK);
+    const { plans, recording } = await launchPlannedWalk();
 
     const walk = await recording.finishWalk();
 
@@ -114,9 +128,64 @@ describe('the link to a walk', () => {
     expect(await plans.listPlans()).toEqual([buildPlan({ walkId: walk!.id })]);
   });
 
+  test('deleting the finished walk makes the plan active again', async () => {
+    const { plans, recording, walks } = await launchPlannedWalk();
+    const walk = await recording.finishWalk();
+
+    await walks.deleteWalk(walk!.id);
+
+    expect(await plans.listPlans()).toEqual([buildPlan()]);
+  });
+
+  test('a plan postponed mid-walk is still upcoming after Finish', async () => {
+    const { plans, recording } = await launchPlannedWalk();
+    const postponedPlan = buildJanuaryPlan(16, { id: 'plan-1' });
+    await plans.savePlan('plan-1', postponedPlan);
+
+    await recording.finishWalk();
+
+    expect(await plans.listPlans()).toEqual([postponedPlan]);
+  });
+
+  test('a plan cancelled mid-walk is still unwalked after Finish', async () => {
+    const { plans, recording } = await launchPlannedWalk();
+    await plans.setOutcome('plan-1', 'cancelled');
+
+    await recording.finishWalk();
+
+    expect(await plans.listPlans()).toEqual([buildPlan({ outcome: 'cancelled' })]);
+  });
+
+  test.each<[string, (services: Services) => Promise<void>]>([
+    ['deleted', ({ plans }) => plans.deletePlan('plan-1')],
+    ['cancelled', ({ plans }) => plans.setOutcome('plan-1', 'cancelled')],
+  ])('a walk whose plan was %s takes the next plan for today', async (_, removePlan) => {
+    const services = await launchPlannedWalk();
+    await removePlan(services);
+
+    await services.plans.savePlan('new', buildJanuaryPlan(9));
+
+    expect(getRecording(services).walk).toMatchObject({ planId: 'new', title: 'Fell 9' });
+  });
+
+  test('a walk keeps its plan when the walker is safely down before Finish', async () => {
+    const services = await launchPlannedWalk();
+
+    await services.plans.setOutcome('plan-1', 'safelyDown');
+
+    expect(getRecording(services).walk).toMatchObject(PLAN_LINK);
+  });
+
+  test('a walk takes the edited destination of its plan as its title', async () => {
+    const services = await launchPlannedWalk();
+
+    await services.plans.savePlan('plan-1', buildPlan({ destination: 'Catbells' }));
+
+    expect(getRecording(services).walk.title).toBe('Catbells');
+  });
+
   test('a discarded walk leaves the plan active', async () => {
-    const { plans, recording } = await launchServices(await storePlans(buildPlan()));
-    await recording.startWalk(PLAN_LINK);
+    const { plans, recording } = await launchPlannedWalk();
 
     await recording.discardWalk();
 

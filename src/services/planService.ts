@@ -1,7 +1,13 @@
 import { Mutex } from 'async-mutex';
 import type { Plan, PlanDetails } from '../domain/plans/plan';
 import type { PlanDraft } from '../domain/plans/planDraft';
-import { exceedsFreeLimit, isPlanForToday, type PlanContext } from '../domain/plans/planStatus';
+import {
+  exceedsFreeLimit,
+  getPlanStatus,
+  isPlanForToday,
+  type PlanContext,
+} from '../domain/plans/planStatus';
+import { getDefaultTitle, type Walk } from '../domain/walks/walk';
 import type { Platform } from '../platform/platform';
 import { createPlanStorage } from '../storage/planStorage';
 import type { RecordStorage } from '../storage/recordStorage';
@@ -66,11 +72,38 @@ export function createPlanService({ platform, records, entitlement, recording, w
     return exceedsFreeLimit(buildPlan(planId, details), store.getState().plans, platform.clock.getNowMs());
   }
 
+  const getCurrentWalk = () => recording.store.getState().recording?.walk;
+
+  /** Keeps Finish from marking the plan done, and lets the walk in progress take another. */
+  async function unlinkCurrentWalk(planId: string): Promise<void> {
+    const walk = getCurrentWalk();
+    if (walk?.planId !== planId) return;
+    await recording.linkPlan({ planId: null, title: getDefaultTitle(walk.startedAtMs) });
+  }
+
+  async function updateCurrentWalkLink(plan: Plan): Promise<void> {
+    const nowMs = platform.clock.getNowMs();
+    if (getPlanStatus(plan, nowMs) === 'upcoming') return unlinkCurrentWalk(plan.id);
+    const linkedPlanId = getCurrentWalk()?.planId;
+    const shouldLink = linkedPlanId === null ? isPlanForToday(plan, nowMs) : linkedPlanId === plan.id;
+    if (shouldLink) await recording.linkPlan({ planId: plan.id, title: plan.destination });
+  }
+
   async function markWalkedPlansDone(): Promise<void> {
     for (const walk of walks.store.getState().walks) {
       const plan = findPlan(walk.planId);
       // A failed write is repeated at the next launch.
       if (plan?.walkId === null) await updatePlan(plan.id, { walkId: walk.id }).catch(() => undefined);
+    }
+  }
+
+  /** Lets a plan be walked again once its walk has been deleted, as after a false start. */
+  async function unlinkDeletedWalks(previousWalks: Walk[]): Promise<void> {
+    const walkIds = new Set(walks.store.getState().walks.map(({ id }) => id));
+    for (const walk of previousWalks.filter(({ id }) => !walkIds.has(id))) {
+      const plan = findPlan(walk.planId);
+      // After a failed write the plan stays done, and keeps its panel and its reminder.
+      if (plan?.walkId === walk.id) await updatePlan(plan.id, { walkId: null }).catch(() => undefined);
     }
   }
 
@@ -86,13 +119,15 @@ export function createPlanService({ platform, records, entitlement, recording, w
 
     /** Marks a plan done whenever its walk is among the finished ones, which also covers an interrupted Finish. */
     startMonitoring(): Promise<void> {
-      walks.store.subscribe(() => void markWalkedPlansDone());
+      walks.store.subscribe((_state, previous) => {
+        void unlinkDeletedWalks(previous.walks);
+        void markWalkedPlansDone();
+      });
       return markWalkedPlansDone();
     },
 
     getContext(): PlanContext {
-      const recordingPlanId = recording.store.getState().recording?.walk.planId ?? null;
-      return { nowMs: platform.clock.getNowMs(), recordingPlanId };
+      return { nowMs: platform.clock.getNowMs(), recordingPlanId: getCurrentWalk()?.planId ?? null };
     },
 
     /** Creates or edits a plan, reopening it if closed. A walk in progress with no plan takes today's. */
@@ -102,10 +137,7 @@ export function createPlanService({ platform, records, entitlement, recording, w
 
         const plan = buildPlan(planId, details);
         await storePlan(plan);
-        const hasUnlinkedWalk = recording.store.getState().recording?.walk.planId === null;
-        if (hasUnlinkedWalk && isPlanForToday(plan, platform.clock.getNowMs())) {
-          await recording.linkPlan({ planId, title: plan.destination });
-        }
+        await updateCurrentWalkLink(plan);
         return 'saved';
       });
     },
@@ -121,12 +153,16 @@ export function createPlanService({ platform, records, entitlement, recording, w
 
     changeDueBack: (planId: string, dueBackAtMs: number) => updatePlan(planId, { dueBackAtMs }),
     /** Closes the plan, or reopens it when `outcome` is null. */
-    setOutcome: (planId: string, outcome: Plan['outcome']) => updatePlan(planId, { outcome }),
+    async setOutcome(planId: string, outcome: Plan['outcome']): Promise<void> {
+      await updatePlan(planId, { outcome });
+      if (outcome === 'cancelled') await unlinkCurrentWalk(planId);
+    },
 
     deletePlan(planId: string): Promise<void> {
       return runWithPlans(async () => {
         await storage.removePlan(planId);
         publishPlans(getOtherPlans(planId));
+        await unlinkCurrentWalk(planId);
       });
     },
 
