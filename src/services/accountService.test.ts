@@ -46,6 +46,26 @@ describe('the grant', () => {
     expect(entitlement.store.getState().isSubscriber).toBe(false);
   });
 
+  test('is extended on a return to the foreground', async () => {
+    const { platform, services } = await launchSignedIn();
+    platform.backend.grantExpiryMsByEmail.set(TEST_EMAIL, Date.parse('2027-12-31'));
+    platform.clock.setNowMs(Date.parse('2027-07-10'));
+
+    await returnToForeground(platform);
+
+    expect(services.entitlement.store.getState().isSubscriber).toBe(true);
+  });
+
+  test('does not outlast a sign-out on a full disk', async () => {
+    const { platform, account } = await launchSignedIn();
+    jest.spyOn(platform.storage, 'setItem').mockRejectedValue(new Error('Disk is full'));
+    await Promise.allSettled([account.signOut()]);
+
+    const { entitlement } = await launchServices(platform);
+
+    expect(entitlement.store.getState().isSubscriber).toBe(false);
+  });
+
   test('ends on signing out, even with a refresh in flight', async () => {
     const { platform, services, account } = await launchSignedIn();
     const response = await platform.backend.refreshAccount();

@@ -40,10 +40,12 @@ export function createAccountService({ platform, records, settings, entitlement 
   async function saveAccount(account: Account | null): Promise<void> {
     const expiresAtMs = account?.grantExpiresAtMs;
     try {
-      await (account ? writeAccountEmail(records, account.email) : removeAccountEmail(records));
+      // In this order no failure leaves a grant without an address, where no refresh could revoke it.
+      if (account) await writeAccountEmail(records, account.email);
       await entitlement.saveGrant(
         expiresAtMs ? { active: clock.getNowMs() < expiresAtMs, expiresAtMs } : null,
       );
+      if (!account) await removeAccountEmail(records);
     } catch (cause) {
       throw new AccountStorageError(cause);
     }
@@ -106,13 +108,12 @@ export function createAccountService({ platform, records, settings, entitlement 
       }
     },
 
-    /** Runs the launch work. It makes no request for a walker who is signed out. */
+    /** Synchronizes now and on each return to the foreground. A signed-out walker causes no request. */
     async startSynchronization(): Promise<void> {
       if (store.getState().status !== 'ready') return;
-      platform.lifecycle.subscribe((state) => {
-        if (state === 'active') retryPendingRequests().catch(() => undefined);
-      });
-      await Promise.allSettled([refreshAccount(), retryPendingRequests()]);
+      const synchronizeAccount = () => Promise.allSettled([refreshAccount(), retryPendingRequests()]);
+      platform.lifecycle.subscribe((state) => state === 'active' && void synchronizeAccount());
+      await synchronizeAccount();
     },
 
     async requestCode(email: string): Promise<void> {

@@ -14,7 +14,7 @@ const SUBSCRIPTION_FORMAT: RecordFormat<Subscription | null> = {
 };
 
 const GRANT_KEY = 'entitlement/grant';
-const GRANT_FORMAT: RecordFormat<Grant | null> = { version: 1, schema: z.nullable(grantSchema) };
+const GRANT_FORMAT: RecordFormat<Grant> = { version: 1, schema: grantSchema };
 
 export function readSubscription(records: RecordStorage): Promise<Subscription | null> {
   return records.readRecord(SUBSCRIPTION_KEY, SUBSCRIPTION_FORMAT);
@@ -28,6 +28,7 @@ export function readGrant(records: RecordStorage): Promise<Grant | null> {
   return records.readRecord(GRANT_KEY, GRANT_FORMAT);
 }
 
+/** A null `grant` removes the record, which needs no free space. */
 export function writeGrant(records: RecordStorage, grant: Grant | null): Promise<void> {
-  return records.writeRecord(GRANT_KEY, GRANT_FORMAT, grant);
+  return grant ? records.writeRecord(GRANT_KEY, GRANT_FORMAT, grant) : records.removeRecords([GRANT_KEY]);
 }
