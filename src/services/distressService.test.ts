@@ -1,4 +1,5 @@
 import { createFakePlatform, type FakePlatform } from '../../test/fakes/createFakePlatform';
+import { SIGNAL_MODES } from '../domain/distress/signalMode';
 import type { CameraAccess } from '../platform/torch';
 import { createDistressService } from './distressService';
 
@@ -65,7 +66,18 @@ test('falls back to the screen when the torch check never settles', async () => 
 
   jest.advanceTimersByTime(4000);
 
-  expect(distress.store.getState().mode).toBe('cameraTimeout');
+  expect(SIGNAL_MODES[distress.store.getState().mode].lightSource).toBe('screen');
+});
+
+test('keeps flashing the screen when a slow check finds no torch', async () => {
+  const { distress } = await startSignal({
+    hasTorch: () => new Promise((resolve) => setTimeout(() => resolve(false), 5000)),
+  });
+  await jest.advanceTimersByTimeAsync(5000);
+
+  distress.handleCameraReady();
+
+  expect(SIGNAL_MODES[distress.store.getState().mode].lightSource).toBe('screen');
 });
 
 test.each([

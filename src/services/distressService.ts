@@ -8,6 +8,12 @@ import { startFlashTimer } from './flashTimer';
 
 const CAMERA_TIMEOUT_MS = 4000;
 
+/** A timed-out check mounts no camera: one without a torch would report readiness and end the screen flash. */
+const TIMEOUT_MODES: Partial<Record<SignalMode, SignalMode>> = {
+  checkingTorch: 'cameraError',
+  startingCamera: 'cameraTimeout',
+};
+
 /** The distress signal's state machine. The screen renders the store: it mounts the camera and shows the light. */
 export function createDistressService({ platform }: { platform: Platform }) {
   const { clock, device, haptics, keepAwake, lifecycle, torch } = platform;
@@ -30,9 +36,8 @@ export function createDistressService({ platform }: { platform: Platform }) {
     store.setState({ mode, frame: null });
 
     if (SIGNAL_MODES[mode].lightSource !== null) stopFlashTimer = startFlashTimer(clock, showFrame);
-    if (mode === 'checkingTorch' || mode === 'startingCamera') {
-      cameraTimer = setTimeout(() => enterMode('cameraTimeout'), CAMERA_TIMEOUT_MS);
-    }
+    const timeoutMode = TIMEOUT_MODES[mode];
+    if (timeoutMode) cameraTimer = setTimeout(() => enterMode(timeoutMode), CAMERA_TIMEOUT_MS);
     if (mode === 'checkingTorch') void enterResolvedMode(checkTorch());
     if (mode === 'awaitingAccess') void enterResolvedMode(requestAccess());
   }
