@@ -3,9 +3,12 @@ import type { LocationFix } from '../domain/track/locationFix';
 import type { Platform } from '../platform/platform';
 import type { Unsubscribe } from '../platform/unsubscribe';
 import { createPositionStore } from '../store/positionStore';
+import type { RecordingService } from './recording/recordingService';
 
-/** Keeps the best known fix, in memory only. */
-export function createPositionService({ platform }: { platform: Platform }) {
+type Dependencies = { platform: Platform; recording: RecordingService };
+
+/** Keeps, in memory only, the best fix from the screens' watch and from the walk in progress. */
+export function createPositionService({ platform, recording }: Dependencies) {
   const { clock, location } = platform;
   const store = createPositionStore();
   let watcherCount = 0;
@@ -14,6 +17,13 @@ export function createPositionService({ platform }: { platform: Platform }) {
   function handleFix(fix: LocationFix): void {
     store.setState(({ bestFix }) => ({ bestFix: selectBestFix(bestFix, fix, clock.getNowMs()) }));
   }
+
+  recording.store.subscribe((state, previous) => {
+    const fix = state.recording?.bestFix;
+    if (!fix || fix === previous.recording?.bestFix) return;
+    // A stored point is in the future only after the clock was set back, and would then pass for a new fix.
+    if (fix.timestampMs <= clock.getNowMs()) handleFix(fix);
+  });
 
   return {
     store,
