@@ -1,6 +1,9 @@
 /** Reduces a number as people write it, such as "+44 (0)7700 900123", to what a dialer takes. */
 export function toDialString(phoneNumber: string): string {
-  const isInternational = phoneNumber.includes('+') || phoneNumber.trim().startsWith('00');
-  // After a country code, "(0)" is the trunk prefix and must not be dialed.
-  return (isInternational ? phoneNumber.replace('(0)', '') : phoneNumber).replace(/[^\d+]/g, '');
+  // A trunk prefix after a country code must not be dialed. It is "(0)" in any country, or any 0 after +44.
+  return phoneNumber
+    .replace(/[^\d+()]/g, '')
+    .replace(/(\d\)?)\(0\)/, '$1')
+    .replace(/[()]/g, '')
+    .replace(/^(\+44|0044)0/, '$1');
 }

@@ -3,6 +3,8 @@ import { getPhoneNumberError } from './getPhoneNumberError';
 test.each([
   '07700 900123',
   '+44 (0)7700 900123',
+  '+44 07700 900123',
+  '07700\u2212900123',
   '0044 7700 900123',
   '(020) 7946-0018',
   '016977 2345',
@@ -18,7 +20,7 @@ test.each([
   ['07700 900123;1234', 'in digits'],
   ['*21*07700900123#', 'in digits'],
   ['7700 900123', 'Start the number with 0'],
-  ['+44 07700 900123', 'leave out the first 0'],
+  ['+07700 900123', 'country code'],
   ['07700 90012', 'too short'],
   ['+33 123', 'too short'],
   ['07700 9001234', 'too long'],

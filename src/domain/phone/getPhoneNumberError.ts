@@ -1,7 +1,7 @@
 import { toDialString } from './dialString';
 
 /** Punctuation, every dash, and the invisible direction marks that come with a number pasted from Contacts. */
-const SEPARATOR_PATTERN = /[\s()./\u200B-\u2015\u202A-\u202E\u2066-\u2069-]/g;
+const SEPARATOR_PATTERN = /[\s()./\u200B-\u2015\u202A-\u202E\u2060-\u2069\u2212-]/g;
 const UK_PREFIX_PATTERN = /^(\+44|0044|0(?!0))/;
 
 /** Returns the digits after the prefix, and how many of them a number of that kind has. */
@@ -23,7 +23,7 @@ export function getPhoneNumberError(phoneNumber: string): string | null {
   if (!/^[0+]/.test(dialString)) return 'Start the number with 0, or with a country code like +44.';
 
   const { digits, minCount, maxCount } = classifyNumber(dialString);
-  if (digits.startsWith('0')) return 'With a country code, leave out the first 0: +44 7700 900123.';
+  if (digits.startsWith('0')) return 'Check the country code. The UK’s is +44.';
   if (digits.length < minCount) return 'That number is too short. Check for a missing digit.';
   return digits.length > maxCount ? 'That number is too long. Check for an extra digit.' : null;
 }
