@@ -16,6 +16,10 @@ const DEGREES_PATTERNS = [
   new RegExp(`^([NSEW] ?${NUMBER})[ ,;/]*([NSEW] ?${NUMBER})$`),
 ];
 
+/** The labels that guidebooks, map apps and Fellmark's own texts put before a position. */
+const LEADING_LABEL_PATTERN = /^(?:OS )?(?:GRID REF(?:ERENCE)?|GRID|N?GR|GPS|LAT(?:ITUDE)?)\b(?:\. )?[ :]*/;
+const LONGITUDE_LABEL_PATTERN = / LON(?:G|GITUDE)?\b(?:\. )?[ :]*/;
+
 const MAX_TEXT_LENGTH = 200;
 const FORMAT_HINT = 'Enter a grid reference like NY 215 072, or degrees like 54.45412, -3.21167.';
 
@@ -74,7 +78,7 @@ function parseDegrees(text: string): ParsedPosition | null {
 
 /** Recognizes common notations that are incomplete or ambiguous. */
 function rejectUnsupportedNotation(text: string): ParsedPosition | null {
-  if (/^\d{3,}[ ,]*\d{3,}$/.test(text)) {
+  if (/^\d{2,}[ ,]*\d{2,}$/.test(text)) {
     return reject('Start the grid reference with its two letters, like NY 215 072.');
   }
   if (/\d ?['’′]/.test(text)) {
@@ -91,9 +95,11 @@ function normalizeText(text: string): string {
     .toUpperCase()
     .replace(/[−–—‐‑]/g, '-')
     .replace(/[º˚]/g, '°')
-    .replace(/[\s()]+/g, ' ')
+    .replace(/[\s()\u200B-\u200F\u202A-\u202E\u2060-\u2069]+/g, ' ') // Pasted text can hold direction marks.
     .replace(/[ .,]+$/, '')
-    .trim();
+    .trim()
+    .replace(LEADING_LABEL_PATTERN, '')
+    .replace(LONGITUDE_LABEL_PATTERN, ' ');
 }
 
 /** Parses a grid reference of 4 to 10 figures, decimal degrees, or the text that the app's Copy produces. */

@@ -160,6 +160,15 @@ describe('the map pin', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('is flagged when a missing minus sign puts it in the North Sea', async () => {
+    await openEditor();
+    await pressButton('Add a map pin');
+
+    await fillField('Grid reference or degrees', '54.45412, 3.21167');
+
+    expect(screen.getByText(/outside Great Britain/)).toBeOnTheScreen();
+  });
+
   test('can be removed', async () => {
     await openEditor();
     await typeMapPin('ny342151');

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { RouteMap } from '../../components/shared/RouteMap';
-import { AppText, Button, IconButton, StackScreen, TextField } from '../../components/ui';
+import { AppText, Button, IconButton, Notice, StackScreen, TextField } from '../../components/ui';
 import type { Coordinate } from '../../domain/geo/coordinate';
+import { isInGreatBritain } from '../../domain/geo/greatBritain';
 import { parsePosition } from '../../domain/geo/parsePosition';
 import { formatCoordinate } from '../../domain/plans/formatPlan';
 import { usePosition } from '../../hooks/usePosition';
@@ -73,6 +74,9 @@ export function PlanMapPinScreen({ navigation, route }: RootScreenProps<'PlanMap
         onPressCoordinate={selectCoordinate}
         style={styles.map}
       />
+      {coordinate && !isInGreatBritain(coordinate) && (
+        <Notice message="That’s outside Great Britain. Latitude comes first, and west needs a minus sign." />
+      )}
       <AppText variant="secondary" align="center">
         {coordinate || position
           ? 'Type a position, or tap the map.'
