@@ -41,7 +41,7 @@ test('a walk goes from planning to safely down', async ({ app }) => {
     .poll(() => listDraftedTexts(app))
     .toEqual([
       expect.stringContaining('My walk plan: Fairfield (NY 358 117)'),
-      expect.stringMatching(/Now due back 17:00\.\nMy position at .*: NY \d{3} \d{3}/),
+      expect.stringMatching(/Now due back 17:00\.\nMy position at .*: Grid ref NY \d{3} \d{3}/),
       expect.stringContaining("I'm safely down from Fairfield"),
     ]);
   expect(await app.page.evaluate(() => fellmarkDev.platform.notifications.listScheduledIds())).toEqual([]);

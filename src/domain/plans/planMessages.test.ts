@@ -38,8 +38,14 @@ describe('buildLateMessage', () => {
     const position = assessFix(buildSummitFix({ timestampMs: NOW_MS - 600_000 }), NOW_MS);
 
     expect(buildLateMessage(buildPlan(), position, NOW_MS, METRIC_UNITS)).toMatch(
-      /My position at 14:50: NY 215 072.*10 min ago/,
+      /My position at 14:50: Grid ref NY 215 072.*10 min ago/,
     );
+  });
+
+  test('uses only characters of the 7-bit SMS alphabet', () => {
+    const position = assessFix(buildSummitFix({ timestampMs: NOW_MS }), NOW_MS);
+
+    expect(buildLateMessage(buildPlan(), position, NOW_MS, METRIC_UNITS)).toMatch(/^[\w .,:'\n-]+$/);
   });
 
   test('says when there is no position', () => {

@@ -2,8 +2,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { formatDate, formatTime, type Units } from '../format';
 import { getEmergencyNumber } from '../position/emergencyNumber';
+import { formatPositionForSms } from '../position/emergencyText';
 import type { Position } from '../position/position';
-import { formatPosition } from '../position/positionText';
 import { formatCoordinate, formatTimeRelativeTo } from './formatPlan';
 import type { PlanDetails } from './plan';
 
@@ -37,7 +37,7 @@ export function buildLateMessage(
   return [
     `I'm running late on ${plan.destination}. Now due back ${formatTimeRelativeTo(plan.dueBackAtMs, nowMs, units)}.`,
     position
-      ? `My position at ${formatTimeRelativeTo(position.fix.timestampMs, nowMs, units)}: ${formatPosition(position, units)}.`
+      ? `My position at ${formatTimeRelativeTo(position.fix.timestampMs, nowMs, units)}: ${formatPositionForSms(position, units)}.`
       : 'I have no GPS position.',
     buildAlarmAdvice(plan, nowMs, units),
   ].join('\n');

@@ -2,22 +2,21 @@ import { formatHeight, type Units } from '../format';
 import type { Position } from './position';
 import { formatDegrees, formatFixAge, formatFixWarning, spellSquareLetters } from './positionText';
 
-/**
- * Returns the draft of a text to 999, which ends where the walker carries on typing. It avoids "·" and "±",
- * which would cut an SMS segment from 160 characters to 70.
- */
-export function buildEmergencyMessage(position: Position | null, units: Units): string {
-  if (position === null) return 'Police, mountain rescue. No GPS position. Where we are and what happened: ';
-
+/** Formats `position` without "·" or "±", which would cut an SMS segment from 160 characters to 70. */
+export function formatPositionForSms(position: Position, units: Units): string {
   const { fix, gridReference } = position;
   const sentences = [
-    'Police, mountain rescue',
     gridReference && `Grid ref ${gridReference}`,
     `GPS ${formatDegrees(fix)}, within ${formatHeight(fix.hAccM, units)}`,
     formatFixWarning(position),
-    'What happened and how many of us: ',
   ];
   return sentences.filter((sentence) => sentence !== null).join('. ');
+}
+
+/** Returns the draft of a text to 999, which ends where the walker carries on typing. */
+export function buildEmergencyMessage(position: Position | null, units: Units): string {
+  if (position === null) return 'Police, mountain rescue. No GPS position. Where we are and what happened: ';
+  return `Police, mountain rescue. ${formatPositionForSms(position, units)}. What happened and how many of us: `;
 }
 
 const DIGIT_WORDS = ['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
