@@ -1,4 +1,5 @@
 import { setUpTests } from 'react-native-reanimated';
+import { setFontScale } from './fontScale';
 import { TEST_START_MS } from './testTime';
 
 jest.mock('@lodev09/react-native-true-sheet', () =>
@@ -13,4 +14,6 @@ setUpTests();
 
 beforeEach(() => {
   jest.useFakeTimers({ now: TEST_START_MS });
+  // React Native's preset reports 2, which would select every large-text layout.
+  setFontScale(1);
 });
