@@ -1,11 +1,12 @@
 import type { TextStyle } from 'react-native';
 
+/** PostScript names: iOS's segmented control finds a font by no other name, and then drops its text color. */
 export const FONTS = {
-  regular: 'DMSans_400Regular',
-  medium: 'DMSans_500Medium',
-  bold: 'DMSans_700Bold',
-  black: 'DMSans_900Black',
-  mono: 'DMMono_500Medium',
+  regular: 'DMSans-Regular',
+  medium: 'DMSans-Medium',
+  bold: 'DMSans-Bold',
+  black: 'DMSans-Black',
+  mono: 'DMMono-Medium',
 } as const;
 
 export const TEXT_STYLES = {
