@@ -7,12 +7,22 @@ type Props = Omit<TextProps, 'children'> & { value: string; size?: FigureSize; c
 
 const TRAILING_UNIT_PATTERN = /(?= (?:[a-z/]+|[KMG]B)$)/;
 
+/**
+ * Trims the font's 1.3 em line to 1.25 em. `lineHeight` does not shrink with the font, so on iOS a frame
+ * that is a rounding error too short would never fit it, and the figure would shrink to 4 pt.
+ */
+const VERTICAL_MARGIN_EM = -0.025;
+
 /** Shows a formatted value in DM Mono. From size 'small' up, a trailing unit ("16.6 km") is set smaller. */
 export function Figure({ value, size = 'small', color = 'textPrimary', style, ...textProps }: Props) {
   const { colors } = useTheme();
   const fontSize = FIGURE_SIZES[size];
   const [digits = '', unit] = fontSize < FIGURE_SIZES.small ? [value] : value.split(TRAILING_UNIT_PATTERN);
-  const sizeStyle = { fontSize, lineHeight: Math.round(fontSize * 1.25), letterSpacing: fontSize * -0.02 };
+  const sizeStyle = {
+    fontSize,
+    marginVertical: fontSize * VERTICAL_MARGIN_EM,
+    letterSpacing: fontSize * -0.02,
+  };
 
   return (
     <Text
@@ -37,7 +47,7 @@ export function Figure({ value, size = 'small', color = 'textPrimary', style, ..
 }
 
 const styles = StyleSheet.create({
-  figure: { fontFamily: FONTS.mono },
+  figure: { fontFamily: FONTS.mono, includeFontPadding: false },
   // A monospaced space is too wide between the groups of a grid reference.
   space: { fontFamily: FONTS.medium, letterSpacing: 1 },
   unit: { fontFamily: FONTS.regular, fontSize: 14, letterSpacing: 0 },
