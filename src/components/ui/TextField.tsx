@@ -1,5 +1,6 @@
 import { type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADII } from '../../theme/layout';
 import type { Palette } from '../../theme/palettes';
 import { useTheme, useThemedStyles } from '../../theme/ThemeContext';
@@ -45,9 +46,10 @@ export function TextField({ label, isLabelHidden, icon, error, style, ...inputPr
 }
 
 export function FieldError({ message }: { message: string | null | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
+    <AppText role="alert" variant="secondary" color="danger">
       {message}
     </AppText>
   );

@@ -27,7 +27,8 @@ export function Toggle({ accessibilityLabel, isOn, onChange, isDisabled }: Props
 
   return (
     <Switch
-      aria-label={accessibilityLabel}
+      // A native Switch ignores `aria-label`.
+      accessibilityLabel={accessibilityLabel}
       value={isOn}
       disabled={isDisabled}
       hitSlop={12}

@@ -68,7 +68,9 @@ function IntervalSlider({ intervalMin, onChange }: SliderProps) {
   return (
     <View style={styles.sliderRow}>
       <Slider
-        aria-label="Drink reminder interval"
+        // The native slider ignores `aria-*` props, and the web slider ignores `accessibilityValue`.
+        accessibilityLabel="Drink reminder interval"
+        accessibilityValue={{ text: intervalText }}
         aria-valuenow={intervalMin}
         aria-valuetext={intervalText}
         value={initialMin}
