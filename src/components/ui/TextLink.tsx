@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { type PressableProps, StyleSheet } from 'react-native';
 import type { ColorToken } from '../../theme/palettes';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -8,9 +8,17 @@ export type LinkAction = { label: string; onPress: () => void };
 /** Brings one line of text up to the standard touch target. */
 const HIT_SLOP = { top: 15, bottom: 15, left: 12, right: 12 };
 
-export function TextLink({ label, onPress, color = 'accent' }: LinkAction & { color?: ColorToken }) {
+type Props = LinkAction & Pick<PressableProps, 'cancelable'> & { color?: ColorToken };
+
+export function TextLink({ label, onPress, cancelable, color = 'accent' }: Props) {
   return (
-    <Touchable accessibilityLabel={label} hitSlop={HIT_SLOP} onPress={() => onPress()} style={styles.link}>
+    <Touchable
+      accessibilityLabel={label}
+      cancelable={cancelable}
+      hitSlop={HIT_SLOP}
+      onPress={() => onPress()}
+      style={styles.link}
+    >
       <AppText variant="secondaryBold" color={color}>
         {label}
       </AppText>

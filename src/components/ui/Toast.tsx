@@ -1,6 +1,8 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADII, SPACING } from '../../theme/layout';
 import type { Palette } from '../../theme/palettes';
 import { useThemedStyles } from '../../theme/ThemeContext';
@@ -28,6 +30,7 @@ export function showToast({ message, tone = 'success', action }: ToastContent): 
 
 function ToastCard({ message, tone = 'success', action }: ToastContent) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
 
   function runAction() {
     Toast.hide();
@@ -35,12 +38,13 @@ function ToastCard({ message, tone = 'success', action }: ToastContent) {
   }
 
   return (
-    <View style={styles.card}>
-      <Icon {...TONE_ICONS[tone]} size={22} />
-      <AppText variant="bodyMedium" style={styles.message}>
+    <View style={[styles.card, !isLargeText && styles.row]}>
+      {!isLargeText && <Icon {...TONE_ICONS[tone]} size={22} />}
+      <AppText variant="bodyMedium" style={!isLargeText && styles.message}>
         {message}
       </AppText>
-      {action && <TextLink label={action.label} onPress={runAction} />}
+      {/* The library's swipe would otherwise cancel a press whose finger moves by more than 2 pt. */}
+      {action && <TextLink label={action.label} cancelable={false} onPress={runAction} />}
     </View>
   );
 }
@@ -53,16 +57,24 @@ const TOAST_CONFIG: ToastConfig = {
 /** Clears a screen's header, so that a toast never covers Back or SOS. */
 const HEADER_CLEARANCE = 64;
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost() {
+  const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} type="message" topOffset={insets.top + HEADER_CLEARANCE} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      topOffset={insets.top + HEADER_CLEARANCE}
+    />
+  );
 }
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     card: {
-      flexDirection: 'row',
-      alignItems: 'center',
       alignSelf: 'stretch',
       gap: 10,
       minHeight: 56,
@@ -75,5 +87,6 @@ const createStyles = (colors: Palette) =>
       backgroundColor: colors.card,
       boxShadow: `0 6px 20px ${colors.shadow}`,
     },
+    row: { flexDirection: 'row', alignItems: 'center' },
     message: { flex: 1 },
   });
