@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AccountScreen } from '../features/account/AccountScreen';
 import { BackupScreen } from '../features/backup/BackupScreen';
 import { DistressScreen } from '../features/distress/DistressScreen';
@@ -25,15 +26,22 @@ import { EmergencyTabs, MainTabs } from './TabNavigators';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-// Cards that slide up, not native modals: a modal would cover toasts and every screen pushed after it.
-const COVERING_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+/** From iOS 26 a swipe anywhere goes back by default, which would compete with the profile, maps and slider. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+/** Cards that slide up, not native modals: a modal would cover toasts and every screen pushed after it. */
+function useCoveringOptions() {
+  // react-native-screens draws this slide itself, regardless of the system's Reduce Motion.
+  return { animation: useReducedMotion() ? 'fade' : 'slide_from_bottom', gestureEnabled: false } as const;
+}
 
 export function RootNavigator() {
   const isLocked = useIsLocked();
+  const coveringOptions = useCoveringOptions();
   return (
     <Stack.Navigator
       UNSTABLE_router={createPinGateRouter}
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreen}
     >
       {isLocked ? (
@@ -42,7 +50,7 @@ export function RootNavigator() {
         <Stack.Group screenLayout={renderPrivateScreen}>
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
-          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={COVERING_SCREEN_OPTIONS} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={coveringOptions} />
           <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
           <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
           <Stack.Screen name="PlanMapPin" component={PlanMapPinScreen} />
@@ -54,12 +62,12 @@ export function RootNavigator() {
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} options={COVERING_SCREEN_OPTIONS} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} options={coveringOptions} />
         </Stack.Group>
       )}
-      <Stack.Screen name="Tracking" component={TrackingScreen} options={COVERING_SCREEN_OPTIONS} />
+      <Stack.Screen name="Tracking" component={TrackingScreen} options={coveringOptions} />
       <Stack.Screen name="Emergency" component={EmergencyTabs} />
-      <Stack.Screen name="Distress" component={DistressScreen} options={COVERING_SCREEN_OPTIONS} />
+      <Stack.Screen name="Distress" component={DistressScreen} options={coveringOptions} />
       <Stack.Screen name="FirstAidTopic" component={FirstAidTopicScreen} />
     </Stack.Navigator>
   );
