@@ -11,7 +11,7 @@ import { type ColorScheme, PALETTES } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeContext';
 import type { RootStackParamList } from '../types/navigation';
 import { RootNavigator } from './RootNavigator';
-import { useDueBackTaps } from './useDueBackTaps';
+import { useNotificationTaps } from './useNotificationTaps';
 
 function buildNavigationTheme(scheme: ColorScheme): Theme {
   const { accent, page, card, textPrimary, divider, danger } = PALETTES[scheme];
@@ -37,7 +37,7 @@ export function AppNavigation() {
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
 
-  useDueBackTaps(navigation, isReady);
+  useNotificationTaps(navigation, isReady);
   useEffect(() => platform.systemUi.setSnapshotHidden(hasPin), [platform, hasPin]);
 
   return (

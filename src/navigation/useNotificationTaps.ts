@@ -2,10 +2,11 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '../hooks/useServices';
 import { DUE_BACK_ID_PREFIX } from '../services/reminders/buildReminders';
+import { OFF_ROUTE_NOTIFICATION_ID } from '../services/routes/guidanceService';
 import type { RootStackParamList } from '../types/navigation';
 
-/** Opens the safety panel when a due-back reminder is tapped. `isReady` is the container's `onReady`. */
-export function useDueBackTaps(
+/** Opens the screen that a tapped notification is about. `isReady` is the container's `onReady`. */
+export function useNotificationTaps(
   navigation: NavigationContainerRef<RootStackParamList>,
   isReady: boolean,
 ): void {
@@ -14,9 +15,11 @@ export function useDueBackTaps(
   useEffect(() => {
     if (!isReady) return;
     return notifications.subscribeToTaps((id) => {
-      const isSignalling = navigation.getCurrentRoute()?.name === 'Distress';
-      if (id.startsWith(DUE_BACK_ID_PREFIX) && !isSignalling) {
+      if (navigation.getCurrentRoute()?.name === 'Distress') return;
+      if (id.startsWith(DUE_BACK_ID_PREFIX)) {
         navigation.navigate('Tabs', { screen: 'WhereAmI' }, { pop: true });
+      } else if (id === OFF_ROUTE_NOTIFICATION_ID) {
+        navigation.navigate('Tracking', undefined, { pop: true });
       }
     });
   }, [isReady, navigation, notifications]);

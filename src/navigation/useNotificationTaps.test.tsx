@@ -3,7 +3,7 @@ import type { FakePlatform } from '../../test/fakes/createFakePlatform';
 import { buildPlan } from '../../test/support/buildPlan';
 import { enterPin, storePin, TEST_PIN } from '../../test/support/pin';
 import { storePlans } from '../../test/support/plans';
-import { renderApp, runAndFlush } from '../../test/support/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../test/support/renderApp';
 import { openDistress } from '../../test/support/safetyScreens';
 import { renderTracking } from '../../test/support/tracking';
 
@@ -35,6 +35,15 @@ test('with a PIN set, the panel opens only after the unlock', async () => {
   await enterPin(TEST_PIN);
 
   expect(screen.getByText('You told Sam')).toBeOnTheScreen();
+});
+
+test('a tap on the off-route alert opens Tracking', async () => {
+  const { platform } = await renderTracking();
+  await pressButton('Minimise');
+
+  await runAndFlush(() => platform.notifications.tapNotification('offRoute'));
+
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
 });
 
 test('a tap leaves a distress signal running', async () => {
