@@ -58,7 +58,12 @@ function createAppDriver(page: Page) {
     waitForText: (text: string | RegExp) => expect(getText(text)).toBeVisible(),
 
     scrollToText: (text: string | RegExp) =>
-      getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' })),
+      getText(text).evaluate((element) => {
+        const centerElement = () => element.scrollIntoView({ block: 'center' });
+        centerElement();
+        // A scene is captured at several viewport sizes.
+        new ResizeObserver(centerElement).observe(document.body);
+      }),
 
     /** Runs the dev menu's button `actionLabel` in the row `controlLabel`. */
     runDevAction: (controlLabel: string, actionLabel: string) =>
