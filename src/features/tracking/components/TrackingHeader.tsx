@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PositionReadout } from '../../../components/shared/PositionReadout';
 import { AppText, ICON_BUTTON_SIZE, IconButton, Touchable } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { RADII, TOUCH_TARGETS } from '../../../theme/layout';
 import type { Palette } from '../../../theme/palettes';
@@ -10,12 +11,13 @@ import { ThemeContext, useThemedStyles } from '../../../theme/ThemeContext';
 export const TrackingHeader = memo(function TrackingHeader() {
   const navigation = useRootNavigation();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-down" accessibilityLabel="Minimise" onPress={navigation.goBack} />
       <View style={styles.capsule}>
         <ThemeContext value="dark">
-          <PositionReadout size="body" align="center" isAccuracyShown />
+          <PositionReadout size="body" align="center" isAccuracyShown={!isLargeText} />
         </ThemeContext>
       </View>
       <Touchable

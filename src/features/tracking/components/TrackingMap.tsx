@@ -1,27 +1,25 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RecordingNotice } from '../../../components/shared/RecordingNotice';
 import { RouteMap } from '../../../components/shared/RouteMap';
-import { ICON_BUTTON_SIZE, Notice } from '../../../components/ui';
+import { ICON_BUTTON_SIZE } from '../../../components/ui';
 import { useEntitlement } from '../../../hooks/useEntitlement';
-import { useLocationAccess } from '../../../hooks/useLocationAccess';
-import { useServices } from '../../../hooks/useServices';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useWalkPins } from '../../../hooks/useWalkPins';
 import type { Recording } from '../../../store/recordingStore';
 import { SPACING } from '../../../theme/layout';
 import { useRouteOverlay } from '../route/useRouteOverlay';
 import { TrackingHeader } from './TrackingHeader';
+import { TrackingNotices } from './TrackingNotices';
 import { PANEL_CORNER_RADIUS } from './TrackingPanel';
 
 /** The live route, under the header and any notices. */
 export function TrackingMap({ recording }: { recording: Recording }) {
   const { walk, drawnRoute, marks, bestFix } = recording;
   const pins = useWalkPins(walk.id, marks);
-  const { links } = useServices().platform;
   const { isSubscriber } = useEntitlement();
   const { plannedRoute, focusPoints } = useRouteOverlay(drawnRoute);
-  const access = useLocationAccess();
+  const isLargeText = useIsLargeText();
   const marginTop = useSafeAreaInsets().top + SPACING.cardGap;
   const [overlayHeight, setOverlayHeight] = useState(ICON_BUTTON_SIZE);
   const insets = useMemo(
@@ -46,13 +44,8 @@ export function TrackingMap({ recording }: { recording: Recording }) {
         style={[styles.overlay, { marginTop }]}
       >
         <TrackingHeader />
-        <RecordingNotice recording={recording} />
-        {access === 'whileUsing' && (
-          <Notice
-            message="Tracking may stop when locked."
-            action={{ label: 'Settings', onPress: () => links.openAppSettings() }}
-          />
-        )}
+        {/* Large notices would push Finish off the screen, so they scroll in TrackingPanel. */}
+        {!isLargeText && <TrackingNotices recording={recording} />}
       </View>
     </View>
   );

@@ -11,6 +11,7 @@ import { RouteStatus } from '../route/RouteStatus';
 import { useIsShortScreen } from '../useIsShortScreen';
 import { LiveStats } from './LiveStats';
 import { MarkGrid } from './MarkGrid';
+import { TrackingNotices } from './TrackingNotices';
 
 export const PANEL_CORNER_RADIUS = 24;
 
@@ -19,10 +20,9 @@ export function TrackingPanel({ recording, onFinish }: { recording: Recording; o
   const { platform, recording: recordingService } = useServices();
   const styles = useThemedStyles(createStyles);
   const safeAreaInsets = useSafeAreaInsets();
-  const areIconsShown = !useIsLargeText();
+  const isLargeText = useIsLargeText();
   const gap = useIsShortScreen() ? 10 : 14;
   const isPaused = recording.walk.status === 'paused';
-  const pauseIcon = isPaused ? 'play' : 'pause';
 
   function togglePause(): Promise<void> {
     platform.haptics.playFeedback('selection');
@@ -33,9 +33,12 @@ export function TrackingPanel({ recording, onFinish }: { recording: Recording; o
     <View style={[styles.panel, { gap, paddingTop: gap, paddingBottom: safeAreaInsets.bottom + gap }]}>
       <ScrollView
         alwaysBounceVertical={false}
+        // The note sheet is a React descendant, so by default a tap on its Save would only close the keyboard.
+        keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={[styles.content, { gap }]}
       >
+        {isLargeText && <TrackingNotices recording={recording} />}
         <RouteStatus recording={recording} />
         <LiveStats recording={recording} />
         <MarkGrid walkId={recording.walk.id} />
@@ -44,16 +47,11 @@ export function TrackingPanel({ recording, onFinish }: { recording: Recording; o
         <Button
           label={isPaused ? 'Resume' : 'Pause'}
           variant={isPaused ? 'accent' : 'outline'}
-          icon={areIconsShown ? pauseIcon : undefined}
+          icon={isPaused ? 'play' : 'pause'}
           onPress={togglePause}
           style={styles.action}
         />
-        <Button
-          label="Finish"
-          icon={areIconsShown ? 'flag' : undefined}
-          onPress={onFinish}
-          style={styles.action}
-        />
+        <Button label="Finish" icon="flag" onPress={onFinish} style={styles.action} />
       </View>
     </View>
   );

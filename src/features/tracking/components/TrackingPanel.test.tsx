@@ -1,0 +1,28 @@
+import { screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { setFontScale } from '../../../../test/support/fontScale';
+import { pressButton } from '../../../../test/support/renderApp';
+import { renderTracking } from '../../../../test/support/tracking';
+import { simulateLevelWalk } from '../../../../test/support/walks';
+
+const listScrollViewsAround = (text: string) =>
+  screen.UNSAFE_getAllByType(ScrollView).filter((scrollView) => within(scrollView).queryByText(text));
+
+test('no scroll view takes the tap on a note’s Save to close the keyboard', async () => {
+  const { receiveFixes } = await renderTracking();
+  await receiveFixes(simulateLevelWalk(10));
+
+  await pressButton('Note');
+
+  const tapModes = listScrollViewsAround('Save').map(({ props }) => props.keyboardShouldPersistTaps);
+  expect(new Set(tapModes)).toEqual(new Set(['handled']));
+});
+
+test('with large text, a notice scrolls', async () => {
+  setFontScale(2);
+  await renderTracking();
+
+  await pressButton('Pause');
+
+  expect(listScrollViewsAround('Nothing is recorded until you resume.')).toHaveLength(1);
+});
