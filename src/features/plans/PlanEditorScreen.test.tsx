@@ -169,6 +169,17 @@ describe('the map pin', () => {
     expect(screen.getByText(/outside Great Britain/)).toBeOnTheScreen();
   });
 
+  test('asks before Back discards a typed position', async () => {
+    await openEditor();
+    await pressButton('Add a map pin');
+    await fillField('Grid reference or degrees', 'NY 342 151');
+
+    await pressAndroidBack();
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Grid reference or degrees')).toHaveDisplayValue('NY 342 151');
+  });
+
   test('can be removed', async () => {
     await openEditor();
     await typeMapPin('ny342151');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { RouteMap } from '../../components/shared/RouteMap';
@@ -11,6 +11,7 @@ import { usePosition } from '../../hooks/usePosition';
 import { useServices } from '../../hooks/useServices';
 import { RADII } from '../../theme/layout';
 import type { RootScreenProps } from '../../types/navigation';
+import { UnsavedChangesGuard } from './components/UnsavedChangesGuard';
 
 /** Sets the destination of the editor's draft, from typed text or a tap on the map. */
 export function PlanMapPinScreen({ navigation, route }: RootScreenProps<'PlanMapPin'>) {
@@ -19,8 +20,15 @@ export function PlanMapPinScreen({ navigation, route }: RootScreenProps<'PlanMap
   const draft = useStore(plans.store, (state) => state.drafts[draftKey]);
   const { position } = usePosition();
   const [coordinate, setCoordinate] = useState(draft?.destinationCoordinate ?? null);
-  const [text, setText] = useState(coordinate ? formatCoordinate(coordinate) : '');
+  const [initialText] = useState(coordinate ? formatCoordinate(coordinate) : '');
+  const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
+  const [isApplied, setIsApplied] = useState(false);
+
+  // Leaving waits for a render, in which the guard is disabled.
+  useEffect(() => {
+    if (isApplied) navigation.goBack();
+  }, [isApplied, navigation]);
 
   function changeText(nextText: string) {
     const parsed = parsePosition(nextText);
@@ -38,7 +46,7 @@ export function PlanMapPinScreen({ navigation, route }: RootScreenProps<'PlanMap
 
   function applyCoordinate(destinationCoordinate: Coordinate | null) {
     if (draft) plans.setDraft(draftKey, { ...draft, destinationCoordinate });
-    navigation.goBack();
+    setIsApplied(true);
   }
 
   function submitCoordinate() {
@@ -82,6 +90,7 @@ export function PlanMapPinScreen({ navigation, route }: RootScreenProps<'PlanMap
           ? 'Type a position, or tap the map.'
           : 'Type a position to see it on the map.'}
       </AppText>
+      <UnsavedChangesGuard isEnabled={text !== initialText && !isApplied} />
     </StackScreen>
   );
 }
