@@ -31,17 +31,18 @@ export function RunningLateSheet({ plan, onClose }: { plan: Plan; onClose: () =>
 
   async function confirmDelay() {
     if (!(await sheet.close())) return;
-    await plans.changeDueBack(plan.id, dueBackAtMs).then(
-      () => showToast({ message: `You’re now due back at ${dueBackTime}.` }),
-      () =>
-        showToast({
-          tone: 'error',
-          message: 'The new time couldn’t be saved, so your reminder hasn’t moved.',
-        }),
+    const isSaved = await plans.changeDueBack(plan.id, dueBackAtMs).then(
+      () => true,
+      () => false,
     );
+    if (isSaved) showToast({ message: `You’re now due back at ${dueBackTime}.` });
     // The contact needs the new time even if the phone could not store it.
     if (hasContact(plan)) {
       await draftText(plan.contactPhone, buildLateMessage({ ...plan, dueBackAtMs }, position, nowMs, units));
+    }
+    // The composer covers toasts, so a failure is shown after it has closed.
+    if (!isSaved) {
+      showToast({ tone: 'error', message: 'The new time couldn’t be saved, so your reminder hasn’t moved.' });
     }
   }
 
@@ -60,7 +61,9 @@ export function RunningLateSheet({ plan, onClose }: { plan: Plan; onClose: () =>
           onPress={() => setSelectedMs(dueBackAtMs - STEP_MS)}
         />
         <View aria-live="polite" style={styles.time}>
-          <AppText variant="label">Now due back</AppText>
+          <AppText variant="label" align="center">
+            Now due back
+          </AppText>
           <Figure value={dueBackTime} size="large" />
           <AppText variant="secondary" align="center">
             {formatDate(dueBackAtMs, 'weekdayAndDay')} · {formatTimeLeft(dueBackAtMs, nowMs)}

@@ -29,10 +29,13 @@ export function useConfirmSafelyDown(plan: Plan): (shouldText: boolean) => Promi
   const undoAction = { label: 'Undo', onPress: () => setOutcome(plan.id, null).catch(showFailure) };
 
   return async (shouldText) => {
-    await setOutcome(plan.id, 'safelyDown').then(
-      () => showToast({ message: 'Welcome back. Plan closed.', action: undoAction }),
-      showFailure,
+    const isSaved = await setOutcome(plan.id, 'safelyDown').then(
+      () => true,
+      () => false,
     );
+    if (isSaved) showToast({ message: 'Welcome back. Plan closed.', action: undoAction });
     if (shouldText) await draftText(plan.contactPhone, buildSafelyDownMessage(plan));
+    // The composer covers toasts, so a failure is shown after it has closed.
+    if (!isSaved) showFailure();
   };
 }
