@@ -54,8 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.gutter,
-    pointerEvents: 'box-none',
   },
-  background: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  title: { flex: 1, paddingHorizontal: 12, pointerEvents: 'none' },
+  background: { position: 'absolute', inset: 0 },
+  title: { flex: 1, paddingHorizontal: 12 },
 });
