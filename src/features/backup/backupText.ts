@@ -11,7 +11,7 @@ const MAX_LISTED_TITLE_COUNT = 5;
 export const PHASE_TEXT: Record<BackupPhase, SheetText> = {
   writing: {
     title: 'Making your backup',
-    message: 'Keep Fellmark open. Lots of photos can take a few minutes.',
+    message: 'Keep Fellmark open. With lots of photos, this can take a while.',
   },
   checking: {
     title: 'Checking your backup',

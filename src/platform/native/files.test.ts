@@ -104,3 +104,13 @@ test('removes the last export on request', async () => {
 
   expect(getFirstSharedFile().exists).toBe(false);
 });
+
+test('keeps an export that is still to be shared when a text file is shared', async () => {
+  const file = nativeFiles.createExportFile({ name: 'backup.zip', mimeType: 'application/zip' });
+  file.close();
+
+  await nativeFiles.shareTextFile(GPX_FILE);
+  await file.share();
+
+  expect(new File(jest.mocked(shareAsync).mock.lastCall![0]).exists).toBe(true);
+});

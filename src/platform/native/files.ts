@@ -5,18 +5,18 @@ import type { Files } from '../files';
 
 const getExportDirectory = () => new Directory(Paths.cache, 'shared');
 
-function removeExportDirectory(): void {
-  const directory = getExportDirectory();
+function removeDirectory(directory: Directory): void {
   if (directory.exists) directory.delete();
 }
 
 /**
- * Returns an empty file in the cache, after deleting the file that was shared before. A file cannot be deleted
+ * Returns an empty file in the cache, after deleting the previous one of its `kind`. A file cannot be deleted
  * when its own share sheet closes, because on Android the receiving app may still be reading it.
  */
-function createTemporaryFile(name: string): File {
-  removeExportDirectory();
-  const file = new File(getExportDirectory(), name);
+function createTemporaryFile(kind: 'text' | 'export', name: string): File {
+  const directory = new Directory(getExportDirectory(), kind);
+  removeDirectory(directory);
+  const file = new File(directory, name);
   file.create({ intermediates: true });
   return file;
 }
@@ -51,13 +51,13 @@ export const nativeFiles: Files = {
   },
 
   async shareTextFile({ name, mimeType, text }) {
-    const file = createTemporaryFile(name);
+    const file = createTemporaryFile('text', name);
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
 
   createExportFile({ name, mimeType }) {
-    const file = createTemporaryFile(name);
+    const file = createTemporaryFile('export', name);
     const handle = file.open(FileMode.Append);
     return {
       appendBytes: (bytes) => handle.writeBytes(bytes),
@@ -66,5 +66,5 @@ export const nativeFiles: Files = {
     };
   },
 
-  removeExportFile: async () => removeExportDirectory(),
+  removeExportFile: async () => removeDirectory(getExportDirectory()),
 };

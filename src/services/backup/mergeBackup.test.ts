@@ -28,6 +28,14 @@ test('a repeat reports everything as existing', async () => {
   expect(step).toMatchObject({ outcome: 'complete', report: { added: NO_ITEMS, existing: ALL_ITEMS } });
 });
 
+test('does not report settings that equal the defaults as restored', async () => {
+  const { bytes } = await exportBackup(createFakePlatform());
+
+  const step = await runRestore(createFakePlatform(), bytes);
+
+  expect(step).toMatchObject({ outcome: 'complete', report: { areSettingsRestored: false } });
+});
+
 test('keeps the walks that are only on the phone', async () => {
   const { target, bytes } = await backUpLogbook();
   await storeWalk(target, { title: 'Suilven', fixes: simulateLevelWalk(50) });

@@ -1,7 +1,8 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { RestoreReport } from '../../domain/backup/backupReport';
 import type { Photo } from '../../domain/photos/photo';
 import type { Platform } from '../../platform/platform';
-import type { PlanEntry, WalkEntry } from '../../storage/backupFormat';
+import type { Manifest, PlanEntry, WalkEntry } from '../../storage/backupFormat';
 import { createPhotoStorage } from '../../storage/photoStorage';
 import { createPlanStorage } from '../../storage/planStorage';
 import { InvalidRecordError, type RecordStorage } from '../../storage/recordStorage';
@@ -67,6 +68,17 @@ async function mergePlan(
   return 'added';
 }
 
+/** Resolves to whether any setting changed. */
+async function mergeSettings(
+  { records, settings }: BackupDependencies,
+  changes: Manifest['settings'],
+): Promise<boolean> {
+  const current = settings.store.getState().settings;
+  if (shallow(current, { ...current, ...changes }) || (await hasSettings(records))) return false;
+  await settings.updateSettings(changes);
+  return true;
+}
+
 /**
  * Adds what the phone lacks of a validated backup, and overwrites nothing, so a repeat continues an
  * interrupted merge. Updates `report` after each item, so that it is also accurate after a rejection.
@@ -79,10 +91,7 @@ export async function mergeBackup(
 ): Promise<void> {
   const { settings, planIds, walkIds } = backup.manifest;
 
-  if (!(await hasSettings(dependencies.records))) {
-    await dependencies.settings.updateSettings(settings);
-    report.areSettingsRestored = true;
-  }
+  report.areSettingsRestored = await mergeSettings(dependencies, settings);
 
   for (const planId of planIds) {
     const result = await mergePlan(dependencies, await backup.readPlan(planId)).catch(handleInvalidRecord);

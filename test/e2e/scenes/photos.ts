@@ -46,6 +46,12 @@ export const scenes: Scenes = {
   'photo-grid-empty': (app) => showPhotoSection(app),
   'photo-grid': (app) => showPhotoSection(app, 'Add 4'),
   'photo-grid-overflow': (app) => showPhotoSection(app, 'Add 1', 'Remove files', 'Add 12'),
+  'photo-grid-unreadable': async (app) => {
+    await app.runDevAction('Sample history', 'Load one walk');
+    await app.runDevAction('Storage', 'Unreadable');
+    await app.pressButton(/^Fairfield Horseshoe/);
+    await app.scrollToText(/^Your photos couldn’t be loaded/);
+  },
   'photo-viewer': (app) => openViewer(app),
   'photo-viewer-missing': (app) => openViewer(app, 'Remove files'),
   'photo-viewer-delete': async (app) => {
