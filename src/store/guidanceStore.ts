@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import type { FollowedRoute } from '../domain/routes/followedRoute';
 import type { PlannedRoute } from '../domain/routes/plannedRoute';
-import type { RouteIndex } from '../domain/routes/routeIndex';
-import type { RouteProgress } from '../domain/routes/routeProgress';
 
-export type Guidance = { walkId: string; route: PlannedRoute; index: RouteIndex; progress: RouteProgress };
+export type Guidance = FollowedRoute & { walkId: string; plannedRoute: PlannedRoute };
 
 /** `guidance` is null unless the plan of the walk in progress has a route. */
 type GuidanceState = { guidance: Guidance | null };

@@ -16,6 +16,17 @@ export const SUMMIT_AND_BACK: LocalPoint[] = [
   [0, 0, 100],
 ];
 
+/** In the notation of parsePoints. */
+export const ROUTE_SHAPES = {
+  line: '0,0 0,3000',
+  outAndBack: '0,0 0,3000 0,0',
+  square: '0,0 0,1000 1000,1000 1000,0 0,0',
+  /** 8 km. It crosses itself at 0,1000, after 1 km and after 5 km. */
+  figureOfEight: '0,0 0,2000 1000,2000 1000,1000 -1000,1000 -1000,0 0,0',
+  /** 6 km: a 1 km stem, a 4 km loop, and the stem again. */
+  loopOnStem: '0,0 0,2000 1000,2000 1000,1000 0,1000 0,0',
+};
+
 export function toRoutePoint([eastM, northM, altM]: LocalPoint): RoutePoint {
   return { ...offsetCoordinate(offsetCoordinate(ORIGIN, northM, 0), eastM, 90), altM: altM ?? null };
 }

@@ -2,16 +2,16 @@ import type { FakePlatform } from '../../../test/fakes/createFakePlatform';
 import { expectWithin } from '../../../test/support/expectWithin';
 import { launchServices } from '../../../test/support/launchServices';
 import { storePlanWithRoute, walkPath } from '../../../test/support/routes';
-import { buildRoute, parsePoints } from '../../../test/support/routeShapes';
+import { buildRoute, parsePoints, SUMMIT_AND_BACK } from '../../../test/support/routeShapes';
 import { getRemainingDistanceM } from '../../domain/routes/routeMatch';
 import { getRoutePosition } from '../../domain/routes/routeProgress';
-import { createServices } from '../createServices';
+import { createServices, type Services } from '../createServices';
 
 const STRAY_PATH = '0,500 200,500';
 
 /** Starts the planned walk, and walks its first 500 m. */
-async function startOnRoute() {
-  const platform = await storePlanWithRoute();
+async function startOnRoute(routePoints = SUMMIT_AND_BACK) {
+  const platform = await storePlanWithRoute(routePoints);
   const services = await launchServices(platform);
   await services.recording.startWalk({ planId: 'plan-1', title: 'Helvellyn' });
   await walkPath(platform, '0,0 0,500');
@@ -23,6 +23,11 @@ function restartInBackground(platform: FakePlatform) {
   const services = createServices(platform);
   platform.location.defineBackgroundTask(services.recording.recordFixes);
   return services;
+}
+
+function getRemainingM({ guidance }: Services): number {
+  const { progress, index } = guidance.store.getState().guidance!;
+  return getRemainingDistanceM(getRoutePosition(progress), index.lengthM);
 }
 
 describe('the off-route alert', () => {
@@ -133,12 +138,20 @@ describe('the off-route alert', () => {
 test('the way back of an out-and-back is still the way back after process death', async () => {
   const { platform } = await startOnRoute();
   await walkPath(platform, '0,500 0,5000 0,4000');
-  const { guidance } = restartInBackground(platform);
+  const services = restartInBackground(platform);
 
   await walkPath(platform, '0,4000');
 
-  const { progress, index } = guidance.store.getState().guidance!;
-  expectWithin(getRemainingDistanceM(getRoutePosition(progress), index.lengthM), 4000, 35);
+  expectWithin(getRemainingM(services), 4000, 35);
+});
+
+test('a circuit still ends where it was joined after process death', async () => {
+  const { platform } = await startOnRoute(parsePoints('1000,1000 1000,0 0,0 0,1000 1000,1000'));
+  const services = restartInBackground(platform);
+
+  await walkPath(platform, '0,500 0,800');
+
+  expectWithin(getRemainingM(services), 4000 - 800, 35);
 });
 
 test('discarding the walk removes the stored position', async () => {

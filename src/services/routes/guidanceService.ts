@@ -1,8 +1,7 @@
 import { Mutex } from 'async-mutex';
+import { advanceFollowedRoute, createFollowedRoute } from '../../domain/routes/followedRoute';
 import { describeRouteOffset, OFF_ROUTE_TITLE } from '../../domain/routes/formatRoute';
-import { getRoutePoints } from '../../domain/routes/plannedRoute';
-import { buildRouteIndex } from '../../domain/routes/routeIndex';
-import { advanceProgress, INITIAL_PROGRESS } from '../../domain/routes/routeProgress';
+import type { PlannedRoute } from '../../domain/routes/plannedRoute';
 import { isFixUsable, type LocationFix } from '../../domain/track';
 import type { Platform } from '../../platform/platform';
 import type { RecordStorage } from '../../storage/recordStorage';
@@ -37,19 +36,24 @@ export function createGuidanceService({ platform, records, recording, routes, se
   const getWalk = () => recording.store.getState().recording?.walk;
   const cancelAlert = () => notifications.cancelNotification(OFF_ROUTE_NOTIFICATION_ID);
 
+  /** Without stored progress for this walk and route, matching starts again from the next fix. */
+  async function resumeRoute(walkId: string, plannedRoute: PlannedRoute) {
+    const stored = await readRouteProgress(records).catch(() => null);
+    if (stored?.walkId === walkId) {
+      const followed = createFollowedRoute(plannedRoute, stored.rotationM);
+      if (stored.routeLengthM === followed.index.lengthM) return { ...followed, progress: stored.progress };
+    }
+    return createFollowedRoute(plannedRoute);
+  }
+
   /** Resolves to `current` for as long as the walk and its route stay the same. */
   async function loadGuidance(current: Guidance | null): Promise<Guidance | null> {
     const walk = getWalk();
     if (!walk?.planId) return null;
     const { route } = await routes.loadRoute(walk.planId);
     if (!route) return null;
-    if (current?.walkId === walk.id && current.route === route) return current;
-
-    const index = buildRouteIndex(getRoutePoints(route));
-    // Without the stored progress, matching starts again from the next fix.
-    const stored = await readRouteProgress(records).catch(() => null);
-    const isResumed = stored?.walkId === walk.id && stored.routeLengthM === index.lengthM;
-    return { walkId: walk.id, route, index, progress: isResumed ? stored.progress : INITIAL_PROGRESS };
+    if (current?.walkId === walk.id && current.plannedRoute === route) return current;
+    return { ...(await resumeRoute(walk.id, route)), walkId: walk.id, plannedRoute: route };
   }
 
   async function synchronizeGuidance(): Promise<Guidance | null> {
@@ -79,16 +83,15 @@ export function createGuidanceService({ platform, records, recording, routes, se
     const previous = await synchronizeGuidance();
     const lastFix = fixes.findLast(isFixUsable);
     if (!previous || !lastFix) return;
-    const { walkId, index } = previous;
-    const progress = fixes.reduce((state, fix) => advanceProgress(state, fix, index), previous.progress);
+    const guidance = { ...previous, ...fixes.reduce(advanceFollowedRoute, previous) };
+    const { walkId, index, rotationM, progress } = guidance;
     if (progress === previous.progress) return;
 
-    const guidance = { ...previous, progress };
     store.setState({ guidance });
     // Tracking shows the status even if these fail. In this order, process death can repeat an alert but not lose it.
     if (isOffRoute(guidance) !== isOffRoute(previous))
       await updateAlert(guidance, lastFix).catch(() => undefined);
-    await writeRouteProgress(records, { walkId, routeLengthM: index.lengthM, progress }).catch(
+    await writeRouteProgress(records, { walkId, routeLengthM: index.lengthM, rotationM, progress }).catch(
       () => undefined,
     );
   }

@@ -45,6 +45,15 @@ test('sets the expected finish against sunset and due back', async () => {
   expect(screen.getByText('Before due back 17:00')).toBeVisible();
 });
 
+test('counts the whole of a circuit that is joined half-way round', async () => {
+  const circuit = parsePoints('0,0,100 0,2500,700 2500,2500,100 2500,0,100 0,0,100');
+
+  await renderAfterWalking('2500,2500', circuit);
+
+  expect(screen.getByLabelText('Distance left: 10.0 km')).toBeVisible();
+  expect(screen.getByLabelText('Ascent left: 600 m')).toBeVisible();
+});
+
 test('warns when a long stop puts the finish after sunset and due back', async () => {
   const { platform } = await renderAfterWalking('0,0 0,1500');
 
@@ -64,6 +73,12 @@ test('off the route, says where it is', async () => {
   await renderAfterWalking('0,0 0,500 -180,500');
 
   expect(screen.getByText('The route is 180 m to the east.')).toBeVisible();
+});
+
+test('off the route, shows no distance left or expected finish', async () => {
+  await renderAfterWalking('0,0 0,500 -180,500');
+
+  expect(screen.queryAllByLabelText(/^(Distance left|Ascent left|Expected finish)/)).toHaveLength(0);
 });
 
 test('off the route, gives no direction from an old fix', async () => {

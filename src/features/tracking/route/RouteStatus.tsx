@@ -3,14 +3,12 @@ import { RouteLoadFailureNotice } from '../../../components/shared/plans/RouteLo
 import { Notice } from '../../../components/ui';
 import { useServices } from '../../../hooks/useServices';
 import type { Recording } from '../../../store/recordingStore';
-import { useIsShortScreen } from '../useIsShortScreen';
 import { OffRouteNotice } from './OffRouteNotice';
 import { RemainingRoute } from './RemainingRoute';
 
 /** Where the walker stands against the plan's route. Renders nothing for a walk without one. */
 export function RouteStatus({ recording }: { recording: Recording }) {
   const guidance = useStore(useServices().guidance.store, (state) => state.guidance);
-  const isShortScreen = useIsShortScreen();
   const { walk, bestFix } = recording;
 
   if (!guidance) return walk.planId !== null && <RouteLoadFailureNotice planId={walk.planId} />;
@@ -26,12 +24,7 @@ export function RouteStatus({ recording }: { recording: Recording }) {
     );
   }
 
-  const remainingRoute = <RemainingRoute guidance={guidance} recording={recording} />;
-  if (status !== 'offRoute' || !bestFix) return remainingRoute;
-  return (
-    <>
-      <OffRouteNotice index={guidance.index} fix={bestFix} />
-      {!isShortScreen && remainingRoute}
-    </>
-  );
+  // What is left is known only from where the walker was last on the route, so it is not shown off it.
+  if (status === 'offRoute') return <OffRouteNotice index={guidance.index} fix={bestFix} />;
+  return <RemainingRoute guidance={guidance} recording={recording} />;
 }

@@ -1,0 +1,65 @@
+import type { Coordinate } from '../geo/coordinate';
+import type { RoutePoint } from '../track';
+import { getStepLengthM } from '../track/stepMeasures';
+import { projectOntoRoute, type RouteIndex } from './routeIndex';
+import { OFF_ROUTE_OFFSET_M } from './routeProgress';
+
+/** A route is a circuit if the gap between its ends is within both limits. */
+const MAX_END_GAP = { lengthM: 250, shareOfRoute: 0.1 };
+
+/** Where isRetracedUpTo samples the route, as fractions of `distanceM`. */
+const SAMPLE_FRACTIONS = [0.25, 0.5, 0.75];
+
+function interpolatePoint(from: RoutePoint, to: RoutePoint, fraction: number): RoutePoint {
+  const interpolate = (start: number, end: number) => start + fraction * (end - start);
+  return {
+    lat: interpolate(from.lat, to.lat),
+    lon: interpolate(from.lon, to.lon),
+    altM: from.altM === null || to.altM === null ? null : interpolate(from.altM, to.altM),
+  };
+}
+
+/** Returns the position `distanceM` along `points` and the index of the point after it, or null past the end. */
+function findSplit(points: RoutePoint[], distanceM: number) {
+  let remainingM = distanceM;
+  for (const [nextIndex, to] of points.entries()) {
+    const from = points[nextIndex - 1] ?? to;
+    const lengthM = getStepLengthM(from, to);
+    if (remainingM < lengthM) return { point: interpolatePoint(from, to, remainingM / lengthM), nextIndex };
+    remainingM -= lengthM;
+  }
+  return null;
+}
+
+/** Returns `points` from `distanceM` along them, through their two ends, and on to that position again. */
+export function rotatePoints(points: RoutePoint[], distanceM: number): RoutePoint[] {
+  const split = findSplit(points, distanceM);
+  if (!split) return points;
+  return [split.point, ...points.slice(split.nextIndex), ...points.slice(0, split.nextIndex), split.point];
+}
+
+function isClosed(points: RoutePoint[], lengthM: number): boolean {
+  const [first, last] = [points[0], points.at(-1)];
+  const maxGapM = Math.min(MAX_END_GAP.lengthM, MAX_END_GAP.shareOfRoute * lengthM);
+  return first !== undefined && last !== undefined && getStepLengthM(first, last) <= maxGapM;
+}
+
+/** Returns whether the route comes back along its first `distanceM`, as an out-and-back does. */
+function isRetracedUpTo(points: RoutePoint[], index: RouteIndex, distanceM: number): boolean {
+  return SAMPLE_FRACTIONS.flatMap((fraction) => findSplit(points, fraction * distanceM) ?? []).every(
+    ({ point }) =>
+      projectOntoRoute(index, point, OFF_ROUTE_OFFSET_M).some((pass) => pass.distanceM > distanceM),
+  );
+}
+
+/**
+ * Returns how far along a route a walk that joins it at `position` starts and ends, or 0 if the walk keeps the
+ * route's own ends. A retraced approach is kept, because nobody walks down it and back to complete a circuit.
+ */
+export function findRotationM(points: RoutePoint[], index: RouteIndex, position: Coordinate): number {
+  const passes = projectOntoRoute(index, position, OFF_ROUTE_OFFSET_M);
+  const [nearestPass] = passes;
+  if (!nearestPass || !isClosed(points, index.lengthM)) return 0;
+  const firstPassM = Math.min(...passes.map(({ distanceM }) => distanceM));
+  return isRetracedUpTo(points, index, firstPassM) ? 0 : nearestPass.distanceM;
+}
