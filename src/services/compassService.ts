@@ -2,7 +2,7 @@ import { getTurnDeg, isOnBearing } from '../domain/compass/bearings';
 import { createHeadingFilter } from '../domain/compass/headingFilter';
 import { getLeg } from '../domain/compass/leg';
 import { getLocalField, UNKNOWN_LOCAL_FIELD } from '../domain/compass/localField';
-import { listWaypoints, type Waypoint } from '../domain/compass/waypoints';
+import { listWaypoints, redactWaypoint, type Waypoint } from '../domain/compass/waypoints';
 import { isPlanCurrent } from '../domain/plans/planStatus';
 import type { LocationFix } from '../domain/track/locationFix';
 import type { Platform } from '../platform/platform';
@@ -38,45 +38,40 @@ export function createCompassService({ platform, pin, plans, recording }: Depend
   let localField = UNKNOWN_LOCAL_FIELD;
   let hasPlayedHaptic = false;
   let latestFix: LocationFix | null = null;
-  /** Unlike the store's `waypoint`, this is kept while the lock hides it. */
-  let selectedWaypoint: Waypoint | null = null;
 
   function publishWaypoint(waypoint: Waypoint): void {
     const hasArrived = store.getState().leg?.status === 'arrived';
     const { northReference } = localField;
     const leg = latestFix && getLeg(latestFix, waypoint, { northReference, hasArrived });
     const targetDeg = leg?.status === 'approaching' ? leg.bearingDeg : null;
-    store.setState({ waypoint, leg, targetDeg, isTargetHidden: false });
+    store.setState({ waypoint, leg, targetDeg });
   }
 
   function resetTarget(waypoint: Waypoint | null): void {
-    selectedWaypoint = waypoint;
     hasPlayedHaptic = false;
-    store.setState(NO_TARGET);
+    store.setState({ ...NO_TARGET, waypoint });
   }
 
-  function listAvailableWaypoints(isLocked: boolean): Waypoint[] {
+  function listStoredWaypoints(): Waypoint[] {
     const current = recording.store.getState().recording;
     const context = plans.getContext();
     return listWaypoints({
       walk: current && { id: current.walk.id, start: current.track.route[0], marks: current.marks },
       plans: plans.store.getState().plans.filter((plan) => isPlanCurrent(plan, context)),
-      isLocked,
     });
   }
 
-  /** Makes the selected waypoint follow its source: it moves, is hidden or is cleared with it. */
+  /** Makes the target move or clear with its source. While locked, it is redacted and no other is offered. */
   function refreshWaypoints(): void {
     const { isLocked } = pin.store.getState();
-    const availableWaypoints = listAvailableWaypoints(isLocked);
-    store.setState({ availableWaypoints });
-    if (!selectedWaypoint) return;
+    const storedWaypoints = listStoredWaypoints();
+    store.setState({ availableWaypoints: isLocked ? [] : storedWaypoints });
 
-    const { id, type } = selectedWaypoint;
-    const waypoint =
-      type === 'typed' ? selectedWaypoint : availableWaypoints.find((candidate) => candidate.id === id);
-    if (waypoint) publishWaypoint(waypoint);
-    else if (isLocked && type === 'plan') store.setState({ ...NO_TARGET, isTargetHidden: true });
+    const target = store.getState().waypoint;
+    if (!target) return;
+    if (target.type === 'typed') return publishWaypoint(target);
+    const waypoint = storedWaypoints.find(({ id }) => id === target.id);
+    if (waypoint) publishWaypoint(isLocked ? redactWaypoint(waypoint) : waypoint);
     else resetTarget(null);
   }
 

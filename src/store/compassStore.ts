@@ -13,12 +13,11 @@ export type CompassState = {
   waypoint: Waypoint | null;
   /** Null without both `waypoint` and a fix. */
   leg: Leg | null;
-  /** The target is a plan's pin, which is withheld while the app is locked. */
-  isTargetHidden: boolean;
+  /** Empty while the app is locked. */
   availableWaypoints: Waypoint[];
 };
 
-export const NO_TARGET = { targetDeg: null, waypoint: null, leg: null, isTargetHidden: false };
+export const NO_TARGET = { targetDeg: null, waypoint: null, leg: null };
 
 export function createCompassStore() {
   return createStore<CompassState>(() => ({

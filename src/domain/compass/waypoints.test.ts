@@ -1,7 +1,7 @@
 import { buildPlan } from '../../../test/support/buildPlan';
 import { HELVELLYN } from '../../../test/support/buildSavedMap';
 import type { Mark } from '../walks/walk';
-import { listWaypoints } from './waypoints';
+import { listWaypoints, redactWaypoint } from './waypoints';
 
 function buildNote(id: string, timestampMs: number): Mark {
   return { ...HELVELLYN, id, timestampMs, walkId: 'walk-1', type: 'note', text: 'Tent is here', altM: null };
@@ -13,21 +13,17 @@ const plans = [buildPlan({ destinationCoordinate: HELVELLYN })];
 const listIds = (context: Parameters<typeof listWaypoints>[0]) => listWaypoints(context).map(({ id }) => id);
 
 test('lists the start, the pin, then the marks from the newest', () => {
-  expect(listIds({ walk, plans, isLocked: false })).toEqual(['walk-1', 'plan-1', 'newer', 'older']);
+  expect(listIds({ walk, plans })).toEqual(['walk-1', 'plan-1', 'newer', 'older']);
 });
 
 test('omits the start of a walk that has no point yet', () => {
-  expect(listIds({ walk: { ...walk, start: undefined }, plans, isLocked: false })).not.toContain('walk-1');
+  expect(listIds({ walk: { ...walk, start: undefined }, plans })).not.toContain('walk-1');
 });
 
 test('omits a plan that has no pin', () => {
-  expect(listIds({ walk: null, plans: [buildPlan()], isLocked: false })).toEqual([]);
+  expect(listIds({ walk: null, plans: [buildPlan()] })).toEqual([]);
 });
 
-test('omits plans while locked', () => {
-  expect(listIds({ walk, plans, isLocked: true })).toEqual(['walk-1', 'newer', 'older']);
-});
-
-test('omits the text of marks while locked', () => {
-  expect(JSON.stringify(listWaypoints({ walk, plans, isLocked: true }))).not.toContain('Tent is here');
+test('redacts everything about a mark but its position', () => {
+  expect(redactWaypoint(buildNote('mark-1', 1))).toEqual({ ...HELVELLYN, id: 'mark-1', type: 'redacted' });
 });

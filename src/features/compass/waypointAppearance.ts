@@ -19,6 +19,8 @@ export function getWaypointAppearance(waypoint: Waypoint, units: Units): Waypoin
       };
     case 'typed':
       return { icon: 'location-outline', title: position, subtitle: waypoint.text };
+    case 'redacted':
+      return { icon: 'lock-closed-outline', title: 'Your target', subtitle: '' };
     default: {
       const { icon, name } = MARK_APPEARANCE[waypoint.type];
       const title = `${name}, ${formatTime(waypoint.timestampMs, units)}`;

@@ -33,6 +33,15 @@ async function selectPlanPin(app: AppDriver) {
   await app.waitForText('to go');
 }
 
+async function lockWithPlanPin(app: AppDriver) {
+  await selectPlanPin(app);
+  await app.page.evaluate(() => fellmarkDev.services.pin.setPin('0427'));
+  await app.runDevAction('App', 'Return after 5 min');
+  await app.pressButton('Emergency, no PIN needed');
+  await app.pressButton('Compass');
+  await app.waitForText('Your target');
+}
+
 function buildNearbyScene(gpsLabel: string, distanceLabel: string, expectedText: string) {
   return async (app: AppDriver) => {
     await app.runDevAction('GPS', gpsLabel);
@@ -56,13 +65,11 @@ export const scenes: Scenes = {
     await app.waitForText('to go');
   },
   'waypoint-plan': selectPlanPin,
-  'waypoint-plan-locked': async (app) => {
-    await selectPlanPin(app);
-    await app.page.evaluate(() => fellmarkDev.services.pin.setPin('0427'));
-    await app.runDevAction('App', 'Return after 5 min');
-    await app.pressButton('Emergency, no PIN needed');
-    await app.pressButton('Compass');
-    await app.waitForText('Your target is hidden');
+  'waypoint-plan-locked': lockWithPlanPin,
+  'waypoint-sheet-locked': async (app) => {
+    await lockWithPlanPin(app);
+    await app.pressButton(/^Your target/);
+    await app.waitForText('Clear target');
   },
   'waypoint-invalid': async (app) => {
     await submitGridReference(app, 'NY 215 07');

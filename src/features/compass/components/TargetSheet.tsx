@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button, SegmentedPicker, type SegmentOption, Sheet, useSheet } from '../../../components/ui';
 import type { Waypoint } from '../../../domain/compass/waypoints';
 import type { Coordinate } from '../../../domain/geo/coordinate';
+import { useIsLocked } from '../../../hooks/useIsLocked';
 import { useServices } from '../../../hooks/useServices';
 import { selectHasTarget } from '../../../services/compassService';
 import type { CompassState } from '../../../store/compassStore';
@@ -20,6 +21,7 @@ const MODE_OPTIONS: SegmentOption<TargetMode>[] = [
   { value: 'waypoint', label: 'Place' },
   { value: 'gridReference', label: 'Grid ref' },
 ];
+const LOCKED_MODE_OPTIONS = MODE_OPTIONS.filter(({ value }) => value !== 'waypoint');
 
 function buildDraft({ waypoint, targetDeg, availableWaypoints }: CompassState): TargetDraft {
   const emptyTexts = { bearingText: '', positionText: '' };
@@ -35,6 +37,9 @@ export function TargetSheet({ origin, onClose }: { origin: Coordinate | null; on
   const sheet = useSheet(onClose);
   const hasTarget = useCompass(selectHasTarget);
   const [draft, setDraft] = useState(() => buildDraft(compass.store.getState()));
+  const isLocked = useIsLocked();
+  // The app can lock while this sheet is open.
+  const mode = isLocked && draft.mode === 'waypoint' ? 'bearing' : draft.mode;
 
   async function applyBearing(targetDeg: number | null) {
     if (await sheet.close()) compass.setTarget(targetDeg);
@@ -48,19 +53,19 @@ export function TargetSheet({ origin, onClose }: { origin: Coordinate | null; on
     <Sheet controller={sheet} title="Target">
       <SegmentedPicker
         accessibilityLabel="Kind of target"
-        options={MODE_OPTIONS}
-        value={draft.mode}
-        onChange={(mode) => setDraft({ ...draft, mode })}
+        options={isLocked ? LOCKED_MODE_OPTIONS : MODE_OPTIONS}
+        value={mode}
+        onChange={(newMode) => setDraft({ ...draft, mode: newMode })}
       />
-      {draft.mode === 'bearing' && (
+      {mode === 'bearing' && (
         <BearingForm
           text={draft.bearingText}
           onChangeText={(bearingText) => setDraft({ ...draft, bearingText })}
           onSubmit={applyBearing}
         />
       )}
-      {draft.mode === 'waypoint' && <WaypointList origin={origin} onSelect={applyWaypoint} />}
-      {draft.mode === 'gridReference' && (
+      {mode === 'waypoint' && <WaypointList origin={origin} onSelect={applyWaypoint} />}
+      {mode === 'gridReference' && (
         <GridReferenceForm
           text={draft.positionText}
           onChangeText={(positionText) => setDraft({ ...draft, positionText })}

@@ -19,12 +19,6 @@ const PROBLEM_NOTICES = {
     title: 'Hold the phone flat',
     message: 'Point its top edge the way you’re facing.',
   },
-  hiddenTarget: {
-    tone: 'accent',
-    icon: 'lock-closed',
-    title: 'Your target is hidden',
-    message: 'Unlock Fellmark, or set another below.',
-  },
   noFix: {
     tone: 'accent',
     icon: 'locate',
@@ -44,10 +38,9 @@ const PROBLEM_NOTICES = {
 } as const;
 
 function selectProblem(state: CompassState, isFixOld: boolean): keyof typeof PROBLEM_NOTICES | null {
-  const { reading, isTargetHidden, waypoint, leg } = state;
+  const { reading, waypoint, leg } = state;
   // An arrival does not depend on the heading.
   if (reading && reading.quality !== 'reliable' && leg?.status !== 'arrived') return reading.quality;
-  if (isTargetHidden) return 'hiddenTarget';
   if (!waypoint) return null;
   if (!leg) return 'noFix';
   if (isFixOld) return 'oldFix';

@@ -33,6 +33,19 @@ async function selectWaypoint(name: RegExp) {
   await pressButton(name);
 }
 
+type App = Awaited<ReturnType<typeof openCompass>>;
+
+async function lockApp({ platform, services }: App) {
+  await runAndFlush(() => services.pin.setPin(TEST_PIN));
+  await returnFromBackground(platform, 600_000);
+}
+
+async function openLockedCompass(app: App) {
+  await lockApp(app);
+  await pressButton('Emergency, no PIN needed');
+  await pressButton('Compass');
+}
+
 describe('a typed grid reference', () => {
   async function targetSquareFrom(eastM: number, northM: number, hAccM?: number) {
     const app = await openCompass();
@@ -120,7 +133,8 @@ describe('a typed grid reference', () => {
 describe('the walk in progress', () => {
   /** Walks 2 km north, marking a gate after 500 m. */
   async function walkPastGate() {
-    const { platform, services } = await openCompass();
+    const app = await openCompass();
+    const { platform, services } = app;
     const fixes = simulateLevelWalk(2000);
     await runAndFlush(async () => {
       await services.recording.startWalk();
@@ -128,7 +142,7 @@ describe('the walk in progress', () => {
       await markGate(services);
       await feedFixes(platform, fixes.slice(501));
     });
-    return services;
+    return app;
   }
 
   test.each([
@@ -142,8 +156,26 @@ describe('the walk in progress', () => {
     expect(screen.getByLabelText(expectedLabel)).toBeVisible();
   });
 
+  test('is not offered while locked', async () => {
+    await openLockedCompass(await walkPastGate());
+
+    await pressButton(/^Target:/);
+
+    expect(screen.queryAllByText(/^(Place|Start of the walk|Gate)/)).toHaveLength(0);
+  });
+
+  test('keeps guiding to a mark while locked, without its name', async () => {
+    const app = await walkPastGate();
+    await selectWaypoint(/^Gate/);
+
+    await openLockedCompass(app);
+
+    expect(screen.getByLabelText(/^Your target: 1.5 km to go/)).toBeVisible();
+    expect(screen.queryByLabelText(/Gate/)).toBeNull();
+  });
+
   test('clears its target when it finishes', async () => {
-    const { recording } = await walkPastGate();
+    const { recording } = (await walkPastGate()).services;
     await selectWaypoint(/^Start of the walk/);
 
     await runAndFlush(() => recording.finishWalk());
@@ -158,18 +190,6 @@ describe('the pin of a plan', () => {
     await moveWalker(app.platform, 3000, 0);
     await selectWaypoint(/Plan’s pin/);
     return app;
-  }
-
-  async function targetPinAndLock() {
-    const { platform, services } = await targetPinFromEast();
-    await runAndFlush(() => services.pin.setPin(TEST_PIN));
-    await returnFromBackground(platform, 600_000);
-  }
-
-  async function openLockedCompass() {
-    await targetPinAndLock();
-    await pressButton('Emergency, no PIN needed');
-    await pressButton('Compass');
   }
 
   test('is followed when it moves', async () => {
@@ -192,24 +212,23 @@ describe('the pin of a plan', () => {
     expect(screen.getByText('No places yet')).toBeVisible();
   });
 
-  test('shows neither its name nor its bearing while locked', async () => {
-    await openLockedCompass();
+  test('keeps guiding while locked, without its name', async () => {
+    await openLockedCompass(await targetPinFromEast());
 
+    expect(screen.getByLabelText('Target: 270°')).toBeVisible();
     expect(screen.queryByLabelText(/Helvellyn/)).toBeNull();
-    expect(screen.getByLabelText('Target: not set')).toBeVisible();
   });
 
   test('is not offered while locked', async () => {
-    await openLockedCompass();
+    await openLockedCompass(await targetPinFromEast());
 
     await pressButton(/^Target:/);
-    await pressButton('Place');
 
-    expect(screen.getByText('No places yet')).toBeVisible();
+    expect(screen.queryAllByText(/^(Place|Helvellyn)/)).toHaveLength(0);
   });
 
-  test('is the target again after unlocking', async () => {
-    await targetPinAndLock();
+  test('has its name again after unlocking', async () => {
+    await lockApp(await targetPinFromEast());
 
     await enterPin(TEST_PIN);
 

@@ -4,7 +4,6 @@ import type { Waypoint } from '../../../domain/compass/waypoints';
 import { formatShortDistance } from '../../../domain/format';
 import type { Coordinate } from '../../../domain/geo/coordinate';
 import { getDistanceM } from '../../../domain/geo/distance';
-import { useIsLocked } from '../../../hooks/useIsLocked';
 import { useUnits } from '../../../hooks/useUnits';
 import { useCompass } from '../useCompass';
 import { getWaypointAppearance } from '../waypointAppearance';
@@ -14,16 +13,14 @@ type Props = { origin: Coordinate | null; onSelect: (waypoint: Waypoint) => void
 
 export function WaypointList(props: Props) {
   const waypoints = useCompass((state) => state.availableWaypoints);
-  const isLocked = useIsLocked();
 
   if (waypoints.length === 0) {
-    const planHint = isLocked ? 'Unlock Fellmark to use a plan’s pin.' : 'So is the pin on today’s plan.';
     return (
       <Card>
         <StateMessage
           icon="trail-sign-outline"
           title="No places yet"
-          message={`During a walk, its start and your marks are listed here. ${planHint}`}
+          message="During a walk, its start and your marks are listed here. So is the pin on today’s plan."
         />
       </Card>
     );
