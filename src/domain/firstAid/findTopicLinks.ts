@@ -6,6 +6,7 @@ export type TopicLink = { label: string; topicId: string };
 const TOPIC_LINKS: TopicLink[] = [
   { label: 'Anaphylaxis', topicId: 'anaphylaxis' },
   { label: 'CPR', topicId: 'cpr' },
+  { label: 'Drowning', topicId: 'drowning' },
   { label: 'Fracture', topicId: 'fractures' },
   { label: 'Heatstroke', topicId: 'heatstroke' },
   { label: 'Hypothermia', topicId: 'hypothermia' },

@@ -31,6 +31,16 @@ test.each([
   expect(getFirstAidTopic(topicId).do.join(' ')).toContain(expectedText);
 });
 
+test.each([
+  ['cpr', 'after drowning, give 5 breaths first', 'centre of the chest'],
+  ['unresponsive', 'keep them still', 'roll them towards you'],
+  ['eye-injury', 'pierced', 'rinse'],
+])('%s says "%s" before "%s"', (topicId, earlierText, laterText) => {
+  const [textBefore] = getFirstAidTopic(topicId).do.join(' ').split(laterText);
+
+  expect(textBefore).toContain(earlierText);
+});
+
 test('throws for an unknown topicId', () => {
   expect(() => getFirstAidTopic('gout')).toThrow('No first-aid topic has topicId "gout"');
 });

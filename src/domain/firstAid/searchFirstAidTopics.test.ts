@@ -48,6 +48,15 @@ test.each([
   ['heels are raw', 'blisters'],
   ['cold fingers', 'frostbite'],
   ['shaking on the ground', 'seizure'],
+  ['he just keeled over', 'unresponsive'],
+  ['stung and can’t breathe', 'anaphylaxis'],
+  ['rash all over', 'anaphylaxis'],
+  ['has no feeling in her legs', 'spinal-injury'],
+  ['can’t put weight on my foot', 'sprains'],
+  ['talking nonsense', 'hypothermia'],
+  ['seeing double', 'head-injury'],
+  ['bulls eye rash', 'ticks'],
+  ['jetboil accident', 'burns'],
 ])('ranks for the sentence "%s" the topic %s first', (query, expectedId) => {
   expect(searchTopicIds(query)[0]).toBe(expectedId);
 });
@@ -105,6 +114,10 @@ test.each(["can't breathe", 'can’t breathe', ' CANT  BREATHE! ', 'cannot breat
     ]);
   },
 );
+
+test('ranks both causes of "can’t talk properly" first', () => {
+  expect(searchTopicIds('can’t talk properly').slice(0, 2).sort()).toEqual(['asthma', 'stroke']);
+});
 
 test('does not correct a word that matches as typed', () => {
   expect(searchTopicIds('tick')).toEqual(['ticks']);

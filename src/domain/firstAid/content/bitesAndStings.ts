@@ -15,11 +15,11 @@ export const BITES_AND_STINGS: FirstAidContent[] = [
       'Wash the bite.',
       'Check the whole body for more.',
       'Call 999 if there are signs of anaphylaxis.',
-      'If a rash or a flu-like illness follows, contact a GP or call 111 promptly.',
+      'If a rash or a flu-like illness follows, contact a GP promptly.',
     ],
     dont: ['Don’t crush the tick.', 'Don’t burn it or put oil on it.'],
     keywords: splitKeywords(`tick, tick bite, remove tick, Lyme disease, bullseye, round rash, circular rash,
-      ring rash, tweezers`),
+      ring rash, bull’s eye rash, tweezers`),
   },
   {
     id: 'adder-bite',

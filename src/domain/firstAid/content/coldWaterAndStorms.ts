@@ -30,7 +30,7 @@ export const COLD_WATER_AND_STORMS: FirstAidContent[] = [
     ],
     keywords: splitKeywords(`cold, too cold, cold and wet, cold and confused, cold and sleepy, freezing,
       shivering, stopped shivering, shivers, exposure, hypothermic, chilled, wind chill, teeth chattering,
-      shaking, can’t get warm, warm up, soaked, low temperature`),
+      shaking, can’t get warm, warm up, soaked, low temperature, talking nonsense`),
   },
   {
     id: 'frostbite',

@@ -19,7 +19,7 @@ export const INJURIES: FirstAidContent[] = [
     dont: ['Don’t give aspirin.', 'Don’t give alcohol.', 'Don’t let them drive.'],
     keywords: splitKeywords(`concussion, concussed, hit head, banged head, bumped head, knock on head,
       blow to head, cracked head, head wound, knocked out, skull, fractured skull, memory loss, rockfall,
-      dazed, head`),
+      dazed, head, seeing double`),
   },
   {
     id: 'spinal-injury',
@@ -42,7 +42,7 @@ export const INJURIES: FirstAidContent[] = [
     dont: ['Don’t move them, except to escape danger, to give CPR or to roll them as above.'],
     keywords: splitKeywords(`neck, back, spine, broken neck, broken back, neck pain, back pain, hurt back,
       paralysed, fall, fell, fallen, fell off crag, cliff, fall from height, can’t feel legs,
-      can’t move legs`),
+      can’t move legs, no feeling in legs`),
   },
   {
     id: 'fractures',
@@ -77,13 +77,14 @@ export const INJURIES: FirstAidContent[] = [
       'Otherwise protect the injury and rest it.',
       'Hold a wrapped cold pack on it for up to 20 minutes, every 2–3 hours.',
       'Bandage it and raise it.',
+      'Call 999 if they cannot walk off the hill, or walking would make it worse.',
       PARACETAMOL_STEP,
     ],
     dont: ['Don’t use heat or massage for two days.', 'Don’t drink alcohol for two days.'],
     keywords:
       splitKeywords(`sprained, strained, twisted ankle, rolled ankle, turned ankle, went over on ankle,
       swollen ankle, knee, twisted knee, wrist, pulled muscle, torn ligament, tendon, hamstring, calf,
-      sore knee, sore ankle, limping, can’t walk, bruise`),
+      sore knee, sore ankle, limping, can’t walk, can’t put weight on, bruise`),
   },
   {
     id: 'cuts',
@@ -92,7 +93,7 @@ export const INJURIES: FirstAidContent[] = [
     signs: ['Broken skin', 'If infected: redness, pus or fever'],
     do: [
       'Press on the wound for 10 minutes. If something is stuck in it, press beside the object.',
-      'If the blood spurts or will not stop, call 999 and treat it as severe bleeding.',
+      'If the blood spurts or will not stop, call 999 at once and treat it as severe bleeding.',
       'Call 999 too if the wound is deep, has something stuck in it, or they have lost feeling.',
       'Otherwise rinse it with drinking water, dry it and put on a dressing.',
       'Call 111 if it is dirty, infected, from a bite, or longer than 5 cm.',
@@ -125,13 +126,13 @@ export const INJURIES: FirstAidContent[] = [
     do: [
       'Hold the burn under cool running water for 20 minutes.',
       'Take off jewellery and clothing near it, unless stuck to the skin.',
-      'Call 999 or go to A&E if it is larger than their hand, white or charred, chemical or electrical, or on the face, hands, feet or genitals.',
+      'It needs 999 or A&E if it is larger than their hand, white or charred, chemical or electrical, or on the face, hands, feet or genitals. Call while you cool it.',
       'Once it is cooled, lay cling film over it, but not on the face.',
       'Keep the person warm.',
     ],
     dont: ['Don’t use ice, butter or creams.', 'Don’t pop blisters.', 'Don’t wrap it tightly.'],
     keywords: splitKeywords(`burn, burnt, burned, scalded, stove, boiling water, hot water, spilt hot drink,
-      hot tea, coffee, fire, campfire, flame, gas`),
+      hot tea, coffee, fire, campfire, flame, gas, Jetboil`),
   },
   {
     id: 'eye-injury',
@@ -139,8 +140,8 @@ export const INJURIES: FirstAidContent[] = [
     summary: 'Painful, gritty or watering eyes',
     signs: ['A painful, gritty or watering eye', 'Snow blindness appears hours later'],
     do: [
-      'For grit or a chemical, rinse the eye gently for at least 20 minutes.',
-      'Call 999 or go to A&E if the eye was pierced, hit at high speed or splashed with a strong chemical.',
+      'Call 999 or go to A&E if the eye was pierced or hit at high speed.',
+      'For grit or a chemical, rinse the eye gently for at least 20 minutes. For a strong chemical, call 999 while you rinse.',
       'Call 999 or go to A&E if their sight has changed, light hurts the eye, or there is blood.',
       'For snow blindness, take out contact lenses. Use shade, sunglasses and a cool cloth. It usually clears in 24–48 hours.',
       'Call 111 if the eye is no better after 24 hours.',

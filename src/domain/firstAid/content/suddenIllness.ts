@@ -46,7 +46,7 @@ export const SUDDEN_ILLNESS: FirstAidContent[] = [
     ],
     dont: ['Don’t give food or drink.', 'Don’t give aspirin.'],
     keywords: splitKeywords(`face drooping, droopy, lopsided, slurred, slurring words, speech, TIA,
-      drooping, numb face, mini stroke, FAST, weak arm, can’t lift arm, one side`),
+      drooping, numb face, mini stroke, FAST, weak arm, can’t lift arm, one side, can’t talk`),
   },
   {
     id: 'asthma',
@@ -61,11 +61,11 @@ export const SUDDEN_ILLNESS: FirstAidContent[] = [
       'While you wait, follow the 999 call handler on when to repeat the inhaler.',
       CPR_STEP,
     ],
-    dont: ['Don’t lie them down.', 'Don’t use the 10-puff rule with a MART or AIR inhaler.'],
+    dont: ['Don’t lay them down.', 'Don’t use the 10-puff rule with a MART or AIR inhaler.'],
     keywords:
       splitKeywords(`asthmatic, asma, inhaler, puffer, Ventolin, salbutamol, wheezing, wheezy, can’t breathe,
       struggling to breathe, difficulty breathing, trouble breathing, short of breath, out of breath,
-      breathless`),
+      breathless, can’t talk`),
   },
   {
     id: 'low-blood-sugar',
