@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildPlan } from '../../../../test/support/buildPlan';
+import { buildJanuaryPlan, buildPlan } from '../../../../test/support/buildPlan';
 import { storePin } from '../../../../test/support/pin';
 import { buildDateTrigger, listScheduledTriggers, storePlans } from '../../../../test/support/plans';
 import { fillField, pressButton, renderApp } from '../../../../test/support/renderApp';
@@ -59,6 +59,20 @@ test('today’s plan can be added mid-walk', async () => {
   await pressButton('Save plan');
 
   expect(screen.getByText('Due back 15:00 · in 6 h 00 min')).toBeOnTheScreen();
+});
+
+describe('a plan left open yesterday', () => {
+  test('is not called today’s', async () => {
+    await openPanel(buildJanuaryPlan(8));
+
+    expect(screen.getByRole('heading', { name: 'Plan from Fri 8 Jan' })).toBeOnTheScreen();
+  });
+
+  test('does not hide the way to add today’s', async () => {
+    await openPanel(buildJanuaryPlan(8));
+
+    expect(screen.getByText('Add today’s plan')).toBeOnTheScreen();
+  });
 });
 
 test('blocked notifications lead to the system settings', async () => {
