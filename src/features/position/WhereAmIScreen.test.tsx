@@ -174,10 +174,10 @@ describe('calling', () => {
   test.each([
     ['Call 999', 'in Great Britain', {}],
     ['Call 112', 'abroad', PARIS],
-  ])('%s comes first %s', async (expectedName, _, overrides) => {
+  ])('%s is the main call, beside the distress signal, %s', async (expectedName, _, overrides) => {
     await openWithFix(overrides);
 
-    expect(screen.getAllByRole('button', { name: /^Call/ })[0]).toHaveAccessibleName(expectedName);
+    expect(screen.getAllByRole('button', { name: /^Call/ }).at(-1)).toHaveAccessibleName(expectedName);
   });
 
   test('a device that cannot dial copies the number and says so', async () => {
@@ -188,6 +188,14 @@ describe('calling', () => {
 
     expect(platform.clipboard.text).toBe('999');
     expect(screen.getByText(/999 has been copied/)).toBeOnTheScreen();
+  });
+
+  test('No signal? gives the whistle signal with its pause', async () => {
+    await openWhereAmI();
+
+    await pressButton('No signal?');
+
+    expect(screen.getByText(/^Wait a minute, then repeat/)).toBeVisible();
   });
 
   test('What to say has the position filled in', async () => {

@@ -41,6 +41,11 @@ export const scenes: Scenes = {
     await app.pressButton('What to say');
     await app.waitForText(/My grid reference is/);
   },
+  'where-am-i-no-signal': async (app) => {
+    await openOnScafellPike(app);
+    await app.pressButton('No signal?');
+    await app.waitForText('Call anyway');
+  },
   'where-am-i-text-registration': async (app) => {
     await openOnScafellPike(app);
     await app.pressButton('How to register');

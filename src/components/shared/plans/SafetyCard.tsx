@@ -88,7 +88,7 @@ function ContactButton({ plan }: { plan: Plan }) {
 }
 
 const styles = StyleSheet.create({
-  // Compact, so that the emergency numbers below it stay on the first screen.
+  // Compact, so that the emergency advice below it stays on the first screen.
   card: { gap: 0, paddingTop: 12, paddingBottom: 0 },
   contact: { paddingBottom: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },

@@ -7,6 +7,7 @@ import type { Position } from '../../../domain/position/position';
 import { usePhone } from '../../../hooks/usePhone';
 import { useUnits } from '../../../hooks/useUnits';
 import { EmergencyTile } from './EmergencyTile';
+import { NoSignalSheet } from './NoSignalSheet';
 import { TextRegistrationSheet } from './TextRegistrationSheet';
 import { WhatToSaySheet } from './WhatToSaySheet';
 
@@ -15,7 +16,7 @@ type Props = { position: Position | null; emergencyNumber: EmergencyNumber };
 export function EmergencySection({ position, emergencyNumber }: Props) {
   const units = useUnits();
   const { callNumber, draftText } = usePhone();
-  const [openSheet, setOpenSheet] = useState<'script' | 'registration' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'script' | 'registration' | 'noSignal' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const isAbroad = emergencyNumber === '112';
   const secondNumber = isAbroad ? '999' : '112';
@@ -26,11 +27,6 @@ export function EmergencySection({ position, emergencyNumber }: Props) {
         <ServiceAdvice isAbroad={isAbroad} />
         <View style={styles.tiles}>
           <EmergencyTile
-            label={`Call ${emergencyNumber}`}
-            icon="call"
-            onPress={() => callNumber(emergencyNumber)}
-          />
-          <EmergencyTile
             label={`Call ${secondNumber}`}
             icon="call-outline"
             onPress={() => callNumber(secondNumber)}
@@ -39,6 +35,11 @@ export function EmergencySection({ position, emergencyNumber }: Props) {
             label="Text 999"
             icon="chatbubble-outline"
             onPress={() => draftText('999', buildEmergencyMessage(position, units))}
+          />
+          <EmergencyTile
+            label="No signal?"
+            icon="cellular-outline"
+            onPress={() => setOpenSheet('noSignal')}
           />
         </View>
         <View style={styles.reminder}>
@@ -50,6 +51,7 @@ export function EmergencySection({ position, emergencyNumber }: Props) {
       </Card>
       {openSheet === 'script' && <WhatToSaySheet onClose={closeSheet} />}
       {openSheet === 'registration' && <TextRegistrationSheet onClose={closeSheet} />}
+      {openSheet === 'noSignal' && <NoSignalSheet onClose={closeSheet} />}
     </Section>
   );
 }

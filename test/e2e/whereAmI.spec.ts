@@ -1,0 +1,16 @@
+import { expect } from '@playwright/test';
+import { test } from './support/appDriver';
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+test('shows Call 999 and Distress signal with a plan on a 360 × 640 screen without scrolling', async ({
+  app,
+}) => {
+  await app.runDevAction('Sample plans', 'Long names');
+
+  await app.pressButton('Where am I');
+  await app.waitForText(/^You told/);
+
+  await expect(app.getLabelled('Call 999')).toBeInViewport({ ratio: 1 });
+  await expect(app.getLabelled('Distress signal')).toBeInViewport({ ratio: 1 });
+});
