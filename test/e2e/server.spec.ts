@@ -5,7 +5,9 @@ import { readMailedCode } from '../../dev/server/mailServer';
 import { generateEmail } from '../support/generateEmail';
 import { submitEmail } from './support/accountSteps';
 import { type AppDriver, test as appTest } from './support/appDriver';
-import { finishWalk, walkForTwoHours } from './support/walkSteps';
+import { downloadBackup, restoreBackup } from './support/backupSteps';
+import { followSampleRoute } from './support/routeSteps';
+import { finishWalk } from './support/walkSteps';
 
 /** Records, from before the launch, every request that is not for the app's own files. */
 const test = appTest.extend<{ requests: Request[] }>({
@@ -21,13 +23,14 @@ const test = appTest.extend<{ requests: Request[] }>({
   ],
 });
 
-/** Returns the endpoint of `request` with the names of its query and body fields. */
+/** Returns the endpoint of `request` with the names of its query and body fields, and any Bearer header. */
 function describeRequest(request: Request): string {
   const { pathname, searchParams } = new URL(request.url());
   // A callable wraps its fields in `data`.
   const { data, ...bodyFields } = request.postDataJSON() ?? {};
   const fieldNames = [...searchParams.keys(), ...Object.keys({ ...data, ...bodyFields })];
-  return `${pathname.split('/').at(-1)}(${fieldNames.join(', ')})`;
+  const suffix = request.headers().authorization ? ' with ID token' : '';
+  return `${pathname.split('/').at(-1)}(${fieldNames.join(', ')})${suffix}`;
 }
 
 async function signIn(app: AppDriver, email: string) {
@@ -37,24 +40,66 @@ async function signIn(app: AppDriver, email: string) {
   await app.waitForText('Signed in as');
 }
 
-/** Starts and ends on the Dashboard. */
-async function runFreeFeatures(app: AppDriver) {
-  await walkForTwoHours(app);
+// Each of the following steps starts and ends on the Dashboard.
+
+async function createPlan(app: AppDriver) {
+  await app.pressButton('Plan a walk');
+  await app.fillField('Where', 'Helvellyn');
+  await app.pressButton('Add a map pin');
+  await app.fillField('Grid reference or degrees', 'NY 342 151');
+  await app.pressButton('Use this pin');
+  await app.fillField('Who you’ll tell', 'Sam');
+  await app.fillField('Their phone', '07700 900123');
+  await app.pressButton('Save plan');
+  await app.waitForText(/^Plan saved/);
+}
+
+async function recordPlannedWalk(app: AppDriver) {
+  await followSampleRoute(app);
   await app.pressButton('Note');
   await app.fillField('Your note', 'Ring ouzel on the wall');
   await app.pressButton('Save');
   await app.pressButton('Gate');
   await finishWalk(app);
-  await app.waitForText('Marks and notes');
+  await app.pressButton('I’m down, text Sam');
   await app.pressButton('Back');
-  for (const tab of ['History', 'Where am I', 'First aid', 'Compass']) await app.pressButton(tab);
+}
+
+async function lookUpPostcode(app: AppDriver) {
+  await app.pressButton('Compass');
   await app.runDevAction('Position', 'Scafell Pike');
   await app.pressButton(/^Nearest postcode/);
   await app.pressButton('Send my position');
   await app.waitForText('LA22 9AN');
   await app.pressButton('Close');
-  await app.runDevAction('App', 'Return after 5 min');
   await app.pressButton('Home');
+}
+
+async function backUpAndRestore(app: AppDriver) {
+  await restoreBackup(app, await downloadBackup(app));
+  await app.waitForText(/^You already had/);
+  await app.reload();
+}
+
+async function runFreeFeatures(app: AppDriver) {
+  await createPlan(app);
+  await recordPlannedWalk(app);
+  for (const tab of ['History', 'Where am I', 'First aid', 'Home']) await app.pressButton(tab);
+  await lookUpPostcode(app);
+  await app.runDevAction('App', 'Return after 5 min');
+}
+
+/** Adds a photo to the walk of runFreeFeatures, and saves the map of its plan. */
+async function runSubscriberFeatures(app: AppDriver) {
+  await app.pressButton(/^Fairfield Horseshoe/);
+  await app.pressButton(/^Add photos/);
+  await app.pressButton('Take a photo');
+  await app.getLabelled('Photo 1 of 1').waitFor();
+  await app.pressButton('Back');
+  await app.pressButton(/^Helvellyn/);
+  await app.pressButton('Save map');
+  await app.waitForText('Saved on this phone');
+  await app.pressButton('Back');
 }
 
 // The emulators judge expiry by the real time.
@@ -77,6 +122,7 @@ test('a free, signed-out walker makes no request', async ({ app, requests }) => 
   await app.waitForText(/^No subscription found/);
   await app.reload();
   await runFreeFeatures(app);
+  await backUpAndRestore(app);
 
   expect(requests.map(describeRequest)).toEqual([]);
 });
@@ -91,6 +137,8 @@ test('a full use of the app sends only the allowed fields', async ({ app, page, 
   await app.pressButton('Done');
   await app.pressButton('Back');
   await runFreeFeatures(app);
+  await runSubscriberFeatures(app);
+  await backUpAndRestore(app);
   await app.pressButton('Settings');
   await Promise.all([page.waitForResponse(/\/unregisterDevice$/), app.pressButton('Notifications')]);
   await app.reload();
@@ -105,10 +153,10 @@ test('a full use of the app sends only the allowed fields', async ({ app, page, 
     new Set([
       'requestCode(email)',
       'verifyCode(email, code)',
-      'registerDevice(token, model, appVersion)',
-      'unregisterDevice(token)',
-      'verifyPurchase(installId, receipt)',
-      'deleteAccount()',
+      'registerDevice(token, model, appVersion) with ID token',
+      'unregisterDevice(token) with ID token',
+      'verifyPurchase(installId, receipt) with ID token',
+      'deleteAccount() with ID token',
       // Firebase Authentication receives the API key and the tokens that the server issued.
       'accounts:signInWithCustomToken(key, token, returnSecureToken)',
       'accounts:lookup(key, idToken)',
