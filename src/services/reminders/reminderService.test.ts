@@ -71,6 +71,28 @@ describe('the due-back reminder', () => {
     expect(await readSchedule(platform)).toEqual([]);
   });
 
+  test.each<[string, Action]>([
+    ['undone', ({ plans }) => plans.setOutcome('plan-1', null)],
+    ['followed by a save', ({ plans }) => plans.savePlan('plan-1', buildPlan())],
+  ])('returns when closing the plan is %s', async (_, runAction) => {
+    const { platform, services } = await launchWithPlan();
+    await services.plans.setOutcome('plan-1', 'safelyDown');
+    await jest.advanceTimersByTimeAsync(0);
+
+    await runAction(services);
+
+    expect(await readSchedule(platform)).toEqual([buildDateTrigger('17:00')]);
+  });
+
+  test('is scheduled for a plan restored from a backup', async () => {
+    const platform = await storePlans();
+    const { plans } = await launchServices(platform);
+
+    await plans.addPlan(buildPlan());
+
+    expect(await readSchedule(platform)).toEqual([buildDateTrigger('17:00')]);
+  });
+
   test('stays after Finish', async () => {
     const { platform, services } = await launchWithPlan();
     await services.recording.startWalk({ planId: 'plan-1', title: 'Helvellyn' });
