@@ -1,11 +1,14 @@
 import type { ReactNode, Ref } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { SPACING } from '../../theme/layout';
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { ICON_BUTTON_SIZE, IconButton } from './IconButton';
 import { Page, PageScrollView } from './Page';
+
+/** At 200%, a banner and a footer together would leave a small screen almost no room to scroll. */
+const FIXED_BAR_MAX_FONT_SCALE = 1.4;
 
 type Props = {
   title: string;
@@ -32,12 +35,20 @@ export function StackScreen({ title, action, banner, footer, scrollViewRef, chil
         </AppText>
         <View style={styles.action}>{action}</View>
       </View>
-      {banner && <View style={styles.banner}>{banner}</View>}
+      {banner && <FixedBar style={styles.banner}>{banner}</FixedBar>}
       <PageScrollView ref={scrollViewRef} contentContainerStyle={!footer && bottomStyle}>
         {children}
       </PageScrollView>
-      {footer && <View style={[styles.footer, bottomStyle]}>{footer}</View>}
+      {footer && <FixedBar style={[styles.footer, bottomStyle]}>{footer}</FixedBar>}
     </Page>
+  );
+}
+
+function FixedBar(viewProps: ViewProps) {
+  return (
+    <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
+      <View {...viewProps} />
+    </MaxFontScaleContext>
   );
 }
 

@@ -7,24 +7,23 @@ import { usePhone } from '../../../hooks/usePhone';
 import { usePosition } from '../../../hooks/usePosition';
 import type { LocationAccess } from '../../../platform/location';
 
-/** The footnote is fixed on screen, where at 200% it would crowd out the steps. */
-const FOOTNOTE_MAX_FONT_SCALE = 1.3;
-
 /** The button that calls the emergency number, with the position to read to the operator. */
 export function EmergencyCall() {
   const { access, position, emergencyNumber } = usePosition();
   const { callNumber } = usePhone();
+  // A label that wraps must not split the grid reference.
+  const gridReference = position?.gridReference?.replaceAll(' ', '\u00A0');
   return (
     <View style={styles.call}>
       {position ? <PositionCaveats position={position} /> : <MissingPosition access={access} />}
       <Button
-        label={[`Call ${emergencyNumber}`, position?.gridReference].filter(Boolean).join(' · ')}
+        label={[`Call ${emergencyNumber}`, gridReference].filter(Boolean).join(' · ')}
         icon="call"
         variant="danger"
         onPress={() => callNumber(emergencyNumber)}
       />
       {emergencyNumber === '999' && (
-        <AppText variant="secondary" align="center" maxFontSizeMultiplier={FOOTNOTE_MAX_FONT_SCALE}>
+        <AppText variant="secondary" align="center">
           On a hill, ask for Police, then Mountain Rescue.
         </AppText>
       )}

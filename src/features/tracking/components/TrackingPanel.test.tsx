@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, Text } from 'react-native';
 import { setFontScale } from '../../../../test/support/fontScale';
 import { pressButton } from '../../../../test/support/renderApp';
 import { renderTracking } from '../../../../test/support/tracking';
@@ -16,6 +16,16 @@ test('no scroll view takes the tap on a note’s Save to close the keyboard', as
 
   const tapModes = listScrollViewsAround('Save').map(({ props }) => props.keyboardShouldPersistTaps);
   expect(new Set(tapModes)).toEqual(new Set(['handled']));
+});
+
+test('text that shrinks to fit has no fixed line height', async () => {
+  await renderTracking();
+
+  const lineHeights = screen
+    .UNSAFE_getAllByType(Text)
+    .filter(({ props }) => props.adjustsFontSizeToFit)
+    .map(({ props }) => StyleSheet.flatten(props.style).lineHeight);
+  expect(new Set(lineHeights)).toEqual(new Set([undefined]));
 });
 
 test('with large text, a notice scrolls', async () => {
