@@ -1,5 +1,6 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { RADII, TOUCH_TARGETS } from '../../theme/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { TOUCH_TARGETS } from '../../theme/layout';
 import type { ColorToken } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from './AppText';
@@ -22,6 +23,7 @@ type Props = {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Omitted with large text, where the label needs the width. */
   icon?: IconName;
   /** Replaces `label` for screen readers when the label alone is ambiguous. */
   accessibilityLabel?: string;
@@ -44,6 +46,7 @@ export function Button(props: Props) {
     style,
   } = props;
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { content, fill, border } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -60,7 +63,7 @@ export function Button(props: Props) {
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isBusy && <Icon name={icon} color={content} />}
+      {icon && !isBusy && !isLargeText && <Icon name={icon} color={content} />}
       <AppText variant="bodyBold" color={content} align="center" style={styles.label}>
         {label}
       </AppText>
@@ -77,7 +80,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGETS.gloved,
     paddingHorizontal: 20,
     paddingVertical: 8,
-    borderRadius: RADII.capsule,
+    // A capsule for one line, and a rounded rectangle for a label that wraps.
+    borderRadius: TOUCH_TARGETS.gloved / 2,
   },
   compact: { minHeight: TOUCH_TARGETS.standard, paddingHorizontal: 18 },
   label: { flexShrink: 1 },

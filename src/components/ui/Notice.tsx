@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADII } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from './AppText';
@@ -18,10 +20,20 @@ type Props = {
 /** A tinted banner that says what happened and, through `action`, offers the next step. */
 export function Notice({ message, title, tone = 'warning', icon = DEFAULT_ICONS[tone], action }: Props) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  useAnnouncement(tone === 'danger' ? (title ?? message) : null);
+
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Icon name={icon} color={tone} />
-      <View style={styles.text}>
+    <View
+      aria-live="polite"
+      style={[
+        styles.notice,
+        isLargeText ? styles.column : styles.row,
+        { backgroundColor: colors[`${tone}Tint`] },
+      ]}
+    >
+      {!isLargeText && <Icon name={icon} color={tone} />}
+      <View style={!isLargeText && styles.text}>
         {title !== undefined && <AppText variant="secondaryBold">{title}</AppText>}
         <AppText variant="secondary" color="textPrimary">
           {message}
@@ -34,13 +46,12 @@ export function Notice({ message, title, tone = 'warning', icon = DEFAULT_ICONS[
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
     minHeight: 48,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: RADII.control,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  column: { alignItems: 'flex-start', justifyContent: 'center', gap: 6 },
   text: { flex: 1 },
 });

@@ -23,6 +23,12 @@ export function Section({ title, action, children }: Props) {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.cardGap, paddingTop: SPACING.sectionGap - SPACING.cardGap },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 2 },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingHorizontal: 2,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

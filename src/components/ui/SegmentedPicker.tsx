@@ -1,9 +1,11 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
 import { RADII, TOUCH_TARGETS } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import { FONTS } from '../../theme/typography';
+import { ChipGroup } from './ChipGroup';
 
 declare module '@react-native-segmented-control/segmented-control' {
   /** The library implements this prop but omits it from its typings. */
@@ -31,6 +33,8 @@ export function SegmentedPicker<Value>({
 }: Props<Value>) {
   const { colors, scheme } = useTheme();
   const { haptics } = useServices().platform;
+  const isLargeText = useIsLargeText();
+  const selectedIndex = options.findIndex((option) => option.value === value);
   const labels = options.map((option) => option.label);
 
   function selectOption(index: number) {
@@ -40,13 +44,22 @@ export function SegmentedPicker<Value>({
     onChange(option.value);
   }
 
+  // The control's labels do not scale on iOS, and overflow their equal segments on Android.
+  if (isLargeText) {
+    return (
+      <View role="radiogroup" aria-label={accessibilityLabel} style={style}>
+        <ChipGroup labels={labels} selectedIndex={selectedIndex} onSelect={selectOption} />
+      </View>
+    );
+  }
+
   return (
     <View role="group" aria-label={accessibilityLabel} style={style}>
       <SegmentedControl
         values={labels}
         // On Android the library reads each segment's test ID aloud as its label.
         testIDS={labels}
-        selectedIndex={options.findIndex((option) => option.value === value)}
+        selectedIndex={selectedIndex}
         onChange={(event) => selectOption(event.nativeEvent.selectedSegmentIndex)}
         appearance={scheme}
         backgroundColor={colors.inset}
