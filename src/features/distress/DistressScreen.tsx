@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PositionReadout } from '../../components/shared/PositionReadout';
 import { AppText } from '../../components/ui';
 import { SIGNAL_MODES } from '../../domain/distress/signalMode';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/layout';
 import type { Palette } from '../../theme/palettes';
@@ -18,11 +19,14 @@ import { useGuardedExit } from './useGuardedExit';
 export function DistressScreen() {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { distress, platform } = useServices();
   const { mode, frame, wasInterrupted } = useDistressSignal();
   const exitScreen = useGuardedExit();
   const { lightSource, isCameraMounted } = SIGNAL_MODES[mode];
   const litSource = frame?.isLit ? lightSource : null;
+  // Each mode restarts the pattern, so the key restarts the ring's animation.
+  const countdown = <Countdown key={mode} frame={frame} isPaused={mode === 'paused'} />;
 
   return (
     <ThemeContext value="dark">
@@ -39,9 +43,9 @@ export function DistressScreen() {
         )}
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <SignalExplanation mode={mode} />
-          {/* Each mode restarts the pattern, so the key restarts the ring's animation. */}
-          <Countdown key={mode} frame={frame} isPaused={mode === 'paused'} />
+          {!isLargeText && countdown}
           <PositionReadout size="large" align="center" />
+          {isLargeText && countdown}
           <View style={styles.advice}>
             <AppText variant="secondary" color="onFill" align="center">
               Three flashes back means you’ve been seen.{'\n'}Keep signalling until help reaches you.

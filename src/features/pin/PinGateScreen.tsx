@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Logo } from '../../components/shared/Logo';
 import { Button, Page, PageScrollView, StateMessage } from '../../components/ui';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/layout';
 import type { RootScreenProps } from '../../types/navigation';
@@ -12,11 +13,12 @@ export function PinGateScreen({ navigation }: RootScreenProps<'PinGate'>) {
   const { pin } = useServices();
   const hasLoadFailed = useStore(pin.store, (state) => state.status === 'failed');
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   return (
     <Page>
       <PageScrollView contentContainerStyle={styles.content}>
-        <Logo size={60} />
+        {!isLargeText && <Logo size={60} />}
         {hasLoadFailed ? (
           <StateMessage
             title="Fellmark is still locked"

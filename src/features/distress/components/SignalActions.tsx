@@ -48,5 +48,5 @@ const createStyles = (colors: Palette) =>
       paddingHorizontal: SPACING.gutter,
       paddingVertical: SPACING.cardGap,
     },
-    button: { flexGrow: 1, minWidth: 155, borderColor: colors.onFill },
+    button: { flexGrow: 1, minWidth: 155, paddingHorizontal: 12, borderColor: colors.onFill },
   });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { showToast, TextLink } from '../../../components/ui';
 import { useRestorePurchases } from '../../../hooks/useRestorePurchases';
 import { useServices } from '../../../hooks/useServices';
+import { SPACING } from '../../../theme/layout';
 
 export function PaywallLinks() {
   const { legalUrls, links } = useServices().platform;
@@ -23,5 +24,12 @@ export function PaywallLinks() {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 28, paddingVertical: 15 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 28,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: 15,
+  },
 });
