@@ -1,18 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { showToast, TextLink } from '../../../components/ui';
+import { TextLink } from '../../../components/ui';
+import { useOpenPage } from '../../../hooks/useOpenPage';
 import { useRestorePurchases } from '../../../hooks/useRestorePurchases';
 import { useServices } from '../../../hooks/useServices';
 import { SPACING } from '../../../theme/layout';
 
 export function PaywallLinks() {
-  const { legalUrls, links } = useServices().platform;
+  const { legalUrls } = useServices().platform;
   const { isRestoring, restorePurchases } = useRestorePurchases();
-
-  function openPage(url: string): void {
-    links
-      .openUrl(url)
-      .catch(() => showToast({ tone: 'error', message: `That page didn’t open. You can read it at ${url}` }));
-  }
+  const openPage = useOpenPage();
 
   return (
     <View style={styles.links}>
