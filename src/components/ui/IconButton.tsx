@@ -5,19 +5,27 @@ import { useThemedStyles } from '../../theme/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type Props = { icon: IconName; accessibilityLabel: string; onPress: () => void };
+type Props = {
+  icon: IconName;
+  accessibilityLabel: string;
+  onPress: () => void;
+  /** For a button on a card, where the default fill has no contrast. */
+  isInset?: boolean;
+  isDisabled?: boolean;
+};
 
 export const ICON_BUTTON_SIZE = 44;
 
 /** The round button of headers and maps. With its hit slop it meets the gloved touch target. */
-export function IconButton({ icon, accessibilityLabel, onPress }: Props) {
+export function IconButton({ icon, accessibilityLabel, onPress, isInset, isDisabled }: Props) {
   const styles = useThemedStyles(createStyles);
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
+      disabled={isDisabled}
       hitSlop={6}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, isInset ? styles.inset : styles.raised]}
     >
       <Icon name={icon} size={22} />
     </Touchable>
@@ -32,7 +40,7 @@ const createStyles = (colors: Palette) =>
       width: ICON_BUTTON_SIZE,
       height: ICON_BUTTON_SIZE,
       borderRadius: RADII.capsule,
-      backgroundColor: colors.card,
-      boxShadow: `0 1px 4px ${colors.shadow}`,
     },
+    raised: { backgroundColor: colors.card, boxShadow: `0 1px 4px ${colors.shadow}` },
+    inset: { backgroundColor: colors.inset },
   });
