@@ -90,7 +90,7 @@ function ContactButton({ plan }: { plan: Plan }) {
 const styles = StyleSheet.create({
   // Compact, so that the emergency advice below it stays on the first screen.
   card: { gap: 0, paddingTop: 12, paddingBottom: 0 },
-  contact: { paddingBottom: 10 },
+  contact: { paddingBottom: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   column: { gap: 8 },
   summary: { flexGrow: 1, flexShrink: 1 },
