@@ -9,7 +9,7 @@ import * as logger from 'firebase-functions/logger';
 import * as z from 'zod/mini';
 import { FUNCTIONS_REGION, type RefusalReason } from '../../src/domain/server/callableContract';
 
-/** Caps the cost of a flood of requests. */
+/** Limits the hosting cost under abusive traffic. */
 const MAX_INSTANCE_COUNT = 10;
 
 const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {

@@ -8,12 +8,18 @@ export interface AppLifecycle {
   subscribe: (listener: (state: LifecycleState) => void) => Unsubscribe;
 }
 
-/** Resolves once the app is in the foreground. */
+/** Calls `listener` each time the app becomes active. */
+export function subscribeToActivation(lifecycle: AppLifecycle, listener: () => void): Unsubscribe {
+  return lifecycle.subscribe((state) => {
+    if (state === 'active') listener();
+  });
+}
+
+/** Resolves at once if the app is active, and otherwise when it next becomes so. */
 export function waitUntilActive(lifecycle: AppLifecycle): Promise<void> {
   if (lifecycle.getState() === 'active') return Promise.resolve();
   return new Promise((resolve) => {
-    const unsubscribe = lifecycle.subscribe((state) => {
-      if (state !== 'active') return;
+    const unsubscribe = subscribeToActivation(lifecycle, () => {
       unsubscribe();
       resolve();
     });

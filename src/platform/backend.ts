@@ -2,9 +2,6 @@ import type { DeviceRecord } from '../domain/server/accountContract';
 import type { RefusalReason } from '../domain/server/callableContract';
 import type { Receipt, VerifiedPurchase } from '../domain/server/purchaseContract';
 
-/** How long a service waits for a backend call before it offers a retry. */
-export const BACKEND_TIMEOUT_MS = 15_000;
-
 export type Account = {
   email: string;
   /** End of the operator's grant, which can be in the past; null without a grant. */
@@ -23,8 +20,8 @@ export class BackendRefusalError extends Error {
 }
 
 /**
- * Fellmark's server. A refusal rejects with BackendRefusalError; every other rejection means unreachable.
- * No method has a timeout of its own.
+ * Fellmark's server. A refusal rejects with BackendRefusalError; any other rejection means that the
+ * server is unreachable. No method has a timeout of its own.
  */
 export interface Backend {
   requestCode(email: string): Promise<void>;

@@ -33,7 +33,7 @@ export function hasPreciseAccess(access: LocationAccess): access is PreciseAcces
   return access === 'whileUsing' || access === 'always';
 }
 
-/** Returns whether `access` gives any fixes, however rough. */
+/** Returns whether `access` gives any fixes, however imprecise. */
 export function canWatchPosition(access: LocationAccess): boolean {
   return access === 'approximate' || hasPreciseAccess(access);
 }

@@ -7,7 +7,8 @@ export interface PhotoFiles {
   readFile(path: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Resolves to a URI that an image view can load, or to null when the file is missing. */
   resolveUri(path: string): Promise<string | null>;
-  /** Like `removeDirectory`, does nothing when there is nothing to remove. */
+  /** Does nothing when the file is missing. */
   removeFile(path: string): Promise<void>;
+  /** Does nothing when the directory is missing. */
   removeDirectory(directoryName: string): Promise<void>;
 }

@@ -5,6 +5,7 @@ import {
   type Grant,
   type Subscription,
 } from '../domain/entitlement/entitlement';
+import { subscribeToActivation } from '../platform/appLifecycle';
 import type { Platform } from '../platform/platform';
 import { readGrant, readSubscription, writeGrant, writeSubscription } from '../storage/entitlementStorage';
 import type { RecordStorage } from '../storage/recordStorage';
@@ -47,9 +48,8 @@ export function createEntitlementService({ platform, records }: Dependencies) {
     loadEntitlements,
 
     /** On each return to the foreground, applies any expiry at once and retries a failed load. */
-    startExpiryChecks(): void {
-      platform.lifecycle.subscribe((state) => {
-        if (state !== 'active') return;
+    startMonitoring(): void {
+      subscribeToActivation(platform.lifecycle, () => {
         updateAccess();
         void loadEntitlements();
       });

@@ -10,11 +10,13 @@ export function createLocationAccessService({ platform }: { platform: Platform }
 
   async function refreshAccess(): Promise<LocationAccess> {
     const access = await location.getAccess().catch(() => store.getState().access);
+    // Subscribers restart location updates, so an unchanged value is not published.
     if (access !== store.getState().access) store.setState({ access });
     return access;
   }
 
   async function waitForAnswer(prompt: Promise<void>): Promise<LocationAccess> {
+    // refreshAccess reports the access that results, whether or not the prompt could be shown.
     await prompt.catch(() => undefined);
     // Android asks for "Always" on a settings page, and refuses to start updates until the app is back.
     await waitUntilActive(lifecycle);

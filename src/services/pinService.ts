@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { millisecondsInMinute } from 'date-fns/constants';
 import {
   addFailedAttempt,
   getWallClockWaitMs,
@@ -12,11 +13,13 @@ import type { Platform } from '../platform/platform';
 import { createPinStorage } from '../storage/pinStorage';
 import { InvalidRecordError, type RecordStorage } from '../storage/recordStorage';
 import { createPinStore } from '../store/pinStore';
+import { watchBackgroundTime } from './pin/watchBackgroundTime';
 
-const BACKGROUND_LOCK_DELAY_MS = 5 * 60_000;
+const BACKGROUND_LOCK_DELAY_MS = 5 * millisecondsInMinute;
 
 type Dependencies = { platform: Platform; records: RecordStorage };
 
+/** Manages the PIN, its attempt limit and the lock state. */
 export function createPinService({ platform, records }: Dependencies) {
   const { clock, cryptography, lifecycle, secureStorage } = platform;
   const storage = createPinStorage(secureStorage, records);
@@ -37,7 +40,7 @@ export function createPinService({ platform, records }: Dependencies) {
     return Math.max(0, Math.min(wallClockWaitMs, lockoutEndMonotonicMs - clock.getMonotonicMs()));
   }
 
-  /** Reads the attempts. A damaged record, or a clock set back since it was written, costs one lockout. */
+  /** Reads the attempts. A damaged record, or a clock set back since it was written, starts a lockout. */
   async function restoreAttempts(): Promise<PinAttempts | null> {
     try {
       const attempts = await storage.readAttempts();
@@ -94,8 +97,9 @@ export function createPinService({ platform, records }: Dependencies) {
     },
 
     async setPin(pin: string): Promise<void> {
-      if (!isValidPin(pin))
+      if (!isValidPin(pin)) {
         throw new RangeError(`pin must be 4 to 6 digits; received ${pin.length} characters`);
+      }
       // Written first: a credential with no record beside it is treated as an earlier install's.
       await storage.writeAttempts(NO_FAILED_ATTEMPTS);
       const pinSalt = cryptography.createUuid();
@@ -109,19 +113,10 @@ export function createPinService({ platform, records }: Dependencies) {
     },
 
     /** Locks the app whenever it returns from five minutes or more in the background. */
-    startAutoLock(): void {
-      let backgroundStart: { wallMs: number; monotonicMs: number } | null = null;
-      lifecycle.subscribe((state) => {
-        if (state === 'background') {
-          backgroundStart ??= { wallMs: clock.getNowMs(), monotonicMs: clock.getMonotonicMs() };
-        } else if (backgroundStart !== null) {
-          const elapsedMs = Math.max(
-            Math.abs(clock.getNowMs() - backgroundStart.wallMs),
-            clock.getMonotonicMs() - backgroundStart.monotonicMs,
-          );
-          backgroundStart = null;
-          if (store.getState().hasPin && elapsedMs >= BACKGROUND_LOCK_DELAY_MS)
-            store.setState({ isLocked: true });
+    startMonitoring(): void {
+      watchBackgroundTime(platform, (elapsedMs) => {
+        if (store.getState().hasPin && elapsedMs >= BACKGROUND_LOCK_DELAY_MS) {
+          store.setState({ isLocked: true });
         }
       });
     },

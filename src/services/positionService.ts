@@ -21,14 +21,14 @@ export function createPositionService({ platform, recording }: Dependencies) {
   recording.store.subscribe((state, previous) => {
     const fix = state.recording?.bestFix;
     if (!fix || fix === previous.recording?.bestFix) return;
-    // A stored point is in the future only after the clock was set back, and would then pass for a new fix.
+    // A stored point is in the future only after the clock was set back, and its age is then unknown.
     if (fix.timestampMs <= clock.getNowMs()) handleFix(fix);
   });
 
   return {
     store,
 
-    /** Updates the store until the result is called. All callers share one system watch. */
+    /** Updates the store until unsubscribed. All callers share one system watch. */
     watchPosition(): Unsubscribe {
       watcherCount += 1;
       if (watcherCount === 1) stopSystemWatch = location.watchPosition(handleFix);

@@ -1,18 +1,19 @@
 import type { Coordinate } from '../domain/geo/coordinate';
 import type { PostcodeResult } from '../platform/geocoder';
 import type { Platform } from '../platform/platform';
-import { rejectAfterTimeout, TimeoutError } from './rejectAfterTimeout';
+import { rejectAfterTimeout, TimeoutError } from './async/rejectAfterTimeout';
 
 export type PostcodeOutcome = PostcodeResult | { status: 'noPosition' | 'timedOut' | 'failed' };
 
 export const POSTCODE_TIMEOUT_MS = 10_000;
 
-export function createPostcodeService({ platform: { geocoder, network } }: { platform: Platform }) {
+export function createPostcodeService({ platform }: { platform: Platform }) {
+  const { geocoder, network } = platform;
+
   /** Resolves to the reason that a lookup cannot run, or to null if it can. It sends nothing. */
   async function checkPreconditions(coordinate: Coordinate | null): Promise<PostcodeOutcome | null> {
     // Offline, Android's geocoder can return an empty list, which would read as "no postcode nearby".
-    const isOnline = await network.isOnline().catch(() => true);
-    if (!isOnline) return { status: 'offline' };
+    if (!(await network.isOnline())) return { status: 'offline' };
     return coordinate ? null : { status: 'noPosition' };
   }
 

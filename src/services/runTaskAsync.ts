@@ -1,8 +1,9 @@
 import type { IncrementalTask } from '../domain/incrementalTask';
+import { waitForDelay } from './async/waitForDelay';
 
 export type TaskOptions = { signal: AbortSignal; onProgress: (fraction: number) => void };
 
-/** Runs `task`, letting the screen draw and handle touches between slices. Rejects once `signal` is aborted. */
+/** Runs `task`, yielding to the event loop between its steps. Rejects once `signal` is aborted. */
 export async function runTaskAsync<Result>(
   task: IncrementalTask<Result>,
   { signal, onProgress }: TaskOptions,
@@ -11,7 +12,7 @@ export async function runTaskAsync<Result>(
     const step = task.next();
     if (step.done) return step.value;
     onProgress(step.value);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForDelay(0);
   }
   throw new Error('task was aborted through signal');
 }

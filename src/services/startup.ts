@@ -23,14 +23,14 @@ const monitoredServices = new WeakSet<Services>();
 async function startMonitoringOnce(services: Services): Promise<void> {
   if (monitoredServices.has(services)) return;
   monitoredServices.add(services);
-  services.pin.startAutoLock();
-  services.entitlement.startExpiryChecks();
+  services.pin.startMonitoring();
+  services.entitlement.startMonitoring();
   await Promise.allSettled([
     services.recording.startMonitoring(),
     services.plans.startMonitoring(),
-    services.reminders.startReconciliation(),
-    services.purchases.startSynchronization(),
-    services.account.startSynchronization(),
+    services.reminders.startMonitoring(),
+    services.purchases.startMonitoring(),
+    services.account.startMonitoring(),
   ]);
 }
 

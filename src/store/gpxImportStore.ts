@@ -1,11 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import type { GpxProblem } from '../domain/gpx/gpxError';
+import type { GpxReadStep } from '../domain/gpx/gpxReadStep';
 import type { GpxRecording } from '../domain/gpx/gpxRecording';
 import type { Walk } from '../domain/walks/walk';
 
 export type GpxImportStep =
-  | { status: 'reading'; fileName: string; fraction: number }
-  | { status: 'rejected'; problem: GpxProblem }
+  | GpxReadStep
   | { status: 'duplicate'; recording: GpxRecording; existingWalk: Walk }
   | { status: 'saving' }
   | { status: 'saveFailed'; recording: GpxRecording }

@@ -9,10 +9,11 @@ export async function updateGrantClaim(uid: string): Promise<void> {
   await getAuth().setCustomUserClaims(uid, claimsSchema.parse(grant.data() ?? {}));
 }
 
-/** Grants access to the canonical address `email`, which needs no account yet. Null revokes it. */
+/** Grants access to the canonical `email`, which needs no account yet. A null `grantExpiresAtMs` revokes it. */
 export async function setGrant(email: string, grantExpiresAtMs: number | null): Promise<void> {
   const uid = getUid(email);
   const document = getGrantDocument(uid);
-  await (grantExpiresAtMs === null ? document.delete() : document.set({ grantExpiresAtMs }));
+  if (grantExpiresAtMs === null) await document.delete();
+  else await document.set({ grantExpiresAtMs });
   if (await hasAccount(uid)) await updateGrantClaim(uid);
 }

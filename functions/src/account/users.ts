@@ -21,6 +21,7 @@ export async function verifyCaller(auth: CallableRequest['auth']): Promise<Decod
     return await getAuth().verifyIdToken(auth.rawToken, true);
   } catch (error) {
     const isTokenInvalid = error instanceof FirebaseAuthError && INVALID_TOKEN_CODES.includes(error.code);
-    throw isTokenInvalid ? new RefusalError('signed-out') : error;
+    if (isTokenInvalid) throw new RefusalError('signed-out');
+    throw error;
   }
 }

@@ -40,7 +40,7 @@ function buildVerifier(getStatuses: (environment: Environment) => Promise<Status
 }
 
 /** Builds a verifier whose App Store holds one subscription, in one environment. */
-function buildVerifierFor({
+function buildVerifierWithState({
   environment = Environment.PRODUCTION,
   status = Status.ACTIVE,
   transaction,
@@ -103,13 +103,13 @@ test.each<[string, StoreState, object]>([
     { active: false, expiresAt: JANUARY_MS },
   ],
 ])('reports %s', async (_description, storeState, expectedPurchase) => {
-  const verifyToken = buildVerifierFor(storeState);
+  const verifyToken = buildVerifierWithState(storeState);
 
   expect(await verifyToken(signPayload(TRANSACTION))).toMatchObject(expectedPurchase);
 });
 
 test('checks a Sandbox receipt against the Sandbox API', async () => {
-  const verifyToken = buildVerifierFor({ environment: Environment.SANDBOX });
+  const verifyToken = buildVerifierWithState({ environment: Environment.SANDBOX });
 
   const purchase = await verifyToken(signPayload({ ...TRANSACTION, environment: Environment.SANDBOX }));
 
@@ -122,7 +122,7 @@ test.each([
   ['another certificate chain', createAppleSigner().signPayload(TRANSACTION)],
   ['plain text', 'receipt'],
 ])('refuses a receipt from %s', async (_description, token) => {
-  expect(await buildVerifierFor({})(token)).toBeNull();
+  expect(await buildVerifierWithState({})(token)).toBeNull();
 });
 
 test.each([401, 429, 500])(

@@ -5,7 +5,7 @@ import {
   SignedDataVerifier,
   Status,
 } from '@apple/app-store-server-library';
-import { APP_ID, type StorePurchase, type StoreVerifier } from './storeVerifier';
+import { APP_ID, type StoreSubscription, type StoreVerifier } from './storeVerifier';
 
 type Options = {
   rootCertificate: Buffer;
@@ -29,24 +29,26 @@ function createEnvironmentVerifier(environment: Environment, options: Options): 
     appAppleId,
   );
 
-  async function fetchPurchase(purchaseId: string): Promise<StorePurchase | null> {
+  async function fetchSubscription(purchaseId: string): Promise<StoreSubscription | null> {
     const { data: groups = [] } = await createApiClient(environment).getAllSubscriptionStatuses(purchaseId);
-    const latest = groups
+    const lastTransaction = groups
       .flatMap((group) => group.lastTransactions ?? [])
       .find((item) => item.originalTransactionId === purchaseId);
-    if (!latest?.signedTransactionInfo || !latest.signedRenewalInfo) return null;
+    if (!lastTransaction?.signedTransactionInfo || !lastTransaction.signedRenewalInfo) return null;
 
     const {
       productId = '',
       expiresDate = 0,
       revocationDate,
       offerDiscountType,
-    } = await decoder.verifyAndDecodeTransaction(latest.signedTransactionInfo);
-    const { gracePeriodExpiresDate = 0 } = await decoder.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo);
+    } = await decoder.verifyAndDecodeTransaction(lastTransaction.signedTransactionInfo);
+    const { gracePeriodExpiresDate = 0 } = await decoder.verifyAndDecodeRenewalInfo(
+      lastTransaction.signedRenewalInfo,
+    );
     return {
       purchaseId,
       productId,
-      active: ACTIVE_STATUSES.includes(latest.status) && revocationDate === undefined,
+      active: ACTIVE_STATUSES.includes(lastTransaction.status) && revocationDate === undefined,
       trial: offerDiscountType === OfferDiscountType.FREE_TRIAL,
       expiresAt: revocationDate ?? Math.max(expiresDate, gracePeriodExpiresDate),
     };
@@ -55,7 +57,7 @@ function createEnvironmentVerifier(environment: Environment, options: Options): 
   return async (token) => {
     // Decoding makes no request, so a failure is never an outage.
     const transaction = await decoder.verifyAndDecodeTransaction(token).catch(() => null);
-    return transaction?.originalTransactionId ? fetchPurchase(transaction.originalTransactionId) : null;
+    return transaction?.originalTransactionId ? fetchSubscription(transaction.originalTransactionId) : null;
   };
 }
 

@@ -1,6 +1,6 @@
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import * as z from 'zod/mini';
-import { APP_ID, type StorePurchase, type StoreVerifier } from './storeVerifier';
+import { APP_ID, type StoreSubscription, type StoreVerifier } from './storeVerifier';
 
 /** Play's statuses for a token that is malformed or another app's, unknown, and long expired. */
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
@@ -22,10 +22,10 @@ function isInvalidTokenError(error: unknown): boolean {
   );
 }
 
-function toStorePurchase(
+function convertSubscription(
   token: string,
   subscription: androidpublisher_v3.Schema$SubscriptionPurchaseV2,
-): StorePurchase | null {
+): StoreSubscription | null {
   const { subscriptionState, lineItems } = subscription;
   if (subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {
     throw new Error('subscriptionState is pending, so the purchase has no result yet');
@@ -34,12 +34,12 @@ function toStorePurchase(
   if (!item?.productId || !item.expiryTime) return null;
 
   const expiresAt = Date.parse(item.expiryTime);
-  const isCanceledButUnexpired =
+  const isCancelledButUnexpired =
     subscriptionState === 'SUBSCRIPTION_STATE_CANCELED' && Date.now() < expiresAt;
   return {
     purchaseId: token,
     productId: item.productId,
-    active: ACTIVE_STATES.includes(subscriptionState) || isCanceledButUnexpired,
+    active: ACTIVE_STATES.includes(subscriptionState) || isCancelledButUnexpired,
     trial: item.offerPhase?.freeTrial !== undefined,
     expiresAt,
   };
@@ -49,7 +49,7 @@ export function createGoogleVerifier(publisher: androidpublisher_v3.Androidpubli
   return async (token) => {
     try {
       const { data } = await publisher.purchases.subscriptionsv2.get({ packageName: APP_ID, token });
-      return toStorePurchase(token, data);
+      return convertSubscription(token, data);
     } catch (error) {
       if (isInvalidTokenError(error)) return null;
       throw error;

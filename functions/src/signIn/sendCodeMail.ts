@@ -35,8 +35,7 @@ export async function sendCodeMail(
       ].join('\n\n'),
     });
   } catch (error) {
-    throw permanentRecipientErrorSchema.safeParse(error).success
-      ? new RefusalError('undeliverable-email')
-      : error;
+    if (permanentRecipientErrorSchema.safeParse(error).success) throw new RefusalError('undeliverable-email');
+    throw error;
   }
 }

@@ -39,7 +39,7 @@ export function defineSignInFunctions({ secrets, getSettings }: Options) {
           await releaseSend(email, nowMs);
           throw error;
         }
-        // Stored last, so that a send that was not counted gives no attempts.
+        // Stored last: a failed send is not rate-limited, so it must not create a code that can be guessed.
         await saveCode(email, hashCode(email, code));
       },
     }),

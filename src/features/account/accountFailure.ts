@@ -1,7 +1,7 @@
 import type { RefusalReason } from '../../domain/server/callableContract';
 import { BackendRefusalError } from '../../platform/backend';
-import { AccountStorageError } from '../../services/accountService';
-import { TimeoutError } from '../../services/rejectAfterTimeout';
+import { AccountStorageError } from '../../services/account/accountService';
+import { TimeoutError } from '../../services/async/rejectAfterTimeout';
 
 export type AccountFailure = {
   message: string;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ProductId } from '../../domain/server/purchaseContract';
 import { useServices } from '../../hooks/useServices';
-import type { PurchaseOutcome } from '../../services/purchaseService';
+import type { PurchaseOutcome } from '../../services/purchases/purchaseService';
 
 /** Tracks one purchase from the payment sheet to its verification. */
 export function useCheckout() {

@@ -35,7 +35,7 @@ const WALK_ID = '6f1c2d3e-4a5b-4c6d-8e7f-9a0b1c2d3e4f';
 const [taskName, executeTask] = jest.mocked(defineTask).mock.lastCall!;
 const records = createRecordStorage(AsyncStorage, jest.fn());
 
-function toLocation({ lat, lon, altM, hAccM, vAccM, speedMps, timestampMs }: LocationFix) {
+function buildLocation({ lat, lon, altM, hAccM, vAccM, speedMps, timestampMs }: LocationFix) {
   const accuracies = { accuracy: hAccM, altitudeAccuracy: vAccM };
   return {
     timestamp: timestampMs,
@@ -44,7 +44,7 @@ function toLocation({ lat, lon, altM, hAccM, vAccM, speedMps, timestampMs }: Loc
 }
 
 async function deliverBatch(): Promise<void> {
-  const data = { locations: simulateLevelWalk(200).map(toLocation) };
+  const data = { locations: simulateLevelWalk(200).map(buildLocation) };
   await executeTask({ data, error: null, executionInfo: { eventId: '1', taskName } });
 }
 

@@ -47,15 +47,21 @@ test.each([
   expect(nativeFunctions[functionName]).toHaveBeenCalledWith(...expectedArguments);
 });
 
-test('listens for purchase changes until unsubscribed', () => {
+test('subscribes to the onPurchasesChanged event', () => {
   const listener = jest.fn();
-  const remove = jest.fn();
-  addListener.mockReturnValue({ remove });
 
-  const unsubscribe = nativeBilling.subscribe(listener);
-  unsubscribe();
+  nativeBilling.subscribe(listener);
 
   expect(addListener).toHaveBeenCalledWith('onPurchasesChanged', listener);
+});
+
+test('removes the native listener when unsubscribed', () => {
+  const remove = jest.fn();
+  addListener.mockReturnValue({ remove });
+  const unsubscribe = nativeBilling.subscribe(jest.fn());
+
+  unsubscribe();
+
   expect(remove).toHaveBeenCalledTimes(1);
 });
 

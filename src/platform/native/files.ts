@@ -2,12 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from '../files';
+import { removeIfPresent } from './removeIfPresent';
 
 const getExportDirectory = () => new Directory(Paths.cache, 'shared');
-
-function removeDirectory(directory: Directory): void {
-  if (directory.exists) directory.delete();
-}
 
 /**
  * Returns an empty file in the cache, after deleting the previous one of its `kind`. A file cannot be deleted
@@ -15,7 +12,7 @@ function removeDirectory(directory: Directory): void {
  */
 function createTemporaryFile(kind: 'text' | 'export', name: string): File {
   const directory = new Directory(getExportDirectory(), kind);
-  removeDirectory(directory);
+  removeIfPresent(directory);
   const file = new File(directory, name);
   file.create({ intermediates: true });
   return file;
@@ -66,5 +63,5 @@ export const nativeFiles: Files = {
     };
   },
 
-  removeExportFile: async () => removeDirectory(getExportDirectory()),
+  removeExportFile: async () => removeIfPresent(getExportDirectory()),
 };

@@ -1,10 +1,6 @@
 import { reverseGeocodeAsync } from 'expo-location';
 import type { Geocoder } from '../geocoder';
-
-/** Only iOS has this code. Its message mentions a rate limit, but it stands for CLError.network. */
-function isNetworkError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_GEOCODING_NETWORK';
-}
+import { hasErrorCode } from './hasErrorCode';
 
 export const nativeGeocoder: Geocoder = {
   async findPostcode({ lat, lon }) {
@@ -14,7 +10,8 @@ export const nativeGeocoder: Geocoder = {
       if (!address?.postalCode) return { status: 'notFound' };
       return { status: 'found', postcode: address.postalCode, locality: address.city ?? address.subregion };
     } catch (error) {
-      if (isNetworkError(error)) return { status: 'offline' };
+      // Only iOS has this code. Its message mentions a rate limit, but it stands for CLError.network.
+      if (hasErrorCode(error, 'ERR_GEOCODING_NETWORK')) return { status: 'offline' };
       throw error;
     }
   },

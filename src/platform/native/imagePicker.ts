@@ -10,6 +10,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import type { ImagePicker, PickedImage } from '../imagePicker';
+import { hasErrorCode } from './hasErrorCode';
 
 const CAMERA_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 0.7 };
 
@@ -43,9 +44,7 @@ async function takePhoto(): Promise<PickedImage[] | 'denied'> {
     return convertResult(await launchCameraAsync(CAMERA_OPTIONS));
   } catch (error) {
     // Before Android 10, the launch also asks for storage access.
-    if (error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS') {
-      return 'denied';
-    }
+    if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return 'denied';
     throw error;
   }
 }

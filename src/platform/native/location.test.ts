@@ -51,7 +51,9 @@ async function receiveFromWatch(location: Location.LocationObject): Promise<Loca
   return listener.mock.lastCall[0];
 }
 
-beforeEach(() => void setOs('android'));
+beforeEach(() => {
+  setOs('android');
+});
 
 describe('fixes', () => {
   test.each([
@@ -115,7 +117,8 @@ describe('the foreground watch', () => {
     const remove = jest.fn();
     library.watchPositionAsync.mockResolvedValueOnce({ remove });
 
-    nativeLocation.watchPosition(jest.fn())();
+    const unsubscribe = nativeLocation.watchPosition(jest.fn());
+    unsubscribe();
     await jest.runAllTimersAsync();
 
     expect(remove).toHaveBeenCalledTimes(1);
@@ -123,7 +126,7 @@ describe('the foreground watch', () => {
 });
 
 describe('background updates', () => {
-  test('use the options that keep fixes coming at a rest stop and in a pocket', async () => {
+  test('start with the options that deliver fixes while the phone is stationary or locked', async () => {
     nativeLocation.defineBackgroundTask(jest.fn());
 
     await nativeLocation.startBackgroundUpdates();

@@ -1,15 +1,11 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
-import { getGeoidHeightM } from '../../domain/geo/geoid';
-import type { LocationFix } from '../../domain/track/locationFix';
 import type { LocationAccess, LocationProvider } from '../location';
+import { convertLocation } from './convertLocation';
 
 /** The system stores this name with the running task, so it must not change between releases. */
 const TASK_NAME = 'fellmark-walk-recording';
-
-/** Replaces a missing horizontal accuracy with a value that no screen or filter trusts. */
-const UNKNOWN_ACCURACY_M = 9999;
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.Highest,
@@ -33,29 +29,6 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
     notificationBody: 'Your route stays on this phone.',
   },
 };
-
-type AltitudeDatum = 'ellipsoid' | 'seaLevel';
-
-/** Both systems report a missing accuracy as zero or a negative number. */
-const readAccuracy = (accuracyM: number | null) => (accuracyM !== null && accuracyM > 0 ? accuracyM : null);
-
-function convertLocation({ coords, timestamp }: Location.LocationObject, datum: AltitudeDatum): LocationFix {
-  const { altitude, altitudeAccuracy, speed } = coords;
-  const coordinate = { lat: coords.latitude, lon: coords.longitude };
-  const vAccM = readAccuracy(altitudeAccuracy);
-  // Android reports a missing altitude as 0, and some receivers give an altitude with no accuracy.
-  const hasAltitude = altitude !== null && (Platform.OS === 'android' ? altitude !== 0 : vAccM !== null);
-  const datumOffsetM = datum === 'ellipsoid' ? getGeoidHeightM(coordinate) : 0;
-  return {
-    ...coordinate,
-    timestampMs: Math.round(timestamp),
-    hAccM: readAccuracy(coords.accuracy) ?? UNKNOWN_ACCURACY_M,
-    vAccM,
-    altM: hasAltitude ? altitude - datumOffsetM : null,
-    // Android's missing speed is 0, like standing still; the track engine checks it against the positions.
-    speedMps: speed !== null && speed >= 0 ? speed : null,
-  };
-}
 
 async function getAccess(): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
@@ -86,8 +59,11 @@ export const nativeLocation: LocationProvider = {
   watchPosition(listener) {
     // iOS reports height above sea level here, but ellipsoid height to the background task.
     const datum = Platform.OS === 'ios' ? 'seaLevel' : 'ellipsoid';
-    const reportLocation = (location: Location.LocationObject | null) =>
-      location && listener(convertLocation(location, datum));
+
+    function reportLocation(location: Location.LocationObject | null): void {
+      if (location) listener(convertLocation(location, datum));
+    }
+
     // Both calls reject when access was withdrawn, which getAccess reports.
     Location.getLastKnownPositionAsync().then(reportLocation, () => null);
     const pendingSubscription = Location.watchPositionAsync(WATCH_OPTIONS, reportLocation).catch(() => null);
@@ -97,15 +73,16 @@ export const nativeLocation: LocationProvider = {
   defineBackgroundTask(handleFixes) {
     // iOS also calls the task with an error and no locations, whenever it has no position yet.
     defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
-      if (data?.locations)
-        await handleFixes(data.locations.map((location) => convertLocation(location, 'ellipsoid')));
+      if (!data?.locations) return;
+      await handleFixes(data.locations.map((location) => convertLocation(location, 'ellipsoid')));
     });
   },
 
   startBackgroundUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),
 
   async stopBackgroundUpdates() {
-    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))
+    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }
   },
 };

@@ -24,7 +24,6 @@ function emitMeasurement(sensor: typeof Accelerometer | typeof Magnetometer, vec
 }
 
 beforeEach(() => {
-  removeSubscription.mockClear();
   jest.mocked(Accelerometer.addListener).mockReturnValue({ remove: removeSubscription });
   jest.mocked(Magnetometer.addListener).mockReturnValue({ remove: removeSubscription });
 });

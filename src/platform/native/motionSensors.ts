@@ -7,7 +7,7 @@ import type { MotionSensors } from '../motionSensors';
 const SAMPLE_INTERVAL_MS = 50;
 
 /** At rest Android reports the reaction to gravity, which points up, and iOS reports gravity itself. */
-function toUpVector({ x, y, z }: Vector3): Vector3 {
+function getUpVector({ x, y, z }: Vector3): Vector3 {
   return Platform.OS === 'ios' ? { x: -x, y: -y, z: -z } : { x, y, z };
 }
 
@@ -22,7 +22,7 @@ export const nativeMotionSensors: MotionSensors = {
     Magnetometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
     const subscriptions = [
       Accelerometer.addListener((acceleration) => {
-        upVector = toUpVector(acceleration);
+        upVector = getUpVector(acceleration);
       }),
       Magnetometer.addListener(({ x, y, z }) => {
         if (upVector) listener({ magneticField: { x, y, z }, upVector });

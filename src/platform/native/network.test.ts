@@ -12,3 +12,9 @@ test.each([
 
   expect(await nativeNetwork.isOnline()).toBe(expected);
 });
+
+test('reports online when the state cannot be read', async () => {
+  jest.mocked(getNetworkStateAsync).mockRejectedValue(new Error('Simulated failure'));
+
+  expect(await nativeNetwork.isOnline()).toBe(true);
+});

@@ -3,7 +3,12 @@ import type { Network } from '../network';
 
 export const nativeNetwork: Network = {
   async isOnline() {
-    const { isConnected, isInternetReachable } = await getNetworkStateAsync();
-    return isConnected === true && isInternetReachable !== false;
+    try {
+      const { isConnected, isInternetReachable } = await getNetworkStateAsync();
+      return isConnected === true && isInternetReachable !== false;
+    } catch {
+      // A failed check does not show that the phone is offline.
+      return true;
+    }
   },
 };

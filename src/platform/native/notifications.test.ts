@@ -32,7 +32,7 @@ const RESPONSE = {
   notification: { request: { identifier: 'id-1' } },
 } as ExpoNotifications.NotificationResponse;
 
-function createOn(os: 'android' | 'ios') {
+function createAdapter(os: 'android' | 'ios') {
   jest.replaceProperty(Platform, 'OS', os);
   return createNativeNotifications();
 }
@@ -48,7 +48,7 @@ test.each([
     { type: 'timeInterval', seconds: 600, repeats: true },
   ],
 ] as const)('schedules %j with a sound, and the channel on its trigger', async (trigger, expectedTrigger) => {
-  await createOn('android').scheduleNotification({ ...NOTIFICATION, trigger });
+  await createAdapter('android').scheduleNotification({ ...NOTIFICATION, trigger });
 
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'id-1',
@@ -61,13 +61,13 @@ test.each([
   ['android', [['drink', { name: 'Drink reminders', importance: library.AndroidImportance.HIGH }]]],
   ['ios', []],
 ] as const)('creates the channels that %s needs', async (os, expectedCalls) => {
-  await createOn(os).scheduleNotification(NOTIFICATION);
+  await createAdapter(os).scheduleNotification(NOTIFICATION);
 
   expect(library.setNotificationChannelAsync.mock.calls).toMatchObject(expectedCalls);
 });
 
 test('shows notifications in the foreground', async () => {
-  createOn('ios');
+  createAdapter('ios');
   const handler = library.setNotificationHandler.mock.calls[0]![0]!;
 
   expect(await handler.handleNotification(RESPONSE.notification)).toMatchObject({
@@ -77,19 +77,19 @@ test('shows notifications in the foreground', async () => {
 });
 
 test('cancels both the scheduled and the delivered notification', async () => {
-  await createOn('ios').cancelNotification('id-1');
+  await createAdapter('ios').cancelNotification('id-1');
 
   expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith('id-1');
   expect(library.dismissNotificationAsync).toHaveBeenCalledWith('id-1');
 });
 
 test('lists the scheduled identifiers', async () => {
-  expect(await createOn('ios').listScheduledIds()).toEqual(['drink']);
+  expect(await createAdapter('ios').listScheduledIds()).toEqual(['drink']);
 });
 
 test('reports a tap while the app runs', () => {
   const listener = jest.fn();
-  createOn('ios').subscribeToTaps(listener);
+  createAdapter('ios').subscribeToTaps(listener);
 
   library.addNotificationResponseReceivedListener.mock.calls[0]![0](RESPONSE);
 
@@ -100,7 +100,7 @@ test('reports and clears the tap that launched the app', () => {
   const listener = jest.fn();
   library.getLastNotificationResponse.mockReturnValueOnce(RESPONSE);
 
-  createOn('ios').subscribeToTaps(listener);
+  createAdapter('ios').subscribeToTaps(listener);
 
   expect(listener.mock.calls).toEqual([['id-1']]);
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
@@ -110,5 +110,5 @@ test.each([
   ['android', false],
   ['ios', true],
 ] as const)('with no exact-alarm permission, %s can schedule exactly: %s', async (os, expected) => {
-  expect(await createOn(os).canScheduleExactAlarms()).toBe(expected);
+  expect(await createAdapter(os).canScheduleExactAlarms()).toBe(expected);
 });

@@ -1,15 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { PhotoFiles } from '../photoFiles';
+import { removeIfPresent } from './removeIfPresent';
 
 type BackupExclusion = { excludeFromBackup(fileUri: string): Promise<void> };
 
 const getRootDirectory = () => new Directory(Paths.document, 'photos');
 const getFile = (path: string) => new File(getRootDirectory(), path);
-
-function removeIfPresent(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
 
 export function createNativePhotoFiles(deviceSupport: BackupExclusion): PhotoFiles {
   async function prepareDestination(path: string): Promise<File> {

@@ -1,7 +1,8 @@
+import { waitForDelay } from '../async/waitForDelay';
 import type { TaskOptions } from '../runTaskAsync';
 
 /**
- * Processes `items` in turn, letting the screen draw before each. Each item reports its own progress in
+ * Processes `items` in turn, yielding to the event loop before each. Each item reports its own progress in
  * [0, 1], which counts for an equal share of the whole. Rejects once `signal` is aborted.
  */
 export async function forEachWithProgress<Item>(
@@ -11,7 +12,7 @@ export async function forEachWithProgress<Item>(
 ): Promise<void> {
   for (const [index, item] of items.entries()) {
     onProgress(index / items.length);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForDelay(0);
     if (signal.aborted) throw new Error(`signal was aborted before item ${index} of ${items.length}`);
     await processItem(item, {
       signal,

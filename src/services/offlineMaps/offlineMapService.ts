@@ -15,25 +15,26 @@ type SaveOutcome = 'saved' | 'cancelled' | DownloadFailure;
 
 /** Keeps the saved map areas. Downloads belong to the service, so they outlive the screen that starts them. */
 export function createOfflineMapService({ platform }: { platform: Platform }) {
+  const { clock, cryptography, network, offlineMaps } = platform;
   const store = createOfflineMapStore();
   const loadMutex = new Mutex();
 
-  // A failed check does not show that the phone is offline.
-  const isOnline = () => platform.network.isOnline().catch(() => true);
   const isDownloading = (mapId: string) => store.getState().downloads.some(({ id }) => id === mapId);
 
   function getTileStore(): OfflineMaps {
-    if (!platform.offlineMaps) throw new Error('platform.offlineMaps is null: the build has no map token');
-    return platform.offlineMaps;
+    if (!offlineMaps) throw new Error('platform.offlineMaps is null: the build has no map token');
+    return offlineMaps;
   }
 
   function setFailure(planId: string, failure: DownloadFailure | undefined): void {
     store.setState(({ failures }) => ({ failures: { ...failures, [planId]: failure } }));
   }
 
-  function updateDownload(updated: ActiveDownload): void {
+  function updateDownload(updatedDownload: ActiveDownload): void {
     store.setState(({ downloads }) => ({
-      downloads: downloads.map((download) => (download.id === updated.id ? updated : download)),
+      downloads: downloads.map((download) =>
+        download.id === updatedDownload.id ? updatedDownload : download,
+      ),
     }));
   }
 
@@ -58,19 +59,19 @@ export function createOfflineMapService({ platform }: { platform: Platform }) {
   }
 
   async function downloadMap(details: MapDetails): Promise<SaveOutcome> {
-    if (!(await isOnline())) return 'offline';
+    if (!(await network.isOnline())) return 'offline';
     try {
       const finalProgress = await pollDownload(await getTileStore().startDownload(details), {
         isCancelled: () => !isDownloading(details.id),
         onProgress: async (progress) =>
-          updateDownload({ ...details, ...progress, isOnline: await isOnline() }),
+          updateDownload({ ...details, ...progress, isOnline: await network.isOnline() }),
       });
       if (!finalProgress) return 'cancelled';
       await replacePlanMaps({ ...details, ...finalProgress });
       return 'saved';
     } catch {
       if (!isDownloading(details.id)) return 'cancelled';
-      return (await isOnline()) ? 'failed' : 'offline';
+      return (await network.isOnline()) ? 'failed' : 'offline';
     }
   }
 
@@ -100,11 +101,7 @@ export function createOfflineMapService({ platform }: { platform: Platform }) {
       const { downloads } = store.getState();
       if (downloads.some(({ planId }) => planId === request.planId)) return 'cancelled';
 
-      const details = {
-        ...request,
-        id: platform.cryptography.createUuid(),
-        savedAtMs: platform.clock.getNowMs(),
-      };
+      const details = { ...request, id: cryptography.createUuid(), savedAtMs: clock.getNowMs() };
       store.setState({ downloads: [...downloads, { ...details, ...INITIAL_PROGRESS, isOnline: true }] });
       setFailure(request.planId, undefined);
 

@@ -1,6 +1,7 @@
 import type { DownloadProgress } from '../../domain/offlineMaps/savedMap';
 import type { MapDownload } from '../../platform/offlineMaps';
-import { TimeoutError } from '../rejectAfterTimeout';
+import { TimeoutError } from '../async/rejectAfterTimeout';
+import { waitForDelay } from '../async/waitForDelay';
 
 export const POLL_INTERVAL_MS = 500;
 /** Progress can move a whole tile pack at a time, which takes minutes on a weak signal. */
@@ -18,7 +19,7 @@ export async function pollDownload(
   let stalledMs = 0;
 
   while (stalledMs < STALL_TIMEOUT_MS) {
-    await new Promise<void>((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForDelay(POLL_INTERVAL_MS);
     if (isCancelled()) return null;
     const progress = await download.getProgress();
     if (progress.isComplete) return progress;

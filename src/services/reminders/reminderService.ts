@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { isPlanOpen } from '../../domain/plans/planStatus';
+import { subscribeToActivation } from '../../platform/appLifecycle';
 import type { LocalNotification } from '../../platform/notifications';
 import type { Platform } from '../../platform/platform';
 import { createReminderStore, type ReminderProblem } from '../../store/reminderStore';
@@ -50,7 +51,7 @@ export function createReminderService({ platform, entitlement, plans, recording,
     return id === DRINK_REMINDER_ID && recording.store.getState().status === 'ready';
   }
 
-  async function cancelOrphans(expectedReminders: LocalNotification[]): Promise<void> {
+  async function cancelObsoleteReminders(expectedReminders: LocalNotification[]): Promise<void> {
     const knownIds = new Set([...(await notifications.listScheduledIds()), ...scheduledTriggers.keys()]);
     for (const id of knownIds) {
       if (!isSourceLoaded(id) || expectedReminders.some((reminder) => reminder.id === id)) continue;
@@ -78,12 +79,12 @@ export function createReminderService({ platform, entitlement, plans, recording,
     if (problem !== store.getState().problem) scheduledTriggers.clear();
 
     const expectedReminders = problem === 'noPermission' ? [] : listExpectedReminders();
-    await cancelOrphans(expectedReminders);
+    await cancelObsoleteReminders(expectedReminders);
     for (const reminder of expectedReminders) await scheduleIfChanged(reminder);
     return problem;
   }
 
-  function reconcileReminders(): Promise<void> {
+  function synchronizeReminders(): Promise<void> {
     return mutex.runExclusive(async () => {
       store.setState({ problem: await updateSchedule().catch(() => 'schedulingFailed' as const) });
     });
@@ -91,8 +92,9 @@ export function createReminderService({ platform, entitlement, plans, recording,
 
   /** Shows the system prompt if it is still allowed, and resolves to whether permission is granted. */
   async function requestPermission(): Promise<boolean> {
+    // A prompt that fails counts as a refusal, which leads the walker to the system settings.
     const isGranted = await push.requestPermission().catch(() => false);
-    await reconcileReminders();
+    await synchronizeReminders();
     return isGranted;
   }
 
@@ -100,28 +102,29 @@ export function createReminderService({ platform, entitlement, plans, recording,
     store,
     requestPermission,
 
-    /** Reconciles now, which cancels orphans, and after every change that a reminder depends on. */
-    startReconciliation(): Promise<void> {
-      const handleChange = () => void reconcileReminders();
-      plans.store.subscribe((state, previous) => state.plans !== previous.plans && handleChange());
-      recording.store.subscribe(
-        (state, previous) =>
-          state.recording?.walk.status !== previous.recording?.walk.status && handleChange(),
-      );
-      entitlement.store.subscribe(
-        (state, previous) => state.isSubscriber !== previous.isSubscriber && handleChange(),
-      );
-      settings.store.subscribe(handleChange);
-      lifecycle.subscribe((state) => state === 'active' && handleChange());
-      return reconcileReminders();
+    /** Synchronizes now, and after every change that a reminder depends on. */
+    startMonitoring(): Promise<void> {
+      const requestSynchronization = () => void synchronizeReminders();
+      plans.store.subscribe((state, previous) => {
+        if (state.plans !== previous.plans) requestSynchronization();
+      });
+      recording.store.subscribe((state, previous) => {
+        if (state.recording?.walk.status !== previous.recording?.walk.status) requestSynchronization();
+      });
+      entitlement.store.subscribe((state, previous) => {
+        if (state.isSubscriber !== previous.isSubscriber) requestSynchronization();
+      });
+      settings.store.subscribe(requestSynchronization);
+      subscribeToActivation(lifecycle, requestSynchronization);
+      return synchronizeReminders();
     },
 
-    /** Takes the next step for the current problem. Returning from the system's settings reconciles again. */
+    /** Takes the next step for the current problem. Returning from the system's settings synchronizes again. */
     async resolveProblem(): Promise<void> {
       const { problem } = store.getState();
       if (problem === 'inexactAlarms') await notifications.openExactAlarmSettings();
       if (problem === 'noPermission' && !(await requestPermission())) await links.openAppSettings();
-      await reconcileReminders();
+      await synchronizeReminders();
     },
   };
 }

@@ -1,7 +1,7 @@
 import { readGpxRoutes } from '../../domain/routes/readGpxRoutes';
 import type { Platform } from '../../platform/platform';
 import { createRouteImportStore } from '../../store/routeImportStore';
-import { createGpxPicker } from '../gpxPicker';
+import { createGpxPicker } from '../gpx/gpxPicker';
 
 /** Reads routes from a GPX file. It outlives the editor, which the PIN lock can unmount behind the picker. */
 export function createRouteImportService({ platform }: { platform: Platform }) {
@@ -14,7 +14,7 @@ export function createRouteImportService({ platform }: { platform: Platform }) {
 
     /** Asks for a file and reads its routes. Progress and the outcome go to `step`. */
     async importRoutes(): Promise<void> {
-      const routes = await picker.pickAndRead(readGpxRoutes);
+      const routes = await picker.pickAndParseFile(readGpxRoutes);
       if (routes) store.setState({ step: { status: 'choosing', routes } });
     },
 

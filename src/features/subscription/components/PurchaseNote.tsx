@@ -1,6 +1,6 @@
 import { AppText, Notice } from '../../../components/ui';
 import { useAppStoreName } from '../../../hooks/useAppStoreName';
-import type { PurchaseOutcome } from '../../../services/purchaseService';
+import type { PurchaseOutcome } from '../../../services/purchases/purchaseService';
 
 /** Explains an attempt that ended without a subscription; otherwise lists what stays free. */
 export function PurchaseNote({ outcome }: { outcome: PurchaseOutcome | null }) {

@@ -1,8 +1,8 @@
 import type { LineLayerStyle } from '@rnmapbox/maps';
 import { memo } from 'react';
 import type { MapLine, MapViewProps } from '../../maps';
-import type { Mapbox } from './loadMapbox';
-import { toPosition } from './toPosition';
+import { convertCoordinate } from './convertCoordinate';
+import type { Mapbox } from './createMapboxLoader';
 
 const CASING_WIDTH = 1.5;
 
@@ -22,7 +22,7 @@ function buildFeature({ paths, ...stroke }: MapLine, sortKey: number): GeoJSON.F
   return {
     type: 'Feature',
     properties: { ...stroke, sortKey },
-    geometry: { type: 'MultiLineString', coordinates: paths.map((path) => path.map(toPosition)) },
+    geometry: { type: 'MultiLineString', coordinates: paths.map((path) => path.map(convertCoordinate)) },
   };
 }
 

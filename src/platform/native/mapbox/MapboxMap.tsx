@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { MapCamera, MapViewProps } from '../../maps';
 import { buildCameraStop } from './buildCameraStop';
-import type { Mapbox } from './loadMapbox';
+import { convertCoordinate } from './convertCoordinate';
+import type { Mapbox } from './createMapboxLoader';
+import { getStyleUrl } from './getStyleUrl';
 import { MapboxLines } from './MapboxLines';
-import { getStyleUrl } from './mapStyle';
-import { toPosition } from './toPosition';
 
 const GREAT_BRITAIN_CAMERA: MapCamera = { type: 'fit', bounds: { south: 50, west: -7, north: 59, east: 2 } };
 const CAMERA_ANIMATION_MS = 500;
@@ -46,10 +46,12 @@ export function MapboxMap(props: MapViewProps & { mapbox: Mapbox }) {
       scaleBarUnits={distanceUnit === 'km' ? 'metric' : 'imperial'}
       // onMapLoadingError is ignored: it also fires for one missing tile of a map that is usable.
       onDidFinishLoadingStyle={() => onStyleLoadedChange(true)}
-      onCameraChanged={({ gestures }) => gestures.isGestureActive && onGesture()}
+      onCameraChanged={({ gestures }) => {
+        if (gestures.isGestureActive) onGesture();
+      }}
       onPress={reportPress}
     >
-      {/* The camera follows our own fixes: followUserLocation would start a second location client. */}
+      {/* The camera follows the app's own fixes: followUserLocation would start a second location client. */}
       <Camera
         {...(camera && buildCameraStop(camera, insets))}
         defaultSettings={initialCameraStop}
@@ -58,7 +60,7 @@ export function MapboxMap(props: MapViewProps & { mapbox: Mapbox }) {
       />
       <MapboxLines mapbox={mapbox} lines={lines} casingColor={casingColor} />
       {markers.map(({ id, coordinate, view }) => (
-        <MarkerView key={id} coordinate={toPosition(coordinate)} allowOverlap pointerEvents="none">
+        <MarkerView key={id} coordinate={convertCoordinate(coordinate)} allowOverlap pointerEvents="none">
           {view}
         </MarkerView>
       ))}

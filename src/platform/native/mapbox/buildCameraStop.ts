@@ -2,7 +2,7 @@ import type { CameraStop } from '@rnmapbox/maps';
 import { type Bounds, getBoundsCenter } from '../../../domain/drawing/bounds';
 import { getDistanceM } from '../../../domain/geo/distance';
 import { MAP_MARGINS, type MapCamera, type MapInsets } from '../../maps';
-import { toPosition } from './toPosition';
+import { convertCoordinate } from './convertCoordinate';
 
 /** Shows about a kilometre across a phone in Britain, with contours and paths. */
 const WALKING_ZOOM_LEVEL = 14;
@@ -24,5 +24,5 @@ export function buildCameraStop(camera: MapCamera, insets: MapInsets): CameraSto
     return { bounds: { ne: [east, north], sw: [west, south] }, padding };
   }
   const center = camera.type === 'fit' ? getBoundsCenter(camera.bounds) : camera.center;
-  return { centerCoordinate: toPosition(center), zoomLevel: WALKING_ZOOM_LEVEL, padding };
+  return { centerCoordinate: convertCoordinate(center), zoomLevel: WALKING_ZOOM_LEVEL, padding };
 }

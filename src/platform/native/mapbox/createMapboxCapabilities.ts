@@ -1,7 +1,7 @@
 import type { AppLifecycle } from '../../appLifecycle';
+import { createMapboxLoader } from './createMapboxLoader';
 import { createMapboxMaps } from './createMapboxMaps';
 import { createMapboxOfflineMaps } from './createMapboxOfflineMaps';
-import { createMapboxLoader } from './loadMapbox';
 
 /** Both capabilities are null without `accessToken`. The library is loaded once, when either is first used. */
 export function createMapboxCapabilities(accessToken: string | undefined, lifecycle: AppLifecycle) {

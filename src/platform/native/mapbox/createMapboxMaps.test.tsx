@@ -4,7 +4,7 @@ import { NativeModules, Platform, Text } from 'react-native';
 import { createFakeAppLifecycle } from '../../../../test/fakes/fakeAppLifecycle';
 import type { MapViewProps } from '../../maps';
 import { createMapboxCapabilities } from './createMapboxCapabilities';
-import type { Mapbox } from './loadMapbox';
+import type { Mapbox } from './createMapboxLoader';
 
 // The library's own JavaScript runs, on its published mocks of the native modules.
 const { LineLayer, MarkerView, ShapeSource } = jest.requireActual<Mapbox>('@rnmapbox/maps');

@@ -2,7 +2,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
 import type { AppLifecycle } from '../../appLifecycle';
 import type { Maps, MapViewProps } from '../../maps';
-import type { Mapbox, MapboxLoader } from './loadMapbox';
+import type { Mapbox, MapboxLoader } from './createMapboxLoader';
 import { MapboxMap } from './MapboxMap';
 
 /** The library is not loaded until a map is mounted. */

@@ -1,8 +1,8 @@
 import '@rnmapbox/maps/setup-jest';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import type { MapDetails } from '../../../domain/offlineMaps/savedMap';
+import { createMapboxLoader } from './createMapboxLoader';
 import { createMapboxOfflineMaps } from './createMapboxOfflineMaps';
-import { createMapboxLoader } from './loadMapbox';
 
 // The library's own JavaScript runs. The payloads are those of RNMBXOfflineModule.swift and .kt.
 const { RNMBXModule, RNMBXOfflineModule } = NativeModules;

@@ -7,8 +7,8 @@ import {
   type SavedMap,
 } from '../../../domain/offlineMaps/savedMap';
 import type { MapDownload, OfflineMaps } from '../../offlineMaps';
-import type { Mapbox, MapboxLoader } from './loadMapbox';
-import { getStyleUrl } from './mapStyle';
+import type { Mapbox, MapboxLoader } from './createMapboxLoader';
+import { getStyleUrl } from './getStyleUrl';
 
 type OfflinePack = Awaited<ReturnType<Mapbox['offlineManager']['getPacks']>>[number];
 type PackStatus = Awaited<ReturnType<OfflinePack['status']>>;
@@ -57,8 +57,12 @@ async function startPackDownload(mapbox: Mapbox, details: MapDetails): Promise<M
       // One string passes through both platforms' metadata conversions unchanged.
       metadata: { details: JSON.stringify(details) },
     },
-    (_pack, status) => (eventProgress = convertStatus(status)),
-    (_pack, error) => (errorMessage = error.message),
+    (_pack, status) => {
+      eventProgress = convertStatus(status);
+    },
+    (_pack, error) => {
+      errorMessage = error.message;
+    },
   );
   const pack = await mapbox.offlineManager.getPack(details.id);
 

@@ -1,17 +1,18 @@
-import { findDuplicateWalk } from '../domain/gpx/findDuplicateWalk';
-import { getGpxFileName } from '../domain/gpx/gpxFileName';
-import { type GpxRecording, readGpxRecording } from '../domain/gpx/gpxRecording';
-import { writeGpx } from '../domain/gpx/writeGpx';
-import type { Walk } from '../domain/walks/walk';
-import type { Platform } from '../platform/platform';
-import { createGpxImportStore, type GpxImportStep } from '../store/gpxImportStore';
+import { findDuplicateWalk } from '../../domain/gpx/findDuplicateWalk';
+import { getGpxFileName } from '../../domain/gpx/gpxFileName';
+import { type GpxRecording, readGpxRecording } from '../../domain/gpx/gpxRecording';
+import { writeGpx } from '../../domain/gpx/writeGpx';
+import type { Walk } from '../../domain/walks/walk';
+import type { Platform } from '../../platform/platform';
+import { createGpxImportStore, type GpxImportStep } from '../../store/gpxImportStore';
+import type { WalkService } from '../walkService';
 import { createGpxPicker } from './gpxPicker';
-import type { WalkService } from './walkService';
 
 type Dependencies = { platform: Platform; walks: WalkService };
 
 const GPX_MIME_TYPE = 'application/gpx+xml';
 
+/** Imports and exports finished walks as GPX files. */
 export function createGpxService({ platform, walks }: Dependencies) {
   const store = createGpxImportStore();
   const setStep = (step: GpxImportStep | null) => store.setState({ step });
@@ -23,7 +24,10 @@ export function createGpxService({ platform, walks }: Dependencies) {
     setStep({ status: 'saving' });
     try {
       const existingWalk = findDuplicateWalk(await walks.listWalks(), recording.walk);
-      if (existingWalk && !allowsDuplicate) return setStep({ status: 'duplicate', recording, existingWalk });
+      if (existingWalk && !allowsDuplicate) {
+        setStep({ status: 'duplicate', recording, existingWalk });
+        return;
+      }
       await walks.addWalk(recording.walk, recording);
       setStep({ status: 'saved', walk: recording.walk });
     } catch {
@@ -38,7 +42,7 @@ export function createGpxService({ platform, walks }: Dependencies) {
 
     /** Asks for a file and adds its recording to the history. Progress and the outcome go to `step`. */
     async importWalk(): Promise<void> {
-      const recording = await picker.pickAndRead((xml) =>
+      const recording = await picker.pickAndParseFile((xml) =>
         readGpxRecording(xml, () => platform.cryptography.createUuid()),
       );
       if (recording) await saveRecording(recording);

@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { createFakePlatform, type FakePlatform } from '../../test/fakes/createFakePlatform';
-import { launchServices } from '../../test/support/launchServices';
-import { TEST_START_MS } from '../../test/support/testTime';
-import type { Services } from './createServices';
+import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { launchServices } from '../../../test/support/launchServices';
+import { TEST_START_MS } from '../../../test/support/testTime';
+import type { Services } from '../createServices';
 
 const MONTHLY = 'fellmark_plus_monthly';
 

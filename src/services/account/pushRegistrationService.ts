@@ -1,15 +1,15 @@
 import { Mutex } from 'async-mutex';
-import { BACKEND_TIMEOUT_MS, isSignedOutRefusal } from '../platform/backend';
-import type { Platform } from '../platform/platform';
+import { isSignedOutRefusal } from '../../platform/backend';
+import type { Platform } from '../../platform/platform';
 import {
   readDeviceRegistration,
   removeDeviceRegistration,
   writeDeviceRegistration,
-} from '../storage/accountStorage';
-import type { RecordStorage } from '../storage/recordStorage';
-import { createPushRegistrationStore, type PushRegistrationStatus } from '../store/pushRegistrationStore';
-import { rejectAfterTimeout } from './rejectAfterTimeout';
-import type { SettingsService } from './settingsService';
+} from '../../storage/accountStorage';
+import type { RecordStorage } from '../../storage/recordStorage';
+import { createPushRegistrationStore, type PushRegistrationStatus } from '../../store/pushRegistrationStore';
+import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
+import type { SettingsService } from '../settingsService';
 
 type Dependencies = {
   platform: Platform;
@@ -27,10 +27,7 @@ export function createPushRegistrationService({ platform, records, settings, isS
     const registration = await readDeviceRegistration(records);
     if (!registration) return;
     try {
-      await rejectAfterTimeout(
-        platform.backend.unregisterDevice(registration.device.token),
-        BACKEND_TIMEOUT_MS,
-      );
+      await rejectAfterTimeout(platform.backend.unregisterDevice(registration.device.token));
     } catch (error) {
       // Without a session no retry can succeed.
       if (!isSignedOutRefusal(error)) throw error;
@@ -40,7 +37,7 @@ export function createPushRegistrationService({ platform, records, settings, isS
 
   async function registerDevice(): Promise<void> {
     const { model, appVersion } = platform.device;
-    const token = await rejectAfterTimeout(platform.push.getToken(), BACKEND_TIMEOUT_MS);
+    const token = await rejectAfterTimeout(platform.push.getToken());
     const previous = await readDeviceRegistration(records);
     if (previous?.device.token !== token) await unregisterDevice();
     else if (previous.isConfirmed && previous.device.appVersion === appVersion) return;
@@ -48,7 +45,7 @@ export function createPushRegistrationService({ platform, records, settings, isS
     const device = { token, model, appVersion };
     // Stored first: a request that times out can still reach the server, and must then be undone.
     await writeDeviceRegistration(records, { device, isConfirmed: false });
-    await rejectAfterTimeout(platform.backend.registerDevice(device), BACKEND_TIMEOUT_MS);
+    await rejectAfterTimeout(platform.backend.registerDevice(device));
     await writeDeviceRegistration(records, { device, isConfirmed: true });
   }
 

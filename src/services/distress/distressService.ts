@@ -1,9 +1,9 @@
-import type { FlashFrame } from '../domain/distress/flashPattern';
-import { type LightSource, SIGNAL_MODES, type SignalMode } from '../domain/distress/signalMode';
-import { type LifecycleState, waitUntilActive } from '../platform/appLifecycle';
-import type { Platform } from '../platform/platform';
-import type { Unsubscribe } from '../platform/unsubscribe';
-import { createDistressStore } from '../store/distressStore';
+import type { FlashFrame } from '../../domain/distress/flashPattern';
+import { type LightSource, SIGNAL_MODES, type SignalMode } from '../../domain/distress/signalMode';
+import { type LifecycleState, waitUntilActive } from '../../platform/appLifecycle';
+import type { Platform } from '../../platform/platform';
+import type { Unsubscribe } from '../../platform/unsubscribe';
+import { createDistressStore } from '../../store/distressStore';
 import { startFlashTimer } from './flashTimer';
 
 const CAMERA_TIMEOUT_MS = 4000;
@@ -18,7 +18,7 @@ const TIMEOUT_MODES: Partial<Record<SignalMode, SignalMode>> = {
 export function createDistressService({ platform }: { platform: Platform }) {
   const { clock, device, haptics, keepAwake, lifecycle, torch } = platform;
   const store = createDistressStore();
-  let chosenSource: LightSource | null = null;
+  let selectedSource: LightSource | null = null;
   let stopFlashTimer: Unsubscribe | undefined;
   let cameraTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -56,7 +56,7 @@ export function createDistressService({ platform }: { platform: Platform }) {
     if (access === 'denied') return 'accessDenied';
     // Android's prompt pauses the activity, and React Native then stops drawing, which would freeze the
     // screen flash. On Android, therefore, the prompt waits until the walker asks for the torch.
-    return device.os === 'ios' || chosenSource === 'torch' ? 'awaitingAccess' : 'accessNotRequested';
+    return device.os === 'ios' || selectedSource === 'torch' ? 'awaitingAccess' : 'accessNotRequested';
   }
 
   async function requestAccess(): Promise<SignalMode> {
@@ -67,7 +67,7 @@ export function createDistressService({ platform }: { platform: Platform }) {
   }
 
   function startLightSource(): void {
-    enterMode(chosenSource === 'screen' ? 'screenChosen' : 'checkingTorch');
+    enterMode(selectedSource === 'screen' ? 'screenChosen' : 'checkingTorch');
   }
 
   function handleLifecycleChange(state: LifecycleState): void {
@@ -84,11 +84,11 @@ export function createDistressService({ platform }: { platform: Platform }) {
   return {
     store,
 
-    /** Signals, with the screen kept awake, until the result is called. */
+    /** Signals, with the screen kept awake, until unsubscribed. */
     startSignal(): Unsubscribe {
       const unsubscribe = lifecycle.subscribe(handleLifecycleChange);
       keepAwake.setEnabled(true);
-      chosenSource = null;
+      selectedSource = null;
       startLightSource();
       return () => {
         unsubscribe();
@@ -99,7 +99,7 @@ export function createDistressService({ platform }: { platform: Platform }) {
     },
 
     selectLightSource(source: LightSource): void {
-      chosenSource = source;
+      selectedSource = source;
       startLightSource();
     },
 

@@ -15,10 +15,14 @@ async function initializeMapbox(accessToken: string): Promise<Mapbox> {
 /** Returns a function that loads the library on its first call, with the token set and telemetry off. */
 export function createMapboxLoader(accessToken: string): MapboxLoader {
   let mapboxPromise: Promise<Mapbox> | undefined;
-  return () =>
-    (mapboxPromise ??= initializeMapbox(accessToken).catch((error: unknown) => {
+  return async () => {
+    mapboxPromise ??= initializeMapbox(accessToken);
+    try {
+      return await mapboxPromise;
+    } catch (error) {
       // A failure is not cached, so that the next call retries.
       mapboxPromise = undefined;
       throw error;
-    }));
+    }
+  };
 }

@@ -1,6 +1,6 @@
-import { createFakePlatform, type FakePlatform } from '../../test/fakes/createFakePlatform';
-import { signIn, TEST_EMAIL } from '../../test/support/account';
-import { launchServices } from '../../test/support/launchServices';
+import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { signIn, TEST_EMAIL } from '../../../test/support/account';
+import { launchServices } from '../../../test/support/launchServices';
 
 const DEVICE = { token: 'fake-push-token', model: 'Pixel 9', appVersion: '1.0.0' };
 

@@ -1,6 +1,6 @@
-import { createFakePlatform, type FakePlatform } from '../../test/fakes/createFakePlatform';
-import { SIGNAL_MODES } from '../domain/distress/signalMode';
-import type { CameraAccess } from '../platform/torch';
+import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { SIGNAL_MODES } from '../../domain/distress/signalMode';
+import type { CameraAccess } from '../../platform/torch';
 import { createDistressService } from './distressService';
 
 const PROMPT_DURATION_MS = 5000;

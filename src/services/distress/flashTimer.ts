@@ -4,11 +4,11 @@ import {
   type FlashFrame,
   getFlashFrame,
   getNextFrameDelayMs,
-} from '../domain/distress/flashPattern';
-import type { Clock } from '../platform/clock';
-import type { Unsubscribe } from '../platform/unsubscribe';
+} from '../../domain/distress/flashPattern';
+import type { Clock } from '../../platform/clock';
+import type { Unsubscribe } from '../../platform/unsubscribe';
 
-/** Plays the distress pattern from its first flash, and reports each frame until the result is called. */
+/** Plays the distress pattern from its first flash, and reports each frame until unsubscribed. */
 export function startFlashTimer(clock: Clock, onFrame: (frame: FlashFrame) => void): Unsubscribe {
   const startMs = clock.getMonotonicMs();
   let phase = FIRST_FLASH_PHASE;

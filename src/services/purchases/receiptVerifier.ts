@@ -1,10 +1,10 @@
-import type { VerificationResult } from '../domain/entitlement/verification';
-import type { Receipt } from '../domain/server/purchaseContract';
-import { BACKEND_TIMEOUT_MS, BackendRefusalError } from '../platform/backend';
-import type { Platform } from '../platform/platform';
-import { readOrCreateInstallId } from '../storage/installIdStorage';
-import type { RecordStorage } from '../storage/recordStorage';
-import { rejectAfterTimeout } from './rejectAfterTimeout';
+import type { VerificationResult } from '../../domain/entitlement/verification';
+import type { Receipt } from '../../domain/server/purchaseContract';
+import { BackendRefusalError } from '../../platform/backend';
+import type { Platform } from '../../platform/platform';
+import { readOrCreateInstallId } from '../../storage/installIdStorage';
+import type { RecordStorage } from '../../storage/recordStorage';
+import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
 
 type Dependencies = { platform: Platform; records: RecordStorage };
 
@@ -25,7 +25,7 @@ export function createReceiptVerifier({ platform, records }: Dependencies) {
   async function verifyReceipt(receipt: Receipt): Promise<VerificationResult> {
     try {
       const request = platform.backend.verifyPurchase(await getInstallId(), receipt);
-      const { expiresAt, ...state } = await rejectAfterTimeout(request, BACKEND_TIMEOUT_MS);
+      const { expiresAt, ...state } = await rejectAfterTimeout(request);
       return { ...state, expiresAtMs: expiresAt, lastVerifiedMs: platform.clock.getNowMs(), receipt };
     } catch (error) {
       const isRefused = error instanceof BackendRefusalError && error.reason === 'invalid-receipt';

@@ -1,18 +1,19 @@
 import { Mutex } from 'async-mutex';
-import { type Account, BACKEND_TIMEOUT_MS, isSignedOutRefusal } from '../platform/backend';
-import type { Platform } from '../platform/platform';
+import { subscribeToActivation } from '../../platform/appLifecycle';
+import { type Account, isSignedOutRefusal } from '../../platform/backend';
+import type { Platform } from '../../platform/platform';
 import {
   readAccountEmail,
   readDeviceRegistration,
   removeAccountEmail,
   writeAccountEmail,
-} from '../storage/accountStorage';
-import type { RecordStorage } from '../storage/recordStorage';
-import { createAccountStore } from '../store/accountStore';
-import type { EntitlementService } from './entitlementService';
+} from '../../storage/accountStorage';
+import type { RecordStorage } from '../../storage/recordStorage';
+import { createAccountStore } from '../../store/accountStore';
+import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
+import type { EntitlementService } from '../entitlementService';
+import type { SettingsService } from '../settingsService';
 import { createPushRegistrationService } from './pushRegistrationService';
-import { rejectAfterTimeout } from './rejectAfterTimeout';
-import type { SettingsService } from './settingsService';
 
 type Dependencies = {
   platform: Platform;
@@ -29,7 +30,7 @@ export class AccountStorageError extends Error {
 }
 
 export function createAccountService({ platform, records, settings, entitlement }: Dependencies) {
-  const { backend, clock } = platform;
+  const { backend, clock, lifecycle } = platform;
   const store = createAccountStore();
   const isSignedIn = () => store.getState().email !== null;
   const pushRegistration = createPushRegistrationService({ platform, records, settings, isSignedIn });
@@ -76,12 +77,10 @@ export function createAccountService({ platform, records, settings, entitlement 
   async function refreshAccount(): Promise<void> {
     const { email } = store.getState();
     if (email === null) return;
-    const account = await rejectAfterTimeout(backend.refreshAccount(), BACKEND_TIMEOUT_MS).catch(
-      (error: unknown) => {
-        if (isSignedOutRefusal(error)) return null;
-        throw error;
-      },
-    );
+    const account = await rejectAfterTimeout(backend.refreshAccount()).catch((error: unknown) => {
+      if (isSignedOutRefusal(error)) return null;
+      throw error;
+    });
     await mutex.runExclusive(async () => {
       // The walker can sign out while the request is in flight.
       if (store.getState().email === email) await saveAccount(account);
@@ -109,15 +108,15 @@ export function createAccountService({ platform, records, settings, entitlement 
     },
 
     /** Synchronizes now and on each return to the foreground. A signed-out walker causes no request. */
-    async startSynchronization(): Promise<void> {
+    async startMonitoring(): Promise<void> {
       if (store.getState().status !== 'ready') return;
       const synchronizeAccount = () => Promise.allSettled([refreshAccount(), retryPendingRequests()]);
-      platform.lifecycle.subscribe((state) => state === 'active' && void synchronizeAccount());
+      subscribeToActivation(lifecycle, () => void synchronizeAccount());
       await synchronizeAccount();
     },
 
     async requestCode(email: string): Promise<void> {
-      await rejectAfterTimeout(backend.requestCode(email), BACKEND_TIMEOUT_MS);
+      await rejectAfterTimeout(backend.requestCode(email));
       store.setState({ codeRequest: { email, sentAtMs: clock.getNowMs() } });
     },
 
@@ -128,7 +127,7 @@ export function createAccountService({ platform, records, settings, entitlement 
       await mutex.runExclusive(async () => {
         const session = startSession(email, code);
         try {
-          await saveAccount(await rejectAfterTimeout(session, BACKEND_TIMEOUT_MS));
+          await saveAccount(await rejectAfterTimeout(session));
           verification = null;
         } finally {
           // Registers the device or, after a timeout or a failed save, discards the unused session.
@@ -138,7 +137,7 @@ export function createAccountService({ platform, records, settings, entitlement 
     },
 
     async deleteAccount(): Promise<void> {
-      await rejectAfterTimeout(backend.deleteAccount(), BACKEND_TIMEOUT_MS);
+      await rejectAfterTimeout(backend.deleteAccount());
       await signOut();
     },
   };

@@ -1,12 +1,13 @@
 import { Mutex } from 'async-mutex';
-import { isVerificationDue, isVerified, selectSubscription } from '../domain/entitlement/verification';
-import type { ProductId } from '../domain/server/purchaseContract';
-import type { StoreProduct, StorePurchase } from '../platform/billing';
-import type { Platform } from '../platform/platform';
-import type { RecordStorage } from '../storage/recordStorage';
-import type { EntitlementService } from './entitlementService';
+import { isVerificationDue, isVerified, selectSubscription } from '../../domain/entitlement/verification';
+import type { ProductId } from '../../domain/server/purchaseContract';
+import { subscribeToActivation } from '../../platform/appLifecycle';
+import type { StoreProduct, StorePurchase } from '../../platform/billing';
+import type { Platform } from '../../platform/platform';
+import type { RecordStorage } from '../../storage/recordStorage';
+import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
+import type { EntitlementService } from '../entitlementService';
 import { createReceiptVerifier } from './receiptVerifier';
-import { rejectAfterTimeout } from './rejectAfterTimeout';
 
 type Dependencies = { platform: Platform; records: RecordStorage; entitlement: EntitlementService };
 
@@ -15,32 +16,29 @@ type VerificationOutcome = 'active' | 'inactive' | 'unverified';
 export type RestoreOutcome = VerificationOutcome | 'cancelled' | 'failed';
 export type PurchaseOutcome = RestoreOutcome | 'pending';
 
-/** Applies to the store calls that show no sheet, and so do not wait for the walker. */
-const STORE_TIMEOUT_MS = 15_000;
-
 /** Takes store purchases through verification to the stored entitlement. */
 export function createPurchaseService({ platform, records, entitlement }: Dependencies) {
   const { billing } = platform;
   const verifier = createReceiptVerifier({ platform, records });
   const mutex = new Mutex();
 
-  const getPurchases = () => rejectAfterTimeout(billing.getPurchases(), STORE_TIMEOUT_MS);
-  const finishPurchase = ({ id }: StorePurchase) =>
-    rejectAfterTimeout(billing.finishPurchase(id), STORE_TIMEOUT_MS);
+  // Only the store calls that show no sheet have a timeout; the others wait for the walker.
+  const getPurchases = () => rejectAfterTimeout(billing.getPurchases());
+  const finishPurchase = ({ id }: StorePurchase) => rejectAfterTimeout(billing.finishPurchase(id));
 
   /** Verifies `purchases` and the stored subscription, if active. With neither, it makes no request. */
   async function verifyPurchases(purchases: readonly StorePurchase[]): Promise<VerificationOutcome> {
-    const stored = entitlement.store.getState().subscription;
+    const storedSubscription = entitlement.store.getState().subscription;
     const receipts = purchases.map(({ receipt }) => receipt);
-    if (stored?.active) receipts.push(stored.receipt);
+    if (storedSubscription?.active) receipts.push(storedSubscription.receipt);
     const resultsByToken = await verifier.verifyReceipts(receipts);
 
-    const subscription = selectSubscription(stored, resultsByToken);
+    const subscription = selectSubscription(storedSubscription, resultsByToken);
     const finishablePurchases = purchases.filter(
       ({ isFinished, receipt }) => !isFinished && isVerified(resultsByToken.get(receipt.token)),
     );
     try {
-      if (subscription !== stored) await entitlement.saveSubscription(subscription);
+      if (subscription !== storedSubscription) await entitlement.saveSubscription(subscription);
       await Promise.all(finishablePurchases.map(finishPurchase));
     } catch {
       // The purchase stays unfinished, so the next synchronization repeats both steps.
@@ -50,7 +48,7 @@ export function createPurchaseService({ platform, records, entitlement }: Depend
     return [...resultsByToken.values()].includes('unreachable') ? 'unverified' : 'inactive';
   }
 
-  /** Rejects when the store cannot list its purchases, which must not pass for an empty list. */
+  /** Rejects when the store cannot list its purchases, which differs from an empty list. */
   function verifyStorePurchases(): Promise<VerificationOutcome> {
     return mutex.runExclusive(async () => verifyPurchases(await getPurchases()));
   }
@@ -69,17 +67,15 @@ export function createPurchaseService({ platform, records, entitlement }: Depend
 
   return {
     /** Synchronizes now, on each return to the foreground, and whenever the store reports a change. */
-    async startSynchronization(): Promise<void> {
+    async startMonitoring(): Promise<void> {
       billing.subscribe(() => void synchronizePurchases({ isForced: true }));
-      platform.lifecycle.subscribe((state) => {
-        if (state === 'active') void synchronizePurchases({ isForced: false });
-      });
+      subscribeToActivation(platform.lifecycle, () => void synchronizePurchases({ isForced: false }));
       await synchronizePurchases({ isForced: false });
     },
 
     /** Rejects when the store is unavailable. */
     getProducts(): Promise<StoreProduct[]> {
-      return rejectAfterTimeout(billing.getProducts(), STORE_TIMEOUT_MS);
+      return rejectAfterTimeout(billing.getProducts());
     },
 
     async purchaseProduct(productId: ProductId): Promise<PurchaseOutcome> {
