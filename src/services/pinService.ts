@@ -21,7 +21,7 @@ type Dependencies = { platform: Platform; records: RecordStorage };
 
 /** Manages the PIN, its attempt limit and the lock state. */
 export function createPinService({ platform, records }: Dependencies) {
-  const { clock, cryptography, lifecycle, secureStorage } = platform;
+  const { clock, cryptography, secureStorage } = platform;
   const storage = createPinStorage(secureStorage, records);
   const store = createPinStore();
   const mutex = new Mutex();

@@ -1,8 +1,10 @@
+import { exportBackup } from '../../test/support/backup';
 import { buildJanuaryPlan, buildPlan } from '../../test/support/buildPlan';
 import { launchServices } from '../../test/support/launchServices';
 import { storePlans } from '../../test/support/plans';
 import { getRecording, launchAndStartWalk } from '../../test/support/recording';
 import { grantSubscription } from '../../test/support/subscription';
+import { storeWalk } from '../../test/support/walks';
 import { getPlanContentPrefix } from '../storage/planStorage';
 import { createServices, type Services } from './createServices';
 
@@ -64,6 +66,61 @@ describe('storage', () => {
   });
 });
 
+describe('with many closed plans', () => {
+  const CLOSED_PLANS = Array.from({ length: 15 }, (_, index) =>
+    buildJanuaryPlan(10 + index, { outcome: 'cancelled' }),
+  );
+  const OPEN_PLAN = buildPlan();
+
+  test('a launch loads only the open plans and the latest 10 closed ones', async () => {
+    const { plans } = await launchServices(await storePlans(...CLOSED_PLANS, OPEN_PLAN));
+
+    expect(plans.store.getState().plans).toEqual([OPEN_PLAN, ...CLOSED_PLANS.slice(-10)]);
+  });
+
+  test('a launch loads an open plan that was saved before all of them', async () => {
+    const { plans } = await launchServices(await storePlans(OPEN_PLAN, ...CLOSED_PLANS));
+
+    expect(plans.store.getState().plans).toContainEqual(OPEN_PLAN);
+  });
+
+  test('a launch lists no keys', async () => {
+    const platform = await storePlans(...CLOSED_PLANS);
+    await storeWalk(platform);
+    const getAllKeys = jest.spyOn(platform.storage, 'getAllKeys');
+
+    await launchServices(platform);
+
+    expect(getAllKeys).not.toHaveBeenCalled();
+  });
+
+  test('listPlans returns all of them', async () => {
+    const { plans } = await launchServices(await storePlans(...CLOSED_PLANS));
+
+    expect(await plans.listPlans()).toEqual(CLOSED_PLANS);
+  });
+
+  test('deleting a walk unlinks a plan that the launch did not load', async () => {
+    const platform = await storePlans(OPEN_PLAN);
+    const services = await launchServices(platform);
+    await services.recording.startWalk(PLAN_LINK);
+    const walk = await services.recording.finishWalk();
+    await services.plans.setOutcome('plan-1', 'safelyDown');
+    await Promise.all(CLOSED_PLANS.map(services.plans.addPlan));
+    const { plans, walks } = await launchServices(platform);
+
+    await walks.deleteWalk(walk!.id);
+
+    expect(await plans.listPlans()).toContainEqual(buildPlan({ outcome: 'safelyDown', walkId: null }));
+  });
+
+  test('a backup includes all of them', async () => {
+    const { report } = await exportBackup(await storePlans(...CLOSED_PLANS));
+
+    expect(report.included.planCount).toBe(CLOSED_PLANS.length);
+  });
+});
+
 describe('the free limit', () => {
   test('refuses a fourth upcoming plan', async () => {
     const { plans } = await launchServices(await storePlans(...buildPlans(10, 11, 12)));
@@ -75,7 +132,7 @@ describe('the free limit', () => {
   test.each([
     ['today’s plan', buildPlan()],
     ['a cancelled plan', buildJanuaryPlan(20, { id: 'plan-1', outcome: 'cancelled' })],
-  ])('refuses to reschedule %s as a fourth', async (_, plan) => {
+  ])('refuses to reschedule %s as a fourth', async (_description, plan) => {
     const { plans } = await launchServices(await storePlans(plan, ...buildPlans(10, 11, 12)));
 
     expect(await plans.savePlan('plan-1', buildJanuaryPlan(13))).toBe('limitReached');
@@ -159,7 +216,7 @@ describe('the link to a walk', () => {
   test.each<[string, (services: Services) => Promise<void>]>([
     ['deleted', ({ plans }) => plans.deletePlan('plan-1')],
     ['cancelled', ({ plans }) => plans.setOutcome('plan-1', 'cancelled')],
-  ])('a walk whose plan was %s takes the next plan for today', async (_, removePlan) => {
+  ])('a walk whose plan was %s takes the next plan for today', async (_description, removePlan) => {
     const services = await launchPlannedWalk();
     await removePlan(services);
 

@@ -13,41 +13,42 @@ const getPlanKey = (planId: string) => PLAN_PREFIX + planId;
 /** Records whose keys start with this prefix are removed with the plan. */
 export const getPlanContentPrefix = (planId: string) => `planContent/${planId}/`;
 
-/** Stores one record for each plan, and an index of their IDs so that a launch lists no keys. */
+/** Stores one record for each plan, and an index of the plans that a launch reads. */
 export function createPlanStorage(records: RecordStorage) {
   /** Lists every plan that has a record, valid or not. */
   async function listPlanIds(): Promise<string[]> {
     return (await records.listKeys(PLAN_PREFIX)).map((key) => key.slice(PLAN_PREFIX.length));
   }
 
-  async function readIndex(): Promise<string[]> {
-    try {
-      return (await records.readRecord(INDEX_KEY, INDEX_FORMAT)) ?? [];
-    } catch (error) {
-      if (!(error instanceof InvalidRecordError)) throw error;
-      return listPlanIds();
-    }
-  }
-
   return {
     listPlanIds,
-    /** Rejects with InvalidRecordError for a damaged plan. */
-    readPlan: (planId: string) => records.readRecord(getPlanKey(planId), PLAN_FORMAT),
-    readPlans: async () => records.readRecords((await readIndex()).map(getPlanKey), PLAN_FORMAT),
 
-    async writePlan(plan: Plan): Promise<void> {
-      const planIds = await readIndex();
-      await records.writeRecord(getPlanKey(plan.id), PLAN_FORMAT, plan);
-      if (!planIds.includes(plan.id))
-        await records.writeRecord(INDEX_KEY, INDEX_FORMAT, [...planIds, plan.id]);
+    /** Resolves to the ID of every plan if the index is damaged. */
+    async readIndex(): Promise<string[]> {
+      try {
+        return (await records.readRecord(INDEX_KEY, INDEX_FORMAT)) ?? [];
+      } catch (error) {
+        if (error instanceof InvalidRecordError) return listPlanIds();
+        throw error;
+      }
     },
 
+    writeIndex: (planIds: string[]) => records.writeRecord(INDEX_KEY, INDEX_FORMAT, planIds),
+
+    /** Rejects with InvalidRecordError for a damaged plan. */
+    readPlan: (planId: string) => records.readRecord(getPlanKey(planId), PLAN_FORMAT),
+
+    /** Reads the plans of `planIds`, or else all of them. Skips those that are absent or invalid. */
+    async readPlans(planIds?: string[]): Promise<Plan[]> {
+      const keys = planIds ? planIds.map(getPlanKey) : await records.listKeys(PLAN_PREFIX);
+      return records.readRecords(keys, PLAN_FORMAT);
+    },
+
+    writePlan: (plan: Plan) => records.writeRecord(getPlanKey(plan.id), PLAN_FORMAT, plan),
+
     async removePlan(planId: string): Promise<void> {
-      const otherIds = (await readIndex()).filter((id) => id !== planId);
       const contentKeys = await records.listKeys(getPlanContentPrefix(planId));
       await records.removeRecords([getPlanKey(planId), ...contentKeys]);
-      // Reads skip an ID that has no record, so a deletion succeeds on a full disk.
-      await records.writeRecord(INDEX_KEY, INDEX_FORMAT, otherIds).catch(() => undefined);
     },
   };
 }

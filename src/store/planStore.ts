@@ -5,7 +5,7 @@ import type { PlanDraft } from '../domain/plans/planDraft';
 
 type PlanState = {
   status: LoadStatus;
-  /** Every stored plan, open or not, earliest start first. */
+  /** Every open plan and the closed ones read so far, earliest start first. */
   plans: Plan[];
   /** The editor's unsaved forms, by draft key. Locking unmounts the editor, and these outlive it. */
   drafts: Partial<Record<string, PlanDraft>>;
