@@ -6,7 +6,7 @@ import type { RecordFormat, RecordStorage } from './recordStorage';
 const storedProgressSchema = z.object({
   walkId: z.string(),
   routeLengthM: z.number(),
-  rotationM: z.number(),
+  rotationM: z.nullable(z.number()),
   progress: routeProgressSchema,
 });
 

@@ -4,8 +4,8 @@ import { getStepLengthM } from '../track/stepMeasures';
 import { projectOntoRoute, type RouteIndex } from './routeIndex';
 import { OFF_ROUTE_OFFSET_M } from './routeProgress';
 
-/** A route is a circuit if the gap between its ends is within both limits. */
-const MAX_END_GAP = { lengthM: 250, shareOfRoute: 0.1 };
+/** A circuit's ends are within both limits. A recording of one often starts late or stops early. */
+const MAX_END_GAP = { lengthM: 600, shareOfRoute: 0.1 };
 
 /** Where isRetracedUpTo samples the route, as fractions of `distanceM`. */
 const SAMPLE_FRACTIONS = [0.25, 0.5, 0.75];
@@ -53,13 +53,13 @@ function isRetracedUpTo(points: RoutePoint[], index: RouteIndex, distanceM: numb
 }
 
 /**
- * Returns how far along a route a walk that joins it at `position` starts and ends, or 0 if the walk keeps the
- * route's own ends. A retraced approach is kept, because nobody walks down it and back to complete a circuit.
+ * Returns how far along a route a walk that joins it at `position` starts and ends, or null if the walk keeps
+ * the route's own ends. A retraced approach is kept, because nobody walks down it and back to complete a circuit.
  */
-export function findRotationM(points: RoutePoint[], index: RouteIndex, position: Coordinate): number {
+export function findRotationM(points: RoutePoint[], index: RouteIndex, position: Coordinate): number | null {
   const passes = projectOntoRoute(index, position, OFF_ROUTE_OFFSET_M);
   const [nearestPass] = passes;
-  if (!nearestPass || !isClosed(points, index.lengthM)) return 0;
+  if (!nearestPass || !isClosed(points, index.lengthM)) return null;
   const firstPassM = Math.min(...passes.map(({ distanceM }) => distanceM));
-  return isRetracedUpTo(points, index, firstPassM) ? 0 : nearestPass.distanceM;
+  return isRetracedUpTo(points, index, firstPassM) ? null : nearestPass.distanceM;
 }

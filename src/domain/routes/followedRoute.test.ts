@@ -28,7 +28,7 @@ describe('distance left of a circuit that is joined part-way', () => {
     ['in reverse, after the first point of the file', square, '500,1000 0,1000 0,0 300,0', 2200],
     ['after turning back', square, '500,1000 1000,1000 1000,200 1000,600', 900],
     ['joined 150 m short of its end', square, '150,0 0,0 0,300', 3550],
-    ['whose ends are 200 m apart', '0,0 0,1000 1000,1000 1000,0 200,0', '500,0 0,0 0,300', 3200],
+    ['whose ends are 500 m apart', '0,0 0,2000 2000,2000 2000,0 500,0', '1000,0 0,0 0,300', 6700],
     ['on one loop of a figure of eight', figureOfEight, '1000,2000 1000,1000 -500,1000', 5500],
     ['at the crossing of a figure of eight', figureOfEight, '0,1000 0,1500', 7500],
   ])('%s', (_, route, path, expectedM) => {
@@ -50,6 +50,12 @@ test.each([
   ['finished', 'back where it was joined, in reverse', '500,1000 0,1000 0,0 1000,0 1000,1000 500,1000'],
 ])('a circuit that is joined part-way is %s %s', (expectedStatus, _, path) => {
   expect(followRoute(square, path).progress.status).toBe(expectedStatus);
+});
+
+test('a circuit whose ends do not meet is finished back at its first point', () => {
+  const route = '0,0 0,1000 1000,1000 1000,0 250,0';
+
+  expect(followRoute(route, `0,-10 ${route} 0,-10`).progress.status).toBe('finished');
 });
 
 test.each([

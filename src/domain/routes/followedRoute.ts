@@ -7,8 +7,8 @@ import { advanceProgress, INITIAL_PROGRESS, type RouteProgress } from './routePr
 export type FollowedRoute = {
   /** The plan's route. A circuit is rotated to start and end where the walker joined it. */
   route: PlannedRoute;
-  /** How far along the plan's route `route` starts. */
-  rotationM: number;
+  /** How far along the plan's route `route` starts, or null if it is not rotated. */
+  rotationM: number | null;
   index: RouteIndex;
   progress: RouteProgress;
 };
@@ -18,8 +18,11 @@ function rotateRoute(route: PlannedRoute, rotationM: number): PlannedRoute {
   return { ...route, points: points.map(({ lat, lon, altM }) => [lat, lon, altM]) };
 }
 
-export function createFollowedRoute(plannedRoute: PlannedRoute, rotationM = 0): FollowedRoute {
-  const route = rotationM === 0 ? plannedRoute : rotateRoute(plannedRoute, rotationM);
+export function createFollowedRoute(
+  plannedRoute: PlannedRoute,
+  rotationM: number | null = null,
+): FollowedRoute {
+  const route = rotationM === null ? plannedRoute : rotateRoute(plannedRoute, rotationM);
   return { route, rotationM, index: buildRouteIndex(getRoutePoints(route)), progress: INITIAL_PROGRESS };
 }
 
@@ -27,8 +30,8 @@ export function createFollowedRoute(plannedRoute: PlannedRoute, rotationM = 0): 
 export function advanceFollowedRoute(followed: FollowedRoute, fix: LocationFix): FollowedRoute {
   const progress = advanceProgress(followed.progress, fix, followed.index);
   const isFirstMatch = followed.progress.matchedCoordinate === null && progress.matchedCoordinate !== null;
-  const rotationM = isFirstMatch ? findRotationM(getRoutePoints(followed.route), followed.index, fix) : 0;
-  if (rotationM === 0) return { ...followed, progress };
+  const rotationM = isFirstMatch ? findRotationM(getRoutePoints(followed.route), followed.index, fix) : null;
+  if (rotationM === null) return { ...followed, progress };
 
   const rotated = createFollowedRoute(followed.route, rotationM);
   return { ...rotated, progress: advanceProgress(rotated.progress, fix, rotated.index) };
