@@ -71,7 +71,8 @@ function parseDirectory(directory: Bytes): ZipEntry[] {
     const extraOffset = nameOffset + readInteger(directory, offset + 28, 2);
     const commentOffset = extraOffset + readInteger(directory, offset + 30, 2);
     const entry = {
-      name: strFromU8(directory.subarray(nameOffset, extraOffset)),
+      // Windows PowerShell's Compress-Archive separates directories with backslashes.
+      name: strFromU8(directory.subarray(nameOffset, extraOffset)).replaceAll('\\', '/'),
       method: readInteger(directory, offset + 10, 2),
       crc: readInteger(directory, offset + 16, 4),
       compressedSizeBytes: readInteger(directory, offset + 20, 4),

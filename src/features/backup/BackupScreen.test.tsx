@@ -133,6 +133,14 @@ describe('restoring on a fresh install', () => {
     expect(screen.getByRole('button', { name: /^Catbells/ })).toBeOnTheScreen();
   });
 
+  test('asks for notifications, so that a restored plan gets its reminder', async () => {
+    await restoreBackup();
+
+    await pressButton('Allow');
+
+    expect([...platform.notifications.scheduled.keys()]).toEqual(['dueBack/plan-1']);
+  });
+
   test('says that a repeat has nothing to add', async () => {
     await restoreBackup();
     await pressButton('Close');

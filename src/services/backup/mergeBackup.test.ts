@@ -1,6 +1,8 @@
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { buildPickedFile } from '../../../test/fakes/fakeFiles';
 import { copyContents, exportBackup, runRestore, storeLogbook } from '../../../test/support/backup';
-import { simulateLevelWalk, storeWalk } from '../../../test/support/walks';
+import { launchServices } from '../../../test/support/launchServices';
+import { feedFixes, simulateLevelWalk, storeWalk } from '../../../test/support/walks';
 import { createServices } from '../createServices';
 
 const NO_ITEMS = { walkCount: 0, photoCount: 0, planCount: 0 };
@@ -44,6 +46,61 @@ test('keeps the walks that are only on the phone', async () => {
 
   const walks = await createServices(target).walks.listWalks();
   expect(walks.map(({ title }) => title)).toEqual(['Suilven', 'Tryfan', 'Catbells']);
+});
+
+describe('a walk that the phone has already imported as GPX', () => {
+  async function restoreOverImportedWalk() {
+    const { source, target, walk, bytes } = await backUpLogbook();
+    await createServices(source).gpx.exportWalk(walk);
+    target.files.pickedFile = buildPickedFile('Catbells.gpx', source.files.sharedFiles.at(-1)!.text);
+    const services = createServices(target);
+    await Promise.all([services.gpx.importWalk(), jest.runAllTimersAsync()]);
+    const [importedWalk] = await services.walks.listWalks();
+    await runRestore(target, bytes, services);
+    return { services, walkId: importedWalk!.id };
+  }
+
+  test('is not added twice', async () => {
+    const { services } = await restoreOverImportedWalk();
+
+    expect((await services.walks.listWalks()).map(({ title }) => title)).toEqual(['Tryfan', 'Catbells']);
+  });
+
+  test('gains the photos of the backup', async () => {
+    const { services, walkId } = await restoreOverImportedWalk();
+
+    await services.photos.loadPhotos(walkId);
+
+    const expectedPhoto = { walkId, uri: expect.stringContaining(`${walkId}/`) };
+    expect(services.photos.store.getState().photosByWalkId[walkId]?.photos).toMatchObject([
+      expectedPhoto,
+      expectedPhoto,
+    ]);
+  });
+});
+
+test('adds a walk of which the phone has only another device’s recording', async () => {
+  const { target, walk, bytes } = await backUpLogbook();
+  await storeWalk(target, { fixes: simulateLevelWalk(110, { timestampMs: walk.startedAtMs }) });
+
+  const step = await runRestore(target, bytes);
+
+  expect(step).toMatchObject({ report: { added: ALL_ITEMS } });
+});
+
+test('a walk that is recorded across a restore keeps its whole distance', async () => {
+  const { target, bytes } = await backUpLogbook();
+  const services = await launchServices(target);
+  jest.clearAllTimers();
+  const fixes = simulateLevelWalk(1000);
+  await services.recording.startWalk();
+  await feedFixes(target, fixes.slice(0, 500));
+
+  await runRestore(target, bytes, services);
+  await feedFixes(target, fixes.slice(500));
+
+  const walk = await (await launchServices(target)).recording.finishWalk();
+  expect(walk?.stats.distanceM).toBeCloseTo(1000, -1);
 });
 
 test('overwrites no walk, plan or setting that has been edited since', async () => {

@@ -1,6 +1,8 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { RestoreReport } from '../../domain/backup/backupReport';
+import { findDuplicateWalk } from '../../domain/gpx/findDuplicateWalk';
 import type { Photo } from '../../domain/photos/photo';
+import type { Walk } from '../../domain/walks/walk';
 import type { Platform } from '../../platform/platform';
 import type { Manifest, PlanEntry, WalkEntry } from '../../storage/backupFormat';
 import { createPhotoStorage } from '../../storage/photoStorage';
@@ -27,10 +29,24 @@ export type BackupDependencies = {
 
 type MergeResult = 'added' | 'existing' | 'blocked';
 
+/** A copy of a recording has its distance to within this. Another device's recording of the outing does not. */
+const COPY_TOLERANCE_M = 1;
+
 /** An invalid record may come from a newer release, so it is not overwritten either. */
 function handleInvalidRecord(error: unknown): 'blocked' {
   if (error instanceof InvalidRecordError) return 'blocked';
   throw error;
+}
+
+/** Returns the same recording under another ID, as a GPX import leaves it. */
+function findWalkCopy(walks: Walk[], walk: Walk): Walk | undefined {
+  const hasSameDistance = ({ stats }: Walk) =>
+    Math.abs(stats.distanceM - walk.stats.distanceM) <= COPY_TOLERANCE_M;
+  return findDuplicateWalk(walks.filter(hasSameDistance), walk);
+}
+
+function reassignPhoto(photo: Photo, walkId: string): Photo {
+  return { ...photo, walkId, uri: photo.uri.replace(photo.walkId, walkId) };
 }
 
 async function mergeWalk({ records, walks }: BackupDependencies, entry: WalkEntry): Promise<MergeResult> {
@@ -42,16 +58,18 @@ async function mergeWalk({ records, walks }: BackupDependencies, entry: WalkEntr
   return 'added';
 }
 
-/** Writes whichever of the photo's file and record is absent. */
+/** Writes whichever of the photo's file and record the walk `walkId` lacks. */
 async function mergePhoto(
   { platform, records }: BackupDependencies,
   backup: Backup,
-  photo: Photo,
+  backupPhoto: Photo,
+  walkId: string,
 ): Promise<MergeResult> {
+  const photo = reassignPhoto(backupPhoto, walkId);
   const storage = createPhotoStorage(records);
   const hasFile = (await platform.photoFiles.resolveUri(photo.uri)) !== null;
   const hasRecord = await storage.hasPhoto(photo);
-  if (!hasFile) await platform.photoFiles.writeFile(photo.uri, await backup.readPhotoFile(photo));
+  if (!hasFile) await platform.photoFiles.writeFile(photo.uri, await backup.readPhotoFile(backupPhoto));
   if (!hasRecord) await storage.writePhoto(photo);
   return hasFile && hasRecord ? 'existing' : 'added';
 }
@@ -98,14 +116,18 @@ export async function mergeBackup(
     report[result].planCount += 1;
   }
 
+  const otherWalks = (await dependencies.walks.listWalks()).filter(({ id }) => !walkIds.includes(id));
   await forEachWithProgress(walkIds, options, async (walkId, walkOptions) => {
     const entry = await backup.readWalk(walkId);
-    const walkResult = await mergeWalk(dependencies, entry).catch(handleInvalidRecord);
+    const copy = findWalkCopy(otherWalks, decodeSummary(entry.summary));
+    const walkResult = copy ? 'existing' : await mergeWalk(dependencies, entry).catch(handleInvalidRecord);
     report[walkResult].walkCount += 1;
 
     await forEachWithProgress(entry.photos, walkOptions, async (photo) => {
       const photoResult =
-        walkResult === 'blocked' ? 'blocked' : await mergePhoto(dependencies, backup, photo);
+        walkResult === 'blocked'
+          ? 'blocked'
+          : await mergePhoto(dependencies, backup, photo, copy?.id ?? walkId);
       report[photoResult].photoCount += 1;
     });
   });

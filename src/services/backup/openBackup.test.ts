@@ -79,6 +79,17 @@ test('restores a backup that a computer has unpacked and zipped again', async ()
   expect(contents).toEqual(copyContents(platform));
 });
 
+test('restores a backup that was zipped again with backslashes in its names', async () => {
+  const { platform } = await storeLogbook();
+  const bytes = repackZip((await exportBackup(platform)).bytes, (entries) =>
+    entries.map(([name, content]) => [`Backup/${name}`.replaceAll('/', '\\'), content]),
+  );
+
+  const { contents } = await restoreOnFreshInstall(bytes);
+
+  expect(contents).toEqual(copyContents(platform));
+});
+
 test('with any one byte changed, restores either everything or nothing', async () => {
   const { platform } = await storeLogbook();
   const { bytes } = await exportBackup(platform);

@@ -21,7 +21,7 @@ import { runTaskAsync, type TaskOptions } from '../runTaskAsync';
 import { forEachWithProgress } from './forEachWithProgress';
 
 /** Matches an absolute path, or one with a ".." segment. */
-const UNSAFE_NAME_PATTERN = /^([/\\]|\w:)|(^|[/\\])\.\.([/\\]|$)/;
+const UNSAFE_NAME_PATTERN = /^(\/|\w:)|(^|\/)\.\.(\/|$)/;
 
 /** Returns a lookup by name relative to the manifest, because unpacking and zipping again adds a root directory. */
 function createEntryLookup(entries: ZipEntry[]): (name: string) => ZipEntry {

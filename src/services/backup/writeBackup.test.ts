@@ -76,6 +76,27 @@ test('reports a walk whose read fails', async () => {
   expect((await exportBackup(platform)).report.unreadable.walkCount).toBe(1);
 });
 
+test.each([
+  ['as it is read', 1],
+  ['before it is read', 0],
+])('leaves out a walk that is deleted %s, with no warning', async (_description, walkIndex) => {
+  const { platform } = await storeLogbook();
+  const { walks } = createServices(platform);
+  const walk = (await walks.listWalks())[walkIndex]!;
+  jest.spyOn(platform.storage, 'multiGet').mockImplementationOnce(async (keys) => {
+    await walks.deleteWalk(walk.id);
+    return platform.storage.multiGet(keys);
+  });
+
+  const { report } = await exportBackup(platform);
+
+  expect(report).toMatchObject({
+    included: { walkCount: 1 },
+    unreadable: { walkCount: 0 },
+    incompleteTitles: [],
+  });
+});
+
 test('removes the partial file when the disk is full', async () => {
   const { platform } = await storeLogbook();
   platform.files.isDiskFull = true;

@@ -38,11 +38,15 @@ function addJsonEntry(zip: ZipWriter, name: string, value: Manifest | WalkEntry 
   zip.addCompressedEntry(name, strToU8(JSON.stringify(value)));
 }
 
+/** Resolves to null for a walk that has been deleted, before or during the read. */
 async function readWalk(records: RecordStorage, walkId: string) {
-  const walk = await createWalkSummaryStorage(records).readSummary(walkId);
-  const content = await createWalkContentStorage(records).readContent(walkId);
+  const summaries = createWalkSummaryStorage(records);
+  const walk = await summaries.readSummary(walkId);
+  if (!walk) return null;
+  const content = await createWalkContentStorage(records).readContent(walkId, walk.pointCount);
   const { photos, invalidCount } = await createPhotoStorage(records).readPhotos(walkId);
-  return walk && { walk, ...content, photos, invalidPhotoCount: invalidCount };
+  const isDeleted = (await summaries.readSummary(walkId)) === null;
+  return isDeleted ? null : { walk, ...content, photos, invalidPhotoCount: invalidCount };
 }
 
 /** Resolves to the photos whose files were added. */
@@ -68,7 +72,10 @@ async function addWalks(context: Context, options: TaskOptions): Promise<string[
   const addedIds: string[] = [];
 
   await forEachWithProgress(storedIds, options, async (walkId, walkOptions) => {
-    const stored = await readWalk(records, walkId).catch(() => null);
+    const stored = await readWalk(records, walkId).catch(() => {
+      report.unreadable.walkCount += 1;
+      return null;
+    });
     if (!stored) return;
     const photos = await addPhotoFiles(context, stored.photos, walkOptions);
     addJsonEntry(zip, getWalkEntryName(walkId), {
@@ -84,7 +91,6 @@ async function addWalks(context: Context, options: TaskOptions): Promise<string[
   });
 
   report.included.walkCount = addedIds.length;
-  report.unreadable.walkCount = storedIds.length - addedIds.length;
   return addedIds;
 }
 

@@ -11,6 +11,7 @@ import {
 import type { Scenes } from '../support/scenes';
 
 const FILE_NAME = 'Fellmark 2027-01-09.zip';
+const NO_ITEMS = { walkCount: 0, photoCount: 0, planCount: 0 };
 const NEWER_BACKUP = Buffer.from(zipSync({ 'fellmark-backup.json': strToU8('{"version":2}') }));
 
 /** Sets a step that would pass too quickly, or need too large a logbook, to reach through the screens. */
@@ -64,6 +65,17 @@ export const scenes: Scenes = {
     await restoreBackup(app, buffer);
     await app.waitForText('Backup restored');
   },
+  'restore-without-reminders': async (app) => {
+    await app.runDevAction('Sample plans', 'Today');
+    await app.runDevAction('Reminders', 'Not asked');
+    const report = {
+      added: { walkCount: 48, photoCount: 112, planCount: 1 },
+      existing: NO_ITEMS,
+      blocked: NO_ITEMS,
+      areSettingsRestored: true,
+    };
+    await showStep(app, { status: 'restored', outcome: 'complete', report }, 'Allow');
+  },
   'restore-nothing-new': async (app) => {
     await restoreBackup(app, await downloadSampleBackup(app));
     await app.waitForText('Nothing new to add');
@@ -78,7 +90,7 @@ export const scenes: Scenes = {
   'restore-cancelled': (app) => {
     const report = {
       added: { walkCount: 1204, photoCount: 12_480, planCount: 36 },
-      existing: { walkCount: 0, photoCount: 0, planCount: 0 },
+      existing: NO_ITEMS,
       blocked: { walkCount: 1, photoCount: 3, planCount: 0 },
       areSettingsRestored: true,
     };
