@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 
 const STATUS_REFRESH_INTERVAL_MS = 15_000;
 
-/** Returns every plan, with the context that their statuses derive from. It follows the passing time. */
+/** Returns the loaded plans, and the periodically refreshed context that their statuses derive from. */
 export function usePlans() {
   const services = useServices();
   const status = useStore(services.plans.store, (state) => state.status);
