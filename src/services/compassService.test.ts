@@ -4,8 +4,6 @@ import { createServices } from './createServices';
 /** Long enough for the smoothed heading to converge. */
 const SETTLING_TIME_MS = 2000;
 
-beforeEach(() => jest.useFakeTimers());
-
 /** Points the phone at each of `headingsDeg` in turn, with a target of 90°, and returns the haptics played. */
 async function recordHaptics(headingsDeg: number[], fieldUt?: number) {
   const platform = createFakePlatform();
@@ -20,7 +18,7 @@ async function recordHaptics(headingsDeg: number[], fieldUt?: number) {
   return platform.haptics.playedKinds;
 }
 
-test('plays no haptic short of the bearing', async () => {
+test('plays no haptic while the heading is outside the tolerance', async () => {
   expect(await recordHaptics([40, 84])).toEqual([]);
 });
 
@@ -32,7 +30,7 @@ test('does not repeat the haptic for jitter across the tolerance', async () => {
   expect(await recordHaptics([86, 83, 86, 83, 86])).toEqual(['success']);
 });
 
-test('plays the haptic again after turning well away and back', async () => {
+test('plays the haptic again after a deviation above 15°', async () => {
   expect(await recordHaptics([90, 60, 90])).toEqual(['success', 'success']);
 });
 

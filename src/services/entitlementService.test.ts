@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createFakePlatform, type FakePlatform } from '../../test/fakes/createFakePlatform';
 import { launchServices } from '../../test/support/launchServices';
+import { returnToForeground } from '../../test/support/returnToForeground';
 import { grantSubscription } from '../../test/support/subscription';
 import { TEST_START_MS } from '../../test/support/testTime';
 
@@ -57,8 +58,7 @@ test('repeats a failed read on a return to the foreground', async () => {
   const { entitlement } = await launchServices(platform);
   platform.storage.failures.isReadFailing = false;
 
-  platform.lifecycle.setState('active');
-  await jest.advanceTimersByTimeAsync(0);
+  await returnToForeground(platform);
 
   expect(entitlement.store.getState()).toMatchObject({ status: 'ready', isSubscriber: true });
 });

@@ -7,8 +7,8 @@ import {
 } from '../domain/entitlement/entitlement';
 import { subscribeToActivation } from '../platform/appLifecycle';
 import type { Platform } from '../platform/platform';
-import { readGrant, readSubscription, writeGrant, writeSubscription } from '../storage/entitlementStorage';
 import type { RecordStorage } from '../storage/recordStorage';
+import { createGrantStorage, createSubscriptionStorage } from '../storage/singleRecordStorage';
 import { createEntitlementStore } from '../store/entitlementStore';
 
 type Dependencies = { platform: Platform; records: RecordStorage };
@@ -19,6 +19,8 @@ const EXPIRY_POLL_INTERVAL_MS = 60_000;
 /** Holds the last verified entitlements, and derives `isSubscriber` from them as time passes. */
 export function createEntitlementService({ platform, records }: Dependencies) {
   const store = createEntitlementStore();
+  const subscriptionStorage = createSubscriptionStorage(records);
+  const grantStorage = createGrantStorage(records);
   const mutex = new Mutex();
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -36,8 +38,8 @@ export function createEntitlementService({ platform, records }: Dependencies) {
     return mutex.runExclusive(async () => {
       if (store.getState().status === 'ready') return;
       const reads = await Promise.allSettled([
-        readSubscription(records).then((subscription) => updateAccess({ subscription })),
-        readGrant(records).then((grant) => updateAccess({ grant })),
+        subscriptionStorage.readRecord().then((subscription) => updateAccess({ subscription })),
+        grantStorage.readRecord().then((grant) => updateAccess({ grant })),
       ]);
       store.setState({ status: reads.every((read) => read.status === 'fulfilled') ? 'ready' : 'failed' });
     });
@@ -59,7 +61,7 @@ export function createEntitlementService({ platform, records }: Dependencies) {
     saveSubscription(subscription: Subscription | null): Promise<void> {
       return mutex.runExclusive(() => {
         updateAccess({ subscription });
-        return writeSubscription(records, subscription);
+        return subscriptionStorage.writeRecord(subscription);
       });
     },
 
@@ -67,7 +69,8 @@ export function createEntitlementService({ platform, records }: Dependencies) {
     saveGrant(grant: Grant | null): Promise<void> {
       return mutex.runExclusive(() => {
         updateAccess({ grant });
-        return writeGrant(records, grant);
+        // Removing the record needs no free space, so a sign-out ends the grant even on a full disk.
+        return grant ? grantStorage.writeRecord(grant) : grantStorage.removeRecord();
       });
     },
   };

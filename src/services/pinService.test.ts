@@ -1,8 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { createFakePlatform, type FakePlatform } from '../../test/fakes/createFakePlatform';
 import { launchServices } from '../../test/support/launchServices';
 import { storePin, TEST_PIN, WRONG_PIN } from '../../test/support/pin';
-
-const HOUR_MS = 3_600_000;
 
 const launchPinService = async (platform: FakePlatform) => (await launchServices(platform)).pin;
 
@@ -42,13 +41,13 @@ describe('the stored credential', () => {
 });
 
 describe('the attempt limit', () => {
-  test('refuses the right PIN during a lockout', async () => {
+  test('refuses the correct PIN during a lockout', async () => {
     const { pin } = await setUpFailedAttempts(5);
 
     expect(await pin.verifyPin(TEST_PIN)).toBe(false);
   });
 
-  test('accepts the right PIN as the fifth attempt', async () => {
+  test('accepts the correct PIN as the fifth attempt', async () => {
     const { pin } = await setUpFailedAttempts(4);
 
     expect(await pin.verifyPin(TEST_PIN)).toBe(true);
@@ -75,7 +74,7 @@ describe('the attempt limit', () => {
     const { platform, pin } = await setUpFailedAttempts(5);
     jest.advanceTimersByTime(20_000);
 
-    platform.clock.shiftNowMs(-HOUR_MS);
+    platform.clock.shiftNowMs(-millisecondsInHour);
 
     expect(pin.getLockoutWaitMs()).toBe(40_000);
   });
@@ -83,7 +82,7 @@ describe('the attempt limit', () => {
   test('waits 60 s at most when the clock was set back while the app was closed', async () => {
     const { platform } = await setUpFailedAttempts(5);
 
-    platform.clock.shiftNowMs(-HOUR_MS);
+    platform.clock.shiftNowMs(-millisecondsInHour);
 
     expect((await launchPinService(platform)).getLockoutWaitMs()).toBe(60_000);
   });
@@ -130,7 +129,7 @@ describe('launch', () => {
     platform.lifecycle.setState('background');
     platform.secureStorage.failures.isReadFailing = true;
     const launch = launchPinService(platform);
-    await jest.advanceTimersByTimeAsync(HOUR_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInHour);
 
     platform.secureStorage.failures.isReadFailing = false;
     platform.lifecycle.setState('active');
@@ -139,13 +138,13 @@ describe('launch', () => {
   });
 });
 
-test('locks after five minutes in the background even if the clock is set back to hide them', async () => {
+test('locks after five minutes in the background even if the clock is set back by that time', async () => {
   const { platform, pin } = await setUpFailedAttempts(0);
   await pin.verifyPin(TEST_PIN);
 
   platform.lifecycle.setState('background');
-  jest.advanceTimersByTime(HOUR_MS);
-  platform.clock.shiftNowMs(-HOUR_MS);
+  jest.advanceTimersByTime(millisecondsInHour);
+  platform.clock.shiftNowMs(-millisecondsInHour);
   platform.lifecycle.setState('active');
 
   expect(pin.store.getState().isLocked).toBe(true);

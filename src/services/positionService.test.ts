@@ -1,8 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { launchServices } from '../../test/support/launchServices';
 import { getRecording, launchAndStartWalk } from '../../test/support/recording';
 import { feedFixes, simulateLevelWalk } from '../../test/support/walks';
-
-const HOUR_MS = 3_600_000;
 
 /** Records 200 m with no screen watching the position. */
 async function recordInBackground() {
@@ -28,7 +27,7 @@ test('starts from the last point of a walk that outlived the process', async () 
 
 test('ignores a recorded point whose age is unknown because the clock was set back', async () => {
   const { platform } = await recordInBackground();
-  platform.clock.shiftNowMs(-HOUR_MS);
+  platform.clock.shiftNowMs(-millisecondsInHour);
 
   const { position } = await launchServices(platform);
 

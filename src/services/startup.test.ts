@@ -1,5 +1,6 @@
 import { createFakePlatform } from '../../test/fakes/createFakePlatform';
 import { launchServices } from '../../test/support/launchServices';
+import { returnToForeground } from '../../test/support/returnToForeground';
 import { runStartupTasks } from './startup';
 
 test('restarts location updates once on a return to the foreground, after the activity was recreated', async () => {
@@ -9,8 +10,7 @@ test('restarts location updates once on a return to the foreground, after the ac
   await runStartupTasks(services);
   const startBackgroundUpdates = jest.spyOn(platform.location, 'startBackgroundUpdates');
 
-  platform.lifecycle.setState('active');
-  await jest.advanceTimersByTimeAsync(0);
+  await returnToForeground(platform);
 
   expect(startBackgroundUpdates).toHaveBeenCalledTimes(1);
 });

@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Subscription } from '../../src/domain/entitlement/entitlement';
 import type { Platform } from '../../src/platform/platform';
-import { writeSubscription } from '../../src/storage/entitlementStorage';
 import { createRecordStorage } from '../../src/storage/recordStorage';
+import { createSubscriptionStorage } from '../../src/storage/singleRecordStorage';
 import { buildStandInReceipt } from '../fakes/standInReceipt';
 
 /** Builds a Quarterly subscription that was bought and verified at `nowMs`. */
@@ -22,5 +22,7 @@ export function buildSubscription(nowMs: number, overrides: Partial<Subscription
 /** Stores a verified subscription. Call it before the app launches. */
 export function grantSubscription(platform: Platform, overrides?: Partial<Subscription>): Promise<void> {
   const records = createRecordStorage(platform.storage, () => undefined);
-  return writeSubscription(records, buildSubscription(platform.clock.getNowMs(), overrides));
+  return createSubscriptionStorage(records).writeRecord(
+    buildSubscription(platform.clock.getNowMs(), overrides),
+  );
 }

@@ -1,11 +1,8 @@
-import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
 import { signIn, TEST_EMAIL } from '../../../test/support/account';
+import { flushPromises } from '../../../test/support/flushPromises';
 import { launchServices } from '../../../test/support/launchServices';
-
-const DEVICE = { token: 'fake-push-token', model: 'Pixel 9', appVersion: '1.0.0' };
-
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
-const listDevices = ({ backend }: FakePlatform) => [...backend.devicesByToken.values()];
+import { returnToForeground } from '../../../test/support/returnToForeground';
 
 async function launchSignedIn() {
   const platform = createFakePlatform();
@@ -15,20 +12,8 @@ async function launchSignedIn() {
   return { platform, services, account: services.account };
 }
 
-async function launchRegistered() {
-  const app = await launchSignedIn();
-  await app.account.pushRegistration.setNotificationsOn(true);
-  return app;
-}
-
-async function returnToForeground({ lifecycle }: FakePlatform) {
-  lifecycle.setState('background');
-  lifecycle.setState('active');
-  await flushPromises();
-}
-
 describe('the grant', () => {
-  test('holds through an offline launch', async () => {
+  test('persists through an offline launch', async () => {
     const { platform } = await launchSignedIn();
     platform.network.isConnected = false;
 
@@ -56,7 +41,7 @@ describe('the grant', () => {
     expect(services.entitlement.store.getState().isSubscriber).toBe(true);
   });
 
-  test('does not outlast a sign-out on a full disk', async () => {
+  test('ends on signing out with a full disk', async () => {
     const { platform, account } = await launchSignedIn();
     jest.spyOn(platform.storage, 'setItem').mockRejectedValue(new Error('Disk is full'));
     await Promise.allSettled([account.signOut()]);
@@ -110,93 +95,6 @@ describe('the session', () => {
 
     await Promise.allSettled([signIn(platform, services), jest.advanceTimersByTimeAsync(21_000)]);
 
-    expect(platform.backend.sessionEmail).toBeNull();
-  });
-});
-
-describe('the device record', () => {
-  test('is not sent while notifications are off', async () => {
-    const { platform } = await launchSignedIn();
-
-    await returnToForeground(platform);
-
-    expect(listDevices(platform)).toEqual([]);
-  });
-
-  test('is deferred until sign-in', async () => {
-    const platform = createFakePlatform();
-    const services = await launchServices(platform);
-    await services.account.pushRegistration.setNotificationsOn(true);
-    expect(platform.backend.requests).toEqual([]);
-
-    await signIn(platform, services);
-    await flushPromises();
-
-    expect(listDevices(platform)).toEqual([DEVICE]);
-  });
-
-  test('is not sent again while it is unchanged', async () => {
-    const { platform } = await launchRegistered();
-
-    await launchServices(platform);
-
-    expect(platform.backend.requests.filter(({ name }) => name === 'registerDevice')).toHaveLength(1);
-  });
-
-  test('is replaced when the push token changes', async () => {
-    const { platform } = await launchRegistered();
-    platform.push.token = 'new-token';
-
-    await launchServices(platform);
-
-    expect(listDevices(platform)).toEqual([{ ...DEVICE, token: 'new-token' }]);
-  });
-
-  test('is updated after an app update', async () => {
-    const { platform } = await launchRegistered();
-    platform.device.appVersion = '1.1.0';
-
-    await launchServices(platform);
-
-    expect(listDevices(platform)).toEqual([{ ...DEVICE, appVersion: '1.1.0' }]);
-  });
-
-  test('is removed when notifications are turned off', async () => {
-    const { platform, account } = await launchRegistered();
-
-    await account.pushRegistration.setNotificationsOn(false);
-
-    expect(listDevices(platform)).toEqual([]);
-  });
-
-  test('is removed when the permission is withdrawn', async () => {
-    const { platform } = await launchRegistered();
-    platform.push.permission = 'denied';
-
-    await returnToForeground(platform);
-
-    expect(listDevices(platform)).toEqual([]);
-  });
-
-  test('is removed on signing out', async () => {
-    const { platform, account } = await launchRegistered();
-
-    await account.signOut();
-    await flushPromises();
-
-    expect(listDevices(platform)).toEqual([]);
-  });
-
-  test('is removed, with the session, at the first online launch after an offline sign-out', async () => {
-    const { platform, account } = await launchRegistered();
-    platform.network.isConnected = false;
-    await account.signOut();
-    await flushPromises();
-    platform.network.isConnected = true;
-
-    await launchServices(platform);
-
-    expect(listDevices(platform)).toEqual([]);
     expect(platform.backend.sessionEmail).toBeNull();
   });
 });

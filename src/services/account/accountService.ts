@@ -2,13 +2,8 @@ import { Mutex } from 'async-mutex';
 import { subscribeToActivation } from '../../platform/appLifecycle';
 import { type Account, isSignedOutRefusal } from '../../platform/backend';
 import type { Platform } from '../../platform/platform';
-import {
-  readAccountEmail,
-  readDeviceRegistration,
-  removeAccountEmail,
-  writeAccountEmail,
-} from '../../storage/accountStorage';
 import type { RecordStorage } from '../../storage/recordStorage';
+import { createAccountEmailStorage } from '../../storage/singleRecordStorage';
 import { createAccountStore } from '../../store/accountStore';
 import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
 import type { EntitlementService } from '../entitlementService';
@@ -29,9 +24,11 @@ export class AccountStorageError extends Error {
   }
 }
 
+/** Manages the optional sign-in, and the operator's grant that comes with it. */
 export function createAccountService({ platform, records, settings, entitlement }: Dependencies) {
   const { backend, clock, lifecycle } = platform;
   const store = createAccountStore();
+  const emailStorage = createAccountEmailStorage(records);
   const isSignedIn = () => store.getState().email !== null;
   const pushRegistration = createPushRegistrationService({ platform, records, settings, isSignedIn });
   const mutex = new Mutex();
@@ -40,13 +37,12 @@ export function createAccountService({ platform, records, settings, entitlement 
 
   async function saveAccount(account: Account | null): Promise<void> {
     const expiresAtMs = account?.grantExpiresAtMs;
+    const grant = expiresAtMs ? { active: clock.getNowMs() < expiresAtMs, expiresAtMs } : null;
     try {
-      // In this order no failure leaves a grant without an address, where no refresh could revoke it.
-      if (account) await writeAccountEmail(records, account.email);
-      await entitlement.saveGrant(
-        expiresAtMs ? { active: clock.getNowMs() < expiresAtMs, expiresAtMs } : null,
-      );
-      if (!account) await removeAccountEmail(records);
+      // In this order, no failure leaves a grant without an email record, which a refresh needs to revoke it.
+      if (account) await emailStorage.writeRecord(account.email);
+      await entitlement.saveGrant(grant);
+      if (!account) await emailStorage.removeRecord();
     } catch (cause) {
       throw new AccountStorageError(cause);
     }
@@ -69,18 +65,26 @@ export function createAccountService({ platform, records, settings, entitlement 
   }
 
   async function retryPendingRequests(): Promise<void> {
-    const isSignOutPending = !isSignedIn() && (await readDeviceRegistration(records)) !== null;
-    await (isSignOutPending ? synchronizeSession() : pushRegistration.synchronizeRegistration());
+    const isSignOutPending = !isSignedIn() && (await pushRegistration.hasRegistration());
+    if (isSignOutPending) await synchronizeSession();
+    else await pushRegistration.synchronizeRegistration();
+  }
+
+  /** Resolves to null if the session has ended. */
+  async function fetchAccount(): Promise<Account | null> {
+    try {
+      return await rejectAfterTimeout(backend.refreshAccount());
+    } catch (error) {
+      if (isSignedOutRefusal(error)) return null;
+      throw error;
+    }
   }
 
   /** Fetches the grant again, and signs out if the session has ended. Rejects when unreachable. */
   async function refreshAccount(): Promise<void> {
     const { email } = store.getState();
     if (email === null) return;
-    const account = await rejectAfterTimeout(backend.refreshAccount()).catch((error: unknown) => {
-      if (isSignedOutRefusal(error)) return null;
-      throw error;
-    });
+    const account = await fetchAccount();
     await mutex.runExclusive(async () => {
       // The walker can sign out while the request is in flight.
       if (store.getState().email === email) await saveAccount(account);
@@ -90,6 +94,7 @@ export function createAccountService({ platform, records, settings, entitlement 
   /** Signs out at once, even offline. */
   async function signOut(): Promise<void> {
     await mutex.runExclusive(() => saveAccount(null));
+    // After a failure, retryPendingRequests repeats this when the app next becomes active.
     synchronizeSession().catch(() => undefined);
   }
 
@@ -101,7 +106,7 @@ export function createAccountService({ platform, records, settings, entitlement 
 
     async loadAccount(): Promise<void> {
       try {
-        store.setState({ status: 'ready', email: await readAccountEmail(records) });
+        store.setState({ status: 'ready', email: await emailStorage.readRecord() });
       } catch {
         store.setState({ status: 'failed' });
       }
@@ -110,6 +115,7 @@ export function createAccountService({ platform, records, settings, entitlement 
     /** Synchronizes now and on each return to the foreground. A signed-out walker causes no request. */
     async startMonitoring(): Promise<void> {
       if (store.getState().status !== 'ready') return;
+      // Failures are ignored: the stored account applies until a later synchronization succeeds.
       const synchronizeAccount = () => Promise.allSettled([refreshAccount(), retryPendingRequests()]);
       subscribeToActivation(lifecycle, () => void synchronizeAccount());
       await synchronizeAccount();
@@ -131,6 +137,7 @@ export function createAccountService({ platform, records, settings, entitlement 
           verification = null;
         } finally {
           // Registers the device or, after a timeout or a failed save, discards the unused session.
+          // The caller has already received any rejection of `session`.
           session.then(() => mutex.runExclusive(synchronizeSession)).catch(() => undefined);
         }
       });

@@ -1,12 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { isSignedOutRefusal } from '../../platform/backend';
 import type { Platform } from '../../platform/platform';
-import {
-  readDeviceRegistration,
-  removeDeviceRegistration,
-  writeDeviceRegistration,
-} from '../../storage/accountStorage';
 import type { RecordStorage } from '../../storage/recordStorage';
+import { createDeviceRegistrationStorage } from '../../storage/singleRecordStorage';
 import { createPushRegistrationStore, type PushRegistrationStatus } from '../../store/pushRegistrationStore';
 import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
 import type { SettingsService } from '../settingsService';
@@ -21,10 +17,11 @@ type Dependencies = {
 /** Keeps a device record on the server exactly while the walker is signed in with notifications on and allowed. */
 export function createPushRegistrationService({ platform, records, settings, isSignedIn }: Dependencies) {
   const store = createPushRegistrationStore();
+  const storage = createDeviceRegistrationStorage(records);
   const mutex = new Mutex();
 
   async function unregisterDevice(): Promise<void> {
-    const registration = await readDeviceRegistration(records);
+    const registration = await storage.readRecord();
     if (!registration) return;
     try {
       await rejectAfterTimeout(platform.backend.unregisterDevice(registration.device.token));
@@ -32,21 +29,22 @@ export function createPushRegistrationService({ platform, records, settings, isS
       // Without a session no retry can succeed.
       if (!isSignedOutRefusal(error)) throw error;
     }
-    await removeDeviceRegistration(records);
+    await storage.removeRecord();
   }
 
   async function registerDevice(): Promise<void> {
     const { model, appVersion } = platform.device;
     const token = await rejectAfterTimeout(platform.push.getToken());
-    const previous = await readDeviceRegistration(records);
-    if (previous?.device.token !== token) await unregisterDevice();
-    else if (previous.isConfirmed && previous.device.appVersion === appVersion) return;
+    const registration = await storage.readRecord();
+    const hasSameToken = registration?.device.token === token;
+    if (hasSameToken && registration.isConfirmed && registration.device.appVersion === appVersion) return;
+    if (!hasSameToken) await unregisterDevice();
 
     const device = { token, model, appVersion };
     // Stored first: a request that times out can still reach the server, and must then be undone.
-    await writeDeviceRegistration(records, { device, isConfirmed: false });
+    await storage.writeRecord({ device, isConfirmed: false });
     await rejectAfterTimeout(platform.backend.registerDevice(device));
-    await writeDeviceRegistration(records, { device, isConfirmed: true });
+    await storage.writeRecord({ device, isConfirmed: true });
   }
 
   async function applySetting(): Promise<PushRegistrationStatus> {
@@ -67,6 +65,7 @@ export function createPushRegistrationService({ platform, records, settings, isS
   return {
     store,
     synchronizeRegistration,
+    hasRegistration: async () => (await storage.readRecord()) !== null,
 
     /** Asks for permission before turning on. Rejects, changing nothing, if the setting cannot be stored. */
     async setNotificationsOn(notificationsOn: boolean): Promise<void> {

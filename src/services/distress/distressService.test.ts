@@ -1,4 +1,5 @@
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { flushPromises } from '../../../test/support/flushPromises';
 import { SIGNAL_MODES } from '../../domain/distress/signalMode';
 import type { CameraAccess } from '../../platform/torch';
 import { createDistressService } from './distressService';
@@ -9,7 +10,7 @@ async function startSignal(torchOverrides?: Partial<FakePlatform['torch']>, plat
   Object.assign(platform.torch, torchOverrides);
   const distress = createDistressService({ platform });
   const stopSignal = distress.startSignal();
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return { platform, distress, stopSignal };
 }
 
@@ -19,7 +20,7 @@ async function startWithPrompt(answer: CameraAccess) {
   );
   const signal = await startSignal({ access: 'undetermined', promptAnswer });
   signal.distress.selectLightSource('torch');
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return signal;
 }
 
@@ -110,7 +111,7 @@ test('does not count Android’s prompt as an interruption', async () => {
   await jest.advanceTimersByTimeAsync(PROMPT_DURATION_MS);
 
   platform.lifecycle.setState('active');
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect(distress.store.getState()).toMatchObject({ mode: 'startingCamera', wasInterrupted: false });
 });

@@ -48,7 +48,7 @@ test('a cancelled download leaves only the earlier map', async () => {
   expect(await listStoredTitles()).toEqual(['Helvellyn']);
 });
 
-test('a download can start straight after a cancellation', async () => {
+test('a download can start immediately after a cancellation', async () => {
   const { service } = await loadService();
   const firstOutcome = service.saveMap(REQUEST);
   service.cancelDownload(service.store.getState().downloads[0]!.id);

@@ -1,6 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { flushPromises } from '../../../test/support/flushPromises';
 import { launchServices } from '../../../test/support/launchServices';
+import { returnToForeground } from '../../../test/support/returnToForeground';
 import { TEST_START_MS } from '../../../test/support/testTime';
 import type { Services } from '../createServices';
 
@@ -16,15 +18,14 @@ beforeEach(async () => {
 
 const getEntitlementState = () => services.entitlement.store.getState();
 
-async function enterForeground(elapsedDays = 0): Promise<void> {
+async function returnToForegroundAfterDays(elapsedDays: number): Promise<void> {
   platform.clock.shiftNowMs(elapsedDays * millisecondsInDay);
-  platform.lifecycle.setState('active');
-  await jest.advanceTimersByTimeAsync(0);
+  await returnToForeground(platform);
 }
 
 describe('a free walker', () => {
   test('makes no request at launch, on foregrounding or on Restore', async () => {
-    await enterForeground(2);
+    await returnToForegroundAfterDays(2);
     await services.purchases.restorePurchases();
 
     expect(platform.backend.requests).toEqual([]);
@@ -84,7 +85,7 @@ describe('a purchase', () => {
     jest.spyOn(platform.billing, 'finishPurchase').mockRejectedValueOnce(new Error('Disconnected'));
     await services.purchases.purchaseProduct(MONTHLY);
 
-    await enterForeground();
+    await returnToForeground(platform);
 
     expect(platform.billing.purchases).toMatchObject([{ isFinished: true }]);
   });
@@ -108,7 +109,7 @@ describe('a verified trial', () => {
   beforeEach(() => services.purchases.purchaseProduct(MONTHLY));
 
   test('is not verified again within a day', async () => {
-    await enterForeground(0.9);
+    await returnToForegroundAfterDays(0.9);
 
     expect(platform.backend.requests).toHaveLength(1);
   });
@@ -127,7 +128,7 @@ describe('a verified trial', () => {
     platform.billing.addPurchase(MONTHLY);
 
     platform.billing.emitUpdate();
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
 
     const expiresAtMs = Date.parse('2027-03-09T09:00:00Z');
     expect(getEntitlementState().subscription).toMatchObject({ active: true, trial: false, expiresAtMs });
@@ -137,13 +138,13 @@ describe('a verified trial', () => {
     const expiresAt = Date.parse('2027-03-09T09:00:00Z');
     platform.backend.verifyReceipt = () => ({ productId: MONTHLY, active: true, trial: false, expiresAt });
 
-    await enterForeground(31);
+    await returnToForegroundAfterDays(31);
 
     expect(getEntitlementState().subscription).toMatchObject({ active: true, expiresAtMs: expiresAt });
   });
 
   test('ends without the offline grace period when the server confirms its expiry', async () => {
-    await enterForeground(32);
+    await returnToForegroundAfterDays(32);
 
     expect(getEntitlementState().isSubscriber).toBe(false);
   });
@@ -153,22 +154,22 @@ describe('a verified trial', () => {
     platform.billing.purchases = [];
     platform.backend.verifyReceipt = () => refund;
 
-    await enterForeground(1);
+    await returnToForegroundAfterDays(1);
 
     expect(getEntitlementState().isSubscriber).toBe(false);
   });
 
   test('causes no more requests once it has ended', async () => {
     platform.billing.purchases = [];
-    await enterForeground(32);
+    await returnToForegroundAfterDays(32);
     platform.backend.requests = [];
 
-    await enterForeground(1);
+    await returnToForegroundAfterDays(1);
 
     expect(platform.backend.requests).toEqual([]);
   });
 
-  test('survives the refusal of an old receipt', async () => {
+  test('stays active after the refusal of an old receipt', async () => {
     platform.billing.purchases.push({
       id: 'old',
       receipt: { store: 'google', token: 'old' },
@@ -178,11 +179,11 @@ describe('a verified trial', () => {
     expect(await services.purchases.restorePurchases()).toBe('active');
   });
 
-  test('survives an outage of both the store and the server', async () => {
+  test('stays active during an outage of both the store and the server', async () => {
     platform.billing.availability = 'unavailable';
     platform.backend.availability = 'unavailable';
 
-    await enterForeground(2);
+    await returnToForegroundAfterDays(2);
 
     expect(getEntitlementState().isSubscriber).toBe(true);
   });

@@ -2,23 +2,32 @@ import type { VerificationResult } from '../../domain/entitlement/verification';
 import type { Receipt } from '../../domain/server/purchaseContract';
 import { BackendRefusalError } from '../../platform/backend';
 import type { Platform } from '../../platform/platform';
-import { readOrCreateInstallId } from '../../storage/installIdStorage';
 import type { RecordStorage } from '../../storage/recordStorage';
+import { createInstallIdStorage } from '../../storage/singleRecordStorage';
 import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
 
 type Dependencies = { platform: Platform; records: RecordStorage };
 
 /** Sends store receipts to the server under this install's ID. */
 export function createReceiptVerifier({ platform, records }: Dependencies) {
+  const storage = createInstallIdStorage(records);
   let installIdPromise: Promise<string> | undefined;
+
+  async function readOrCreateInstallId(): Promise<string> {
+    const newInstallId = platform.cryptography.createUuid();
+    try {
+      const storedInstallId = await storage.readRecord();
+      if (storedInstallId !== null) return storedInstallId;
+      await storage.writeRecord(newInstallId);
+    } catch {
+      // The server accepts a valid receipt under any install ID, so a storage failure need not block access.
+    }
+    return newInstallId;
+  }
 
   /** Creates the install ID on first use. Never rejects. */
   function getInstallId(): Promise<string> {
-    if (!installIdPromise) {
-      const newInstallId = platform.cryptography.createUuid();
-      // The server accepts a valid receipt under any install ID, so a storage failure need not block access.
-      installIdPromise = readOrCreateInstallId(records, newInstallId).catch(() => newInstallId);
-    }
+    installIdPromise ??= readOrCreateInstallId();
     return installIdPromise;
   }
 

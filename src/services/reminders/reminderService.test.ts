@@ -1,18 +1,20 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { FakePlatform } from '../../../test/fakes/createFakePlatform';
 import { buildPlan } from '../../../test/support/buildPlan';
+import { flushPromises } from '../../../test/support/flushPromises';
 import { launchServices } from '../../../test/support/launchServices';
 import { buildDateTrigger, listScheduledTriggers, storePlans } from '../../../test/support/plans';
+import { returnToForeground } from '../../../test/support/returnToForeground';
 import { grantSubscription } from '../../../test/support/subscription';
 import { TEST_START_MS } from '../../../test/support/testTime';
 import { createServices, type Services } from '../createServices';
 
 const SIX_PM_MS = Date.parse('2027-01-09T18:00Z');
-const MINUTE_MS = 60_000;
 
 type Action = (services: Services) => Promise<unknown>;
 
 async function readSchedule(platform: FakePlatform) {
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return listScheduledTriggers(platform);
 }
 
@@ -27,7 +29,7 @@ async function launchWithDrinkReminder() {
   const services = await launchServices(platform);
   await services.settings.updateSettings({ drinkOn: true, drinkMin: 30 });
   await services.recording.startWalk();
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return { platform, services };
 }
 
@@ -42,7 +44,7 @@ describe('the due-back reminder', () => {
     expect(await readSchedule(platform)).toEqual([buildDateTrigger('17:00')]);
   });
 
-  test('edited from 17:00 to 18:00, is one alert at 18:00 without another launch', async () => {
+  test('moves from 17:00 to 18:00 as soon as the plan is edited', async () => {
     const { platform, services } = await launchWithPlan();
 
     await services.plans.savePlan('plan-1', buildPlan({ dueBackAtMs: SIX_PM_MS }));
@@ -50,7 +52,7 @@ describe('the due-back reminder', () => {
     expect(await readSchedule(platform)).toEqual([buildDateTrigger('18:00')]);
   });
 
-  test('moves at the next launch if the process died straight after the edit', async () => {
+  test('moves at the next launch if the process died immediately after the edit', async () => {
     const { platform } = await launchWithPlan();
     await createServices(platform).plans.changeDueBack('plan-1', SIX_PM_MS);
 
@@ -63,7 +65,7 @@ describe('the due-back reminder', () => {
     ['deleted', ({ plans }) => plans.deletePlan('plan-1')],
     ['cancelled', ({ plans }) => plans.setOutcome('plan-1', 'cancelled')],
     ['closed as safely down', ({ plans }) => plans.setOutcome('plan-1', 'safelyDown')],
-  ])('is cancelled when the plan is %s', async (_, runAction) => {
+  ])('is cancelled when the plan is %s', async (_description, runAction) => {
     const { platform, services } = await launchWithPlan();
 
     await runAction(services);
@@ -74,10 +76,10 @@ describe('the due-back reminder', () => {
   test.each<[string, Action]>([
     ['undone', ({ plans }) => plans.setOutcome('plan-1', null)],
     ['followed by a save', ({ plans }) => plans.savePlan('plan-1', buildPlan())],
-  ])('returns when closing the plan is %s', async (_, runAction) => {
+  ])('returns when closing the plan is %s', async (_description, runAction) => {
     const { platform, services } = await launchWithPlan();
     await services.plans.setOutcome('plan-1', 'safelyDown');
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
 
     await runAction(services);
 
@@ -170,12 +172,13 @@ describe('the drink reminder', () => {
 
   test('is not postponed by a return to the foreground', async () => {
     const { platform } = await launchWithDrinkReminder();
-    platform.clock.shiftNowMs(20 * MINUTE_MS);
+    platform.clock.shiftNowMs(20 * millisecondsInMinute);
 
-    platform.lifecycle.setState('active');
-    await jest.advanceTimersByTimeAsync(0);
+    await returnToForeground(platform);
 
-    expect(platform.notifications.scheduled.get('drink')?.dueAtMs).toBe(TEST_START_MS + 30 * MINUTE_MS);
+    expect(platform.notifications.scheduled.get('drink')?.dueAtMs).toBe(
+      TEST_START_MS + 30 * millisecondsInMinute,
+    );
   });
 
   test.each<[string, Action]>([
@@ -184,7 +187,7 @@ describe('the drink reminder', () => {
     ['Pause', ({ recording }) => recording.pauseWalk()],
     ['its switch', ({ settings }) => settings.updateSettings({ drinkOn: false })],
     ['the end of the subscription', ({ entitlement }) => entitlement.saveSubscription(null)],
-  ])('is cancelled by %s', async (_, runAction) => {
+  ])('is cancelled by %s', async (_description, runAction) => {
     const { platform, services } = await launchWithDrinkReminder();
 
     await runAction(services);

@@ -5,7 +5,7 @@ import { buildRoute, SUMMIT_AND_BACK } from '../../../test/support/routeShapes';
 
 const LOADED_ENTRY = { status: 'ready', route: buildRoute(SUMMIT_AND_BACK) };
 
-test('a saved route is there after a restart', async () => {
+test('a saved route persists across a restart', async () => {
   const { routes } = await launchServices(await storePlanWithRoute());
 
   expect(await routes.loadRoute('plan-1')).toEqual(LOADED_ENTRY);

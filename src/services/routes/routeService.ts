@@ -21,9 +21,9 @@ export function createRouteService({ records, plans }: Dependencies) {
   }
 
   // Deleting or restoring a plan changes its route's record without passing through this service.
-  plans.store.subscribe((current, previous) => {
+  plans.store.subscribe((state, previous) => {
     const validEntries = Object.entries(store.getState().entries).filter(
-      ([planId]) => includesPlan(current.plans, planId) && includesPlan(previous.plans, planId),
+      ([planId]) => includesPlan(state.plans, planId) && includesPlan(previous.plans, planId),
     );
     store.setState({ entries: Object.fromEntries(validEntries) });
   });
@@ -33,20 +33,23 @@ export function createRouteService({ records, plans }: Dependencies) {
 
     /** Reads the plan's route unless already read. A failure goes to the entry's `status`. */
     loadRoute(planId: string): Promise<RouteEntry> {
-      return mutex.runExclusive(() => {
+      return mutex.runExclusive(async () => {
         const entry = store.getState().entries[planId];
         if (entry?.status === 'ready') return entry;
-        return readPlanRoute(records, planId).then(
-          (route) => publishEntry(planId, { status: 'ready', route }),
-          () => entry ?? publishEntry(planId, { status: 'failed', route: null }),
-        );
+        try {
+          return publishEntry(planId, { status: 'ready', route: await readPlanRoute(records, planId) });
+        } catch {
+          // A repeated failure is not published, because subscribers respond to a change by loading again.
+          return entry ?? publishEntry(planId, { status: 'failed', route: null });
+        }
       });
     },
 
     /** Attaches or replaces the plan's route, or removes it when `route` is null. Rejects if storage fails. */
     saveRoute(planId: string, route: PlannedRoute | null): Promise<void> {
       return mutex.runExclusive(async () => {
-        await (route ? writePlanRoute(records, planId, route) : removePlanRoute(records, planId));
+        if (route) await writePlanRoute(records, planId, route);
+        else await removePlanRoute(records, planId);
         publishEntry(planId, { status: 'ready', route });
       });
     },
