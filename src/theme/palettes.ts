@@ -7,6 +7,7 @@ const sharedColors = {
   earthFill: '#8B6F5C',
   /** Labels and icons on any of the fills. */
   onFill: '#FFFFFF',
+  distantHill: '#78A28C',
   snow: '#FFFFFF',
   sun: '#E8B455',
   shadow: '#00000024',
@@ -33,13 +34,14 @@ const lightPalette = {
   onPrimaryButton: '#FFFFFF',
   diagramBackground: '#EFEDE4',
   diagramGrid: '#2E6F8E',
-  distantHill: '#78A28C',
   /** For lines, bars and icons only: the light `level` and `rising` are too pale for text. */
   bands: { level: '#5D9080', rising: '#B07A14', climbing: '#A63D24', descending: '#2B5F94' },
 };
 
 export type Palette = typeof lightPalette;
 export type ColorToken = Exclude<keyof Palette, 'bands'>;
+/** The text tokens that have a matching tint. */
+export type Tone = 'accent' | 'danger' | 'warning';
 
 const darkPalette: Palette = {
   ...sharedColors,
@@ -62,7 +64,6 @@ const darkPalette: Palette = {
   onPrimaryButton: '#1C1C1E',
   diagramBackground: '#1A1F20',
   diagramGrid: '#6DB1D4',
-  distantHill: '#78A28C',
   bands: { level: '#8FC0AA', rising: '#E8B455', climbing: '#F58A6A', descending: '#6DA9E4' },
 };
 

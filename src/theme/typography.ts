@@ -30,14 +30,15 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** Font sizes of DM Mono figures. `secondary` and `body` sit beside the text variants of the same name. */
+/** Font sizes of DM Mono figures. `secondary` and `body` match the text variants of the same name. */
 export const FIGURE_SIZES = { secondary: 14, body: 16, small: 22, medium: 26, large: 38, hero: 52 } as const;
 
 export type FigureSize = keyof typeof FIGURE_SIZES;
 
 const MAX_SCALED_FONT_SIZE = 36;
+const FONT_SCALE_CAPS = { lowest: 1.1, highest: 2 };
 
 /** Returns the cap on system text scaling: 200% for reading sizes, less for text that is already large. */
 export function getMaxFontScale(fontSize: number): number {
-  return Math.min(2, Math.max(1.1, MAX_SCALED_FONT_SIZE / fontSize));
+  return Math.min(FONT_SCALE_CAPS.highest, Math.max(FONT_SCALE_CAPS.lowest, MAX_SCALED_FONT_SIZE / fontSize));
 }

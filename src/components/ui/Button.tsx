@@ -8,16 +8,16 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'accent' | 'danger' | 'outline' | 'dangerOutline' | 'link';
+type ButtonColors = { content: ColorToken; fill?: ColorToken; border?: ColorToken };
 
-const VARIANT_COLORS: Record<ButtonVariant, { content: ColorToken; fill?: ColorToken; border?: ColorToken }> =
-  {
-    primary: { content: 'onPrimaryButton', fill: 'primaryButton' },
-    accent: { content: 'onFill', fill: 'accentFill' },
-    danger: { content: 'onFill', fill: 'dangerFill' },
-    outline: { content: 'textPrimary', border: 'outline' },
-    dangerOutline: { content: 'danger', border: 'danger' },
-    link: { content: 'accent' },
-  };
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
+  primary: { content: 'onPrimaryButton', fill: 'primaryButton' },
+  accent: { content: 'onFill', fill: 'accentFill' },
+  danger: { content: 'onFill', fill: 'dangerFill' },
+  outline: { content: 'textPrimary', border: 'outline' },
+  dangerOutline: { content: 'danger', border: 'danger' },
+  link: { content: 'accent' },
+};
 
 type Props = {
   label: string;
@@ -34,23 +34,13 @@ type Props = {
 };
 
 export function Button(props: Props) {
-  const {
-    label,
-    onPress,
-    variant = 'primary',
-    icon,
-    accessibilityLabel = label,
-    isCompact,
-    isDisabled,
-    isBusy,
-    style,
-  } = props;
+  const { label, onPress, variant, icon, accessibilityLabel, isCompact, isDisabled, isBusy, style } = props;
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const { content, fill, border } = VARIANT_COLORS[variant];
+  const { content, fill, border } = VARIANT_COLORS[variant ?? 'primary'];
   return (
     <Touchable
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { Button } from './Button';
-import { Sheet, useSheet } from './Sheet';
+import { Sheet } from './Sheet';
+import { useSheet } from './useSheet';
 
 type Props = {
   title: string;

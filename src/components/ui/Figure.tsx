@@ -13,7 +13,7 @@ const TRAILING_UNIT_PATTERN = /(?= (?:[a-z/]+|[KMG]B)$)/;
  */
 const VERTICAL_MARGIN_EM = -0.025;
 
-/** Shows a formatted value in DM Mono. From size 'small' up, a trailing unit ("16.6 km") is set smaller. */
+/** Shows a formatted value in DM Mono. From size 'small' up, a trailing unit ("16.6 km") is rendered smaller. */
 export function Figure({ value, size = 'small', color = 'textPrimary', style, ...textProps }: Props) {
   const { colors } = useTheme();
   const fontSize = FIGURE_SIZES[size];

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../theme/layout';
+import type { Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeContext';
 import { Icon, type IconName } from './Icon';
 
-type BadgeProps = { icon: IconName; tone?: 'accent' | 'danger' | 'warning'; size?: number };
+type BadgeProps = { icon: IconName; tone?: Tone; size?: number };
 
 /** An icon in a tinted circle, as in the first-aid and mark lists. */
 export function IconBadge({ icon, tone = 'accent', size = 40 }: BadgeProps) {

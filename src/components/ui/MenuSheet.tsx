@@ -3,7 +3,8 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
-import { Sheet, useSheet } from './Sheet';
+import { Sheet } from './Sheet';
+import { useSheet } from './useSheet';
 
 export type MenuItem = {
   title: string;

@@ -3,14 +3,10 @@ import { RADII } from '../../theme/layout';
 import type { Palette } from '../../theme/palettes';
 import { useThemedStyles } from '../../theme/ThemeContext';
 
-/** @param fraction Progress in [0, 1]. */
-export function ProgressBar({
-  fraction,
-  accessibilityLabel,
-}: {
-  fraction: number;
-  accessibilityLabel: string;
-}) {
+/** `fraction` is in [0, 1]. */
+type Props = { fraction: number; accessibilityLabel: string };
+
+export function ProgressBar({ fraction, accessibilityLabel }: Props) {
   const styles = useThemedStyles(createStyles);
   const percent = Math.round(fraction * 100);
   return (

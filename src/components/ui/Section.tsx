@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/layout';
+import { TEXT_STYLES } from '../../theme/typography';
 import { AppText } from './AppText';
 import { type LinkAction, TextLink } from './TextLink';
 
@@ -28,6 +29,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 12,
+    // The height of a link, so that the cards start at the same offset with or without one.
+    minHeight: TEXT_STYLES.secondaryBold.lineHeight,
+    marginVertical: -2,
     paddingHorizontal: 2,
   },
   title: { flexGrow: 1, flexShrink: 1 },

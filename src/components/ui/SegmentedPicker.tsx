@@ -2,7 +2,7 @@ import SegmentedControl from '@react-native-segmented-control/segmented-control'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
-import { RADII, TOUCH_TARGETS } from '../../theme/layout';
+import { RADII } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import { FONTS } from '../../theme/typography';
 import { ChipGroup } from './ChipGroup';
@@ -24,15 +24,14 @@ type Props<Value> = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function SegmentedPicker<Value>({
-  accessibilityLabel,
-  options,
-  value,
-  onChange,
-  style,
-}: Props<Value>) {
+const TOUCH_HEIGHT = 44;
+const TRACK_INSET = 4;
+const SLIDER_INSET = TRACK_INSET + 2;
+
+export function SegmentedPicker<Value>(props: Props<Value>) {
+  const { accessibilityLabel, options, value, onChange, style } = props;
   const { colors, scheme } = useTheme();
-  const { haptics } = useServices().platform;
+  const { device, haptics } = useServices().platform;
   const isLargeText = useIsLargeText();
   const selectedIndex = options.findIndex((option) => option.value === value);
   const labels = options.map((option) => option.label);
@@ -53,8 +52,11 @@ export function SegmentedPicker<Value>({
     );
   }
 
+  // iOS's native control always fills its frame. Android's is transparent, over a thinner track.
+  const hasNativeTrack = device.os === 'ios';
   return (
     <View role="group" aria-label={accessibilityLabel} style={style}>
+      {!hasNativeTrack && <View style={[styles.track, { backgroundColor: colors.inset }]} />}
       <SegmentedControl
         values={labels}
         // On Android the library reads each segment's test ID aloud as its label.
@@ -62,7 +64,7 @@ export function SegmentedPicker<Value>({
         selectedIndex={selectedIndex}
         onChange={(event) => selectOption(event.nativeEvent.selectedSegmentIndex)}
         appearance={scheme}
-        backgroundColor={colors.inset}
+        backgroundColor={hasNativeTrack ? colors.inset : 'transparent'}
         tintColor={colors.primaryButton}
         fontStyle={{ ...styles.label, color: colors.textPrimary }}
         activeFontStyle={{ ...styles.label, color: colors.onPrimaryButton }}
@@ -74,7 +76,8 @@ export function SegmentedPicker<Value>({
 }
 
 const styles = StyleSheet.create({
-  control: { height: TOUCH_TARGETS.standard, borderRadius: RADII.control },
-  slider: { borderRadius: RADII.control - 2 },
+  control: { height: TOUCH_HEIGHT },
+  track: { ...StyleSheet.absoluteFill, marginVertical: TRACK_INSET, borderRadius: RADII.control - 2 },
+  slider: { top: SLIDER_INSET, bottom: SLIDER_INSET, borderRadius: RADII.control - 4 },
   label: { fontFamily: FONTS.medium, fontSize: 14, fontWeight: 'normal' },
 });

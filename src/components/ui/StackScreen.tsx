@@ -1,14 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { type ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { SPACING } from '../../theme/layout';
-import { AppText, MaxFontScaleContext } from './AppText';
+import { AppText } from './AppText';
+import { FixedBar } from './FixedBar';
 import { ICON_BUTTON_SIZE, IconButton } from './IconButton';
 import { Page, PageScrollView } from './Page';
-
-/** At 200%, a banner and a footer together would leave a small screen almost no room to scroll. */
-const FIXED_BAR_MAX_FONT_SCALE = 1.4;
 
 type Props = {
   title: string;
@@ -35,20 +33,15 @@ export function StackScreen({ title, action, banner, footer, scrollViewRef, chil
         </AppText>
         <View style={styles.action}>{action}</View>
       </View>
-      {banner && <FixedBar style={styles.banner}>{banner}</FixedBar>}
-      <PageScrollView ref={scrollViewRef} contentContainerStyle={!footer && bottomStyle}>
+      {banner && <FixedBar>{banner}</FixedBar>}
+      <PageScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={[Boolean(banner) && styles.belowBanner, !footer && bottomStyle]}
+      >
         {children}
       </PageScrollView>
       {footer && <FixedBar style={[styles.footer, bottomStyle]}>{footer}</FixedBar>}
     </Page>
-  );
-}
-
-function FixedBar(viewProps: ViewProps) {
-  return (
-    <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
-      <View {...viewProps} />
-    </MaxFontScaleContext>
   );
 }
 
@@ -62,6 +55,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   action: { minWidth: ICON_BUTTON_SIZE },
-  banner: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.cardGap },
-  footer: { gap: SPACING.cardGap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.cardGap },
+  belowBanner: { paddingTop: SPACING.cardGap },
+  footer: { paddingTop: 4 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/layout';
+import type { Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -10,12 +11,12 @@ type Props = {
   title: string;
   message?: string;
   icon?: IconName;
-  tone?: 'accent' | 'danger' | 'warning';
+  tone?: Tone;
   /** The buttons that offer the next step. */
   children?: ReactNode;
 };
 
-/** Centered content for an empty, error or permission state. Put it in a Card or straight on the page. */
+/** Centered content for an empty, error or permission state. */
 export function StateMessage({ title, message, icon, tone, children }: Props) {
   return (
     <View style={styles.state}>

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Page, PageScrollView } from './Page';
 
-/** Provided by tabs that sit above another screen, to give each large title a Back button. */
+/** Provided by tabs that are pushed over another screen, to give each large title a Back button. */
 export const TabExitContext = createContext<(() => void) | null>(null);
 
 type TitleProps = { title: string; action?: ReactNode };
@@ -35,6 +35,6 @@ export function TabScreen({ children, ...titleProps }: TitleProps & { children: 
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 54, paddingTop: 10 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 50, paddingTop: 6 },
   title: { flex: 1 },
 });

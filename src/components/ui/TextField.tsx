@@ -1,7 +1,7 @@
 import { type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { RADII } from '../../theme/layout';
+import { RADII, TOUCH_TARGETS } from '../../theme/layout';
 import type { Palette } from '../../theme/palettes';
 import { useTheme, useThemedStyles } from '../../theme/ThemeContext';
 import { FONTS, getMaxFontScale } from '../../theme/typography';
@@ -73,7 +73,7 @@ const createStyles = (colors: Palette) =>
     input: {
       flex: 1,
       minWidth: 0,
-      minHeight: 48,
+      minHeight: TOUCH_TARGETS.standard,
       paddingHorizontal: 0,
       paddingVertical: 12,
       outlineWidth: 0,

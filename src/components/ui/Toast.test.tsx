@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp, runAndFlush } from '../../../test/support/renderApp';
 import { showToast } from './Toast';
 
-test('a press on the action is not given up to the swipe gesture', async () => {
+test('the swipe gesture cannot cancel a press on the action', async () => {
   await renderApp();
 
   await runAndFlush(() =>

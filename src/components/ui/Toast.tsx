@@ -21,7 +21,7 @@ type ToastContent = { message: string; tone?: keyof typeof TONE_ICONS; action?: 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
-/** Shows a passing message. A native sheet covers toasts, so an open sheet shows its errors inline. */
+/** Shows a transient message. A native sheet covers toasts, so an open sheet shows its errors inline. */
 export function showToast({ message, tone = 'success', action }: ToastContent): void {
   const visibilityTime = tone === 'success' && !action ? SHORT_DURATION_MS : LONG_DURATION_MS;
   Toast.show({ type: 'message', visibilityTime, props: { message, tone, action } });
@@ -31,6 +31,8 @@ export function showToast({ message, tone = 'success', action }: ToastContent): 
 function ToastCard({ message, tone = 'success', action }: ToastContent) {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
+  // Not part of `topOffset`, which the library reads only when a toast is shown.
+  const marginTop = useSafeAreaInsets().top;
 
   function runAction() {
     Toast.hide();
@@ -38,7 +40,7 @@ function ToastCard({ message, tone = 'success', action }: ToastContent) {
   }
 
   return (
-    <View style={[styles.card, !isLargeText && styles.row]}>
+    <View style={[styles.card, !isLargeText && styles.row, { marginTop }]}>
       {!isLargeText && <Icon {...TONE_ICONS[tone]} size={22} />}
       <AppText variant="bodyMedium" style={!isLargeText && styles.message}>
         {message}
@@ -54,20 +56,19 @@ const TOAST_CONFIG: ToastConfig = {
   message: ({ isVisible, props }: ToastConfigParams<ToastContent>) => isVisible && <ToastCard {...props} />,
 };
 
-/** Clears a screen's header, so that a toast never covers Back or SOS. */
-const HEADER_CLEARANCE = 64;
+/** Below a screen's header, so that a toast never covers Back or SOS. */
+const TOP_OFFSET = 66;
 
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost() {
   const isMotionReduced = useReducedMotion();
-  const insets = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      topOffset={insets.top + HEADER_CLEARANCE}
+      topOffset={TOP_OFFSET}
     />
   );
 }

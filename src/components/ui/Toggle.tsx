@@ -9,14 +9,9 @@ declare module 'react-native' {
   }
 }
 
-type Props = {
-  accessibilityLabel: string;
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
-};
+type Props = { accessibilityLabel: string; isOn: boolean; onChange: (isOn: boolean) => void };
 
-export function Toggle({ accessibilityLabel, isOn, onChange, isDisabled }: Props) {
+export function Toggle({ accessibilityLabel, isOn, onChange }: Props) {
   const { colors } = useTheme();
   const { haptics } = useServices().platform;
 
@@ -30,7 +25,6 @@ export function Toggle({ accessibilityLabel, isOn, onChange, isDisabled }: Props
       // A native Switch ignores `aria-label`.
       accessibilityLabel={accessibilityLabel}
       value={isOn}
-      disabled={isDisabled}
       hitSlop={12}
       onValueChange={changeValue}
       thumbColor={colors.onFill}
