@@ -54,7 +54,7 @@ describe('the position', () => {
   });
 });
 
-describe('the system watch', () => {
+describe('the location watcher', () => {
   test('is shared by every readout', async () => {
     const { platform } = await openWithFix();
 

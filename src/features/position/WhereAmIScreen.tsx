@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { LocationAccessMessage } from '../../components/shared/LocationAccessMessage';
+import { LocationAccessMessage } from '../../components/shared/location/LocationAccessMessage';
 import { LargeTitle, Page, PageScrollView } from '../../components/ui';
 import { usePosition } from '../../hooks/usePosition';
 import { useServices } from '../../hooks/useServices';

@@ -1,17 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, FixedBar } from '../../../components/ui';
 import type { EmergencyNumber } from '../../../domain/position/emergencyNumber';
 import { usePhone } from '../../../hooks/usePhone';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
-import { SPACING } from '../../../theme/layout';
 
-/** The two actions that must never need scrolling, so it belongs outside the scroll view. */
+/** The two actions that stay on screen at every scroll offset. */
 export function EmergencyFooter({ emergencyNumber }: { emergencyNumber: EmergencyNumber }) {
   const navigation = useRootNavigation();
   const { callNumber } = usePhone();
 
   return (
-    <View style={styles.footer}>
+    <FixedBar style={styles.footer}>
       <Button
         label={`Call ${emergencyNumber}`}
         variant="danger"
@@ -26,17 +25,11 @@ export function EmergencyFooter({ emergencyNumber }: { emergencyNumber: Emergenc
         style={styles.button}
         onPress={() => navigation.navigate('Distress')}
       />
-    </View>
+    </FixedBar>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 8,
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.cardGap,
-  },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingBottom: 8 },
   button: { flexGrow: 1, paddingHorizontal: 12 },
 });

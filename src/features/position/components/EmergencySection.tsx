@@ -16,20 +16,23 @@ type Props = { position: Position | null; emergencyNumber: EmergencyNumber };
 export function EmergencySection({ position, emergencyNumber }: Props) {
   const units = useUnits();
   const { callNumber, draftText } = usePhone();
-  const [openSheet, setOpenSheet] = useState<'script' | 'registration' | 'noSignal' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'whatToSay' | 'registration' | 'noSignal' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const isAbroad = emergencyNumber === '112';
-  const secondNumber = isAbroad ? '999' : '112';
+  const alternativeNumber = isAbroad ? '999' : '112';
 
   return (
-    <Section title="In an emergency" action={{ label: 'What to say', onPress: () => setOpenSheet('script') }}>
-      <Card>
+    <Section
+      title="In an emergency"
+      action={{ label: 'What to say', onPress: () => setOpenSheet('whatToSay') }}
+    >
+      <Card style={styles.card}>
         <ServiceAdvice isAbroad={isAbroad} />
         <View style={styles.tiles}>
           <EmergencyTile
-            label={`Call ${secondNumber}`}
+            label={`Call ${alternativeNumber}`}
             icon="call-outline"
-            onPress={() => callNumber(secondNumber)}
+            onPress={() => callNumber(alternativeNumber)}
           />
           <EmergencyTile
             label="Text 999"
@@ -43,13 +46,11 @@ export function EmergencySection({ position, emergencyNumber }: Props) {
           />
         </View>
         <View style={styles.reminder}>
-          <AppText variant="secondary">
-            Texting only works if you register first: text “register” to 999 before you set out.
-          </AppText>
+          <AppText variant="secondary">To text, register in advance.</AppText>
           <TextLink label="How to register" onPress={() => setOpenSheet('registration')} />
         </View>
       </Card>
-      {openSheet === 'script' && <WhatToSaySheet onClose={closeSheet} />}
+      {openSheet === 'whatToSay' && <WhatToSaySheet onClose={closeSheet} />}
       {openSheet === 'registration' && <TextRegistrationSheet onClose={closeSheet} />}
       {openSheet === 'noSignal' && <NoSignalSheet onClose={closeSheet} />}
     </Section>
@@ -80,6 +81,8 @@ function ServiceAdvice({ isAbroad }: { isAbroad: boolean }) {
 }
 
 const styles = StyleSheet.create({
+  // Compact, so that with a plan above it the whole card fits a 390 × 844 screen.
+  card: { gap: 8, paddingVertical: 12 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  reminder: { alignItems: 'flex-start', gap: 6 },
+  reminder: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 4 },
 });

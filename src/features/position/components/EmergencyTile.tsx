@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, type IconName, Touchable } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { RADII, TOUCH_TARGETS } from '../../../theme/layout';
 import type { Palette } from '../../../theme/palettes';
 import { useThemedStyles } from '../../../theme/ThemeContext';
@@ -8,10 +9,15 @@ type Props = { label: string; icon: IconName; onPress: () => void };
 
 export function EmergencyTile({ label, icon, onPress }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable accessibilityLabel={label} onPress={onPress} style={styles.tile}>
+    <Touchable
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={[styles.tile, !isLargeText && styles.equalWidth]}
+    >
       <Icon name={icon} color="danger" />
-      <AppText variant="secondaryBold" color="danger">
+      <AppText variant="secondaryBold" color="danger" align="center">
         {label}
       </AppText>
     </Touchable>
@@ -24,11 +30,10 @@ const createStyles = (colors: Palette) =>
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 2,
-      minWidth: 80,
-      minHeight: TOUCH_TARGETS.gloved,
-      padding: 9,
+      minHeight: TOUCH_TARGETS.standard,
+      padding: 6,
       borderRadius: RADII.control,
       backgroundColor: colors.dangerTint,
     },
+    equalWidth: { flexBasis: 0 },
   });

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useAccessProblem } from '../../../components/shared/LocationAccessMessage';
-import { PositionReadout } from '../../../components/shared/PositionReadout';
+import { useAccessProblem } from '../../../hooks/useAccessProblem';
+import { PositionReadout } from '../../../components/shared/location/PositionReadout';
 import { AppText, Button, HeroCard } from '../../../components/ui';
 import type { LocationAccess } from '../../../platform/location';
 import { PALETTES } from '../../../theme/palettes';
@@ -34,7 +34,7 @@ export function NoPositionCard({ access }: { access: LocationAccess }) {
 }
 
 const styles = StyleSheet.create({
-  // As tall as PositionCard, so that the call buttons do not move when the first fix arrives.
-  card: { justifyContent: 'center', minHeight: 198 },
+  // As tall as PositionCard, so that the controls below do not move when the first fix arrives.
+  card: { justifyContent: 'center', minHeight: 190 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
 });

@@ -4,7 +4,7 @@ import { type Step, StepList } from './StepList';
 const STEPS: Step[] = [
   {
     title: 'Call anyway',
-    detail: 'An emergency call can use any network, though nobody can ring you back that way.',
+    detail: 'An emergency call can use any network, but nobody can ring you back on it.',
   },
   {
     title: 'Try a text, or satellite SOS',
@@ -14,7 +14,10 @@ const STEPS: Step[] = [
     title: 'Blow a whistle six times',
     detail: 'Wait a minute, then repeat. The reply is three blasts. Keep going until rescuers reach you.',
   },
-  { title: 'In the dark, flash a light', detail: 'Distress signal flashes the torch six times a minute.' },
+  {
+    title: 'In the dark, flash a light',
+    detail: 'Distress signal does it for you, with six flashes a minute.',
+  },
 ];
 
 export function NoSignalSheet({ onClose }: { onClose: () => void }) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { PositionReadout } from '../../../components/shared/PositionReadout';
+import { PositionReadout } from '../../../components/shared/location/PositionReadout';
 import { AppText, Button, Figure, HeroCard, showToast, Stat } from '../../../components/ui';
 import { formatAccuracy, formatHeight } from '../../../domain/format';
 import type { Position } from '../../../domain/position/position';
@@ -28,7 +28,7 @@ export function PositionCard({ position }: { position: Position }) {
   }
 
   return (
-    <HeroCard>
+    <HeroCard style={styles.card}>
       <View>
         <PositionReadout size="hero" label={`${notation} · ${formatFixAge(ageS)}`} />
         {gridReference === null ? (
@@ -50,6 +50,7 @@ export function PositionCard({ position }: { position: Position }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 10, paddingVertical: 15 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
   footer: {
     flexDirection: 'row',

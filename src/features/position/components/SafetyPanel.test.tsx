@@ -62,13 +62,13 @@ test('today’s plan can be added mid-walk', async () => {
 });
 
 describe('a plan left open yesterday', () => {
-  test('is not called today’s', async () => {
+  test('is titled with its start date', async () => {
     await openPanel(buildJanuaryPlan(8));
 
     expect(screen.getByRole('heading', { name: 'Plan from Fri 8 Jan' })).toBeOnTheScreen();
   });
 
-  test('does not hide the way to add today’s', async () => {
+  test('does not hide "Add today’s plan"', async () => {
     await openPanel(buildJanuaryPlan(8));
 
     expect(screen.getByText('Add today’s plan')).toBeOnTheScreen();

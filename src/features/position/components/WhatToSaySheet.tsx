@@ -1,4 +1,4 @@
-import { PositionReadout } from '../../../components/shared/PositionReadout';
+import { PositionReadout } from '../../../components/shared/location/PositionReadout';
 import { Button, HeroCard, Sheet, useSheet } from '../../../components/ui';
 import type { Units } from '../../../domain/format';
 import type { EmergencyNumber } from '../../../domain/position/emergencyNumber';
