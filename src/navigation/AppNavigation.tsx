@@ -14,19 +14,9 @@ import { RootNavigator } from './RootNavigator';
 import { useNotificationTaps } from './useNotificationTaps';
 
 function buildNavigationTheme(scheme: ColorScheme): Theme {
-  const { accent, page, card, textPrimary, divider, danger } = PALETTES[scheme];
-  return {
-    dark: scheme === 'dark',
-    fonts: DefaultTheme.fonts,
-    colors: {
-      primary: accent,
-      background: page,
-      card,
-      text: textPrimary,
-      border: divider,
-      notification: danger,
-    },
-  };
+  const { accent, page, card, textPrimary: text, divider: border, danger } = PALETTES[scheme];
+  const colors = { primary: accent, background: page, card, text, border, notification: danger };
+  return { dark: scheme === 'dark', fonts: DefaultTheme.fonts, colors };
 }
 
 export function AppNavigation() {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, Card, Page, PageScrollView, Section, StateMessage } from '../components/ui';
 import { getEmergencyNumber } from '../domain/position/emergencyNumber';
@@ -66,28 +66,34 @@ export function ScreenErrorFallback({ onRetry }: FallbackProps) {
             />
           )}
           {navigation.canGoBack() && (
-            <Button label="Go back" variant="outline" isCompact onPress={navigation.goBack} />
+            <Button label="Go back" variant="link" isCompact onPress={navigation.goBack} />
           )}
         </>
       }
       emergencyButtons={
-        <>
+        <View style={styles.row}>
           <Button
             label="Where am I"
             variant="dangerOutline"
             icon="locate"
+            style={styles.rowButton}
             onPress={() => navigation.navigate('Emergency', { screen: 'WhereAmI' })}
           />
           <Button
             label="Distress signal"
             variant="dangerOutline"
             icon="flashlight"
+            style={styles.rowButton}
             onPress={() => navigation.navigate('Distress')}
           />
-        </>
+        </View>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  rowButton: { flexGrow: 1, paddingHorizontal: 12 },
+});

@@ -26,18 +26,18 @@ import { EmergencyTabs, MainTabs } from './TabNavigators';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** From iOS 26 a swipe anywhere goes back by default, which would compete with the profile, maps and slider. */
+/** From iOS 26 a swipe anywhere goes back by default, which conflicts with drags on charts, maps and sliders. */
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 /** Cards that slide up, not native modals: a modal would cover toasts and every screen pushed after it. */
-function useCoveringOptions() {
+function useSlideUpOptions() {
   // react-native-screens draws this slide itself, regardless of the system's Reduce Motion.
   return { animation: useReducedMotion() ? 'fade' : 'slide_from_bottom', gestureEnabled: false } as const;
 }
 
 export function RootNavigator() {
   const isLocked = useIsLocked();
-  const coveringOptions = useCoveringOptions();
+  const slideUpOptions = useSlideUpOptions();
   return (
     <Stack.Navigator
       UNSTABLE_router={createPinGateRouter}
@@ -50,7 +50,7 @@ export function RootNavigator() {
         <Stack.Group screenLayout={renderPrivateScreen}>
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
-          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={coveringOptions} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={slideUpOptions} />
           <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
           <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
           <Stack.Screen name="PlanMapPin" component={PlanMapPinScreen} />
@@ -62,12 +62,12 @@ export function RootNavigator() {
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} options={coveringOptions} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} options={slideUpOptions} />
         </Stack.Group>
       )}
-      <Stack.Screen name="Tracking" component={TrackingScreen} options={coveringOptions} />
+      <Stack.Screen name="Tracking" component={TrackingScreen} options={slideUpOptions} />
       <Stack.Screen name="Emergency" component={EmergencyTabs} />
-      <Stack.Screen name="Distress" component={DistressScreen} options={coveringOptions} />
+      <Stack.Screen name="Distress" component={DistressScreen} options={slideUpOptions} />
       <Stack.Screen name="FirstAidTopic" component={FirstAidTopicScreen} />
     </Stack.Navigator>
   );

@@ -15,10 +15,9 @@ const Tab = createBottomTabNavigator<MainTabParamList>();
 
 const TAB_BAR_HEIGHT = 56;
 
-function buildTabOptions(
-  title: string,
-  icon: 'home' | 'locate' | 'compass' | 'medkit' | 'time',
-): BottomTabNavigationOptions {
+type TabIconName = 'home' | 'locate' | 'compass' | 'medkit' | 'time';
+
+function buildTabOptions(title: string, icon: TabIconName): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,

@@ -73,7 +73,7 @@ test.each([
   [['Compass', 'Back']],
   [['Distress signal', 'Stop', 'Back']],
   [['First aid', /^Hypothermia/, 'Back', 'Back']],
-])('leaving the emergency path by %p meets the gate', async (buttonNames) => {
+])('leaving the emergency path by %p shows the PIN gate', async (buttonNames) => {
   await renderGate();
 
   await pressButtons(['Emergency, no PIN needed', ...buttonNames]);
@@ -81,7 +81,7 @@ test.each([
   expect(getHeading('Enter your PIN')).toBeVisible();
 });
 
-test("leaving the emergency path by Android's Back meets the gate", async () => {
+test("leaving the emergency path by Android's Back shows the PIN gate", async () => {
   await renderGate();
   await pressButton('Emergency, no PIN needed');
 
@@ -106,7 +106,7 @@ describe('when the app locks on Tracking', () => {
     expect(screen.getByRole('button', { name: 'Resume' })).toBeVisible();
   });
 
-  test('minimising it meets the gate', async () => {
+  test('minimizing it shows the PIN gate', async () => {
     await lockAfterPressing(['Start walk']);
 
     await pressButton(/^Minimise/);
@@ -122,7 +122,7 @@ describe('when the app locks on Tracking', () => {
     expect(listPrivateTexts()).toEqual([]);
   });
 
-  test('recording goes on behind the gate', async () => {
+  test('recording continues while locked', async () => {
     const { platform } = await lockAfterPressing(['Start walk', /^Minimise/]);
 
     await runAndFlush(() =>

@@ -3,7 +3,7 @@ import type { RootStackParamList } from '../types/navigation';
 
 type StackState = StackNavigationState<RootStackParamList>;
 type StackRoute = StackState['routes'][number];
-/** The gate's route carries the routes that it replaced, so that unlocking restores them. */
+/** The gate's route stores the routes that it replaced, so that unlocking restores them. */
 type GateRoute = StackRoute & { suspendedRoutes?: StackRoute[] };
 
 /** The screens that stay registered, and usable, while the app is locked. */
@@ -21,7 +21,7 @@ function replaceRoutes(state: StackState, routes: StackRoute[], routeNames: read
   };
 }
 
-/** Replaces everything up to the topmost private route with the gate. Public routes above it stay open. */
+/** Replaces everything up to the topmost private route with the gate. Public routes above it stay mounted. */
 function lockState(state: StackState, routeNames: readonly string[]): StackState {
   const suspendedCount = state.routes.findLastIndex(({ name }) => !PUBLIC_ROUTE_NAMES.includes(name)) + 1;
   const gateRoute: GateRoute = {

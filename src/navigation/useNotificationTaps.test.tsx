@@ -26,15 +26,22 @@ test('the tap that launches the app opens the safety panel', async () => {
   expect(screen.getByText('You told Sam')).toBeOnTheScreen();
 });
 
-test('with a PIN set, the panel opens only after the unlock', async () => {
-  const platform = await storePin(await storePlans(buildPlan()));
-  tapReminder(platform);
-  await renderApp(platform);
-  expect(screen.queryByText('You told Sam')).toBeNull();
+describe('a tap that launches a locked app', () => {
+  beforeEach(async () => {
+    const platform = await storePin(await storePlans(buildPlan()));
+    tapReminder(platform);
+    await renderApp(platform);
+  });
 
-  await enterPin(TEST_PIN);
+  test('does not open the safety panel before the unlock', () => {
+    expect(screen.queryByText('You told Sam')).toBeNull();
+  });
 
-  expect(screen.getByText('You told Sam')).toBeOnTheScreen();
+  test('opens the safety panel after the unlock', async () => {
+    await enterPin(TEST_PIN);
+
+    expect(screen.getByText('You told Sam')).toBeOnTheScreen();
+  });
 });
 
 test('a tap on the off-route alert opens Tracking', async () => {

@@ -5,7 +5,7 @@ import { DUE_BACK_ID_PREFIX } from '../services/reminders/buildReminders';
 import { OFF_ROUTE_NOTIFICATION_ID } from '../services/routes/guidanceService';
 import type { RootStackParamList } from '../types/navigation';
 
-/** Opens the screen that a tapped notification is about. `isReady` is the container's `onReady`. */
+/** Navigates to the screen for a tapped notification. `isReady` is true after the container's `onReady`. */
 export function useNotificationTaps(
   navigation: NavigationContainerRef<RootStackParamList>,
   isReady: boolean,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { IllustratedCard } from '../../components/shared/IllustratedCard';
-import { LocationAccessMessage } from '../../components/shared/LocationAccessMessage';
+import { LocationAccessMessage } from '../../components/shared/location/LocationAccessMessage';
 import { Card, Notice, StateMessage, TabScreen } from '../../components/ui';
 import type { Position } from '../../domain/position/position';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';

@@ -8,7 +8,7 @@ import { useCardRotation } from './useCardRotation';
 
 const ANIMATION_TIMEOUT_MS = 200;
 
-async function rotateThrough(headingsDeg: number[]) {
+async function applyHeadings(headingsDeg: number[]) {
   const services = createServices(createFakePlatform());
   const useRotationSpy = jest.fn(useCardRotation);
   const { result } = renderHook(useRotationSpy, {
@@ -23,14 +23,14 @@ async function rotateThrough(headingsDeg: number[]) {
   return { rotationDeg: result.current.get(), renderCount: useRotationSpy.mock.calls.length };
 }
 
-test('keeps turning the same way across north', async () => {
-  const { rotationDeg } = await rotateThrough([120, 240, 350, 10]);
+test('keeps its direction of rotation across north', async () => {
+  const { rotationDeg } = await applyHeadings([120, 240, 350, 10]);
 
   expect(rotationDeg).toBeCloseTo(-370);
 });
 
 test('follows the heading without rendering', async () => {
-  const { renderCount } = await rotateThrough([10, 20, 30]);
+  const { renderCount } = await applyHeadings([10, 20, 30]);
 
   expect(renderCount).toBe(1);
 });

@@ -3,12 +3,12 @@ import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-nati
 import { getAngleDifferenceDeg } from '../../domain/geo/angles';
 import { useServices } from '../../hooks/useServices';
 
-/** The readings are already smoothed; this only fills the frames between them. Reduced motion skips it. */
-const TIMING = { duration: 120, easing: Easing.linear };
+/** The readings are already smoothed; this only interpolates between them. Reduced motion skips it. */
+const TIMING_CONFIG = { duration: 120, easing: Easing.linear };
 
 /**
  * Returns the card's clockwise rotation in degrees, which follows the heading without a render.
- * It is not wrapped into [0, 360), so the card turns the short way across north.
+ * It is not wrapped into [0, 360), so the card rotates through the smaller angle across north.
  */
 export function useCardRotation(): SharedValue<number> {
   const { store } = useServices().compass;
@@ -19,7 +19,7 @@ export function useCardRotation(): SharedValue<number> {
     return store.subscribe(({ reading }) => {
       if (!reading) return;
       endRotationDeg += getAngleDifferenceDeg(endRotationDeg, -reading.headingDeg);
-      rotationDeg.set(withTiming(endRotationDeg, TIMING));
+      rotationDeg.set(withTiming(endRotationDeg, TIMING_CONFIG));
     });
   }, [rotationDeg, store]);
 

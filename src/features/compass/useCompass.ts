@@ -8,7 +8,7 @@ export function useCompass<Value>(selector: (state: CompassState) => Value): Val
   return useStore(useServices().compass.store, selector);
 }
 
-/** Returns the heading in whole degrees, or null before the first sample. Call it only in small components. */
+/** Returns the heading in whole degrees, or null before the first sample. Each degree re-renders the caller. */
 export function useHeadingDeg(): number | null {
   return useCompass(({ reading }) => reading && roundBearing(reading.headingDeg));
 }

@@ -41,7 +41,7 @@ describe('the torch', () => {
     expect(await recordWhiteSeconds(11)).toEqual([]);
   });
 
-  test('takes over from the screen when a slow camera becomes ready', async () => {
+  test('replaces the screen flash when a slow camera becomes ready', async () => {
     const { platform } = await openDistress({ startDelayMs: 7000 });
 
     await runSignal(7000);
@@ -68,7 +68,7 @@ describe('the torch', () => {
     expect(platform.torch.isLit).toBe(true);
   });
 
-  test('can be tried again after a camera error', async () => {
+  test('can be retried after a camera error', async () => {
     const { platform } = await openDistress({ startResult: 'error' });
     platform.torch.startResult = 'ready';
 
@@ -175,7 +175,7 @@ describe('while signalling', () => {
 });
 
 describe('in the background', () => {
-  test('the torch goes off', async () => {
+  test('the torch is switched off', async () => {
     const { platform } = await openDistress();
 
     await runAndFlush(() => platform.lifecycle.setState('background'));
@@ -183,12 +183,19 @@ describe('in the background', () => {
     expect(platform.torch.isLit).toBe(false);
   });
 
-  test('the signal carries on afterwards, and says that it stopped', async () => {
+  test('the signal resumes on return', async () => {
     const { platform } = await openDistress();
 
     await returnFromBackground(platform, 5000);
 
     expect(platform.torch.isLit).toBe(true);
+  });
+
+  test('the interruption is reported on return', async () => {
+    const { platform } = await openDistress();
+
+    await returnFromBackground(platform, 5000);
+
     expect(screen.getByText(/stopped in the background/)).toBeVisible();
   });
 
@@ -219,6 +226,13 @@ describe('leaving', () => {
     await pressAndroidBack();
 
     expect(platform.torch.isLit).toBe(true);
+  });
+
+  test('Android’s Back explains how to end the signal', async () => {
+    await openDistress();
+
+    await pressAndroidBack();
+
     expect(screen.getByText('Press Stop to end the signal.')).toBeOnTheScreen();
   });
 

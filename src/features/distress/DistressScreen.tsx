@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PositionReadout } from '../../components/shared/PositionReadout';
+import { PositionReadout } from '../../components/shared/location/PositionReadout';
 import { AppText } from '../../components/ui';
 import { SIGNAL_MODES } from '../../domain/distress/signalMode';
 import { useIsLargeText } from '../../hooks/useIsLargeText';

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { showToast } from '../../components/ui';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 
-/** Blocks Android's Back and any other removal of the screen. Returns the one function that leaves it. */
+/** Blocks Android's Back and any other removal of the screen. Returns the only function that removes it. */
 export function useGuardedExit(): () => void {
   const navigation = useRootNavigation();
   const [isExiting, setIsExiting] = useState(false);

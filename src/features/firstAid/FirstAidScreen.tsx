@@ -26,7 +26,7 @@ export function FirstAidScreen() {
     Keyboard.dismiss();
   }
 
-  const shownGroups = selectedGroup ? [selectedGroup] : FIRST_AID_GROUPS;
+  const visibleGroups = selectedGroup ? [selectedGroup] : FIRST_AID_GROUPS;
   const showAllAction = selectedGroup ? { label: 'Show all', onPress: () => browseGroup(null) } : undefined;
 
   return (
@@ -48,7 +48,7 @@ export function FirstAidScreen() {
       </View>
       <PageScrollView ref={scrollViewRef} onScrollBeginDrag={Keyboard.dismiss}>
         {query.trim() === '' ? (
-          shownGroups.map((group) => (
+          visibleGroups.map((group) => (
             <TopicSection
               key={group}
               title={group}

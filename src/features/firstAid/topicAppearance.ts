@@ -1,7 +1,8 @@
 import type { IconName } from '../../components/ui';
 import type { FirstAidGroup, FirstAidTopic } from '../../domain/firstAid/firstAidTopic';
+import type { Tone } from '../../theme/palettes';
 
-type Badge = { icon: IconName; tone: 'accent' | 'danger' | 'warning' };
+type Badge = { icon: IconName; tone: Tone };
 
 export const GROUP_BADGES: Record<FirstAidGroup, Badge> = {
   'Cold, water and storms': { icon: 'snow-outline', tone: 'accent' },
@@ -12,7 +13,7 @@ export const GROUP_BADGES: Record<FirstAidGroup, Badge> = {
   'Bites and stings': { icon: 'bug-outline', tone: 'accent' },
 };
 
-/** By topic id. The one topic of each group that is not listed takes the group's icon. */
+/** Keyed by topic id. An unlisted topic falls back to its group's icon. */
 const TOPIC_ICONS: Record<string, IconName> = {
   frostbite: 'hand-left-outline',
   drowning: { material: 'waves' },

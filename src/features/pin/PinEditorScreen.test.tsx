@@ -32,7 +32,7 @@ describe('setting a PIN', () => {
     expect(screen.getByRole('button', { name: 'PIN lock, On' })).toBeVisible();
   });
 
-  test('starts again when the two entries differ', async () => {
+  test('restarts when the two entries differ', async () => {
     await enterPin('1234');
     await enterPin('1243');
 

@@ -17,9 +17,9 @@ export function PinEditorScreen({ navigation, route }: RootScreenProps<'PinEdito
   const { setPin, clearPin } = useServices().pin;
   const [isChoosingPin, setIsChoosingPin] = useState(action === 'set');
 
-  async function completeAction(saving: Promise<void>) {
+  async function completeAction(savePromise: Promise<void>) {
     try {
-      await saving;
+      await savePromise;
       showToast({ message: ACTION_TEXTS[action].confirmation });
       navigation.popTo('Settings');
     } catch {

@@ -31,13 +31,13 @@ test('mounts no private screen behind the gate', async () => {
   expect(screen.queryByText('Fellmark', { includeHiddenElements: true })).toBeNull();
 });
 
-test('opens the Dashboard for the right PIN', async () => {
+test('opens the Dashboard for the correct PIN', async () => {
   await renderUnlockedApp();
 
   expect(getHeading('Fellmark')).toBeVisible();
 });
 
-test('gives the tries left after a wrong PIN', async () => {
+test('shows the remaining attempts after a wrong PIN', async () => {
   await renderApp(await storePin());
 
   await enterWrongPin(2);
@@ -62,16 +62,27 @@ test('counts the lockout down', async () => {
   expect(screen.getByText('Too many wrong PINs. Try again in 42 s.')).toBeVisible();
 });
 
-test('stays locked after a failed keychain read until a retry succeeds', async () => {
-  const platform = await storePin();
-  platform.secureStorage.failures.isReadFailing = true;
-  await renderApp(platform);
-  expect(getHeading('Fellmark is still locked')).toBeVisible();
-  platform.secureStorage.failures.isReadFailing = false;
+describe('after a failed keychain read', () => {
+  async function renderWithReadFailure() {
+    const platform = await storePin();
+    platform.secureStorage.failures.isReadFailing = true;
+    return renderApp(platform);
+  }
 
-  await pressButton('Try again');
+  test('stays locked', async () => {
+    await renderWithReadFailure();
 
-  expect(getHeading('Enter your PIN')).toBeVisible();
+    expect(getHeading('Fellmark is still locked')).toBeVisible();
+  });
+
+  test('asks for the PIN once a retry succeeds', async () => {
+    const { platform } = await renderWithReadFailure();
+    platform.secureStorage.failures.isReadFailing = false;
+
+    await pressButton('Try again');
+
+    expect(getHeading('Enter your PIN')).toBeVisible();
+  });
 });
 
 test.each([
@@ -109,7 +120,7 @@ test('covers private screens in the background', async () => {
   expect(screen.getByLabelText('Fellmark is hidden')).toBeVisible();
 });
 
-test("does not pass the gate on Android's Back", async () => {
+test("stays locked on Android's Back", async () => {
   const { platform } = await renderUnlockedApp();
   await pressButton('Settings');
   await returnFromBackground(platform, FIVE_MINUTES_MS);

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Logo } from '../../components/shared/Logo';
-import { Button, Page, PageScrollView, StateMessage } from '../../components/ui';
+import { Button, FixedBar, Page, PageScrollView, StateMessage } from '../../components/ui';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/layout';
@@ -30,19 +30,18 @@ export function PinGateScreen({ navigation }: RootScreenProps<'PinGate'>) {
           <CurrentPinEntry title="Enter your PIN" />
         )}
       </PageScrollView>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.cardGap }]}>
+      <FixedBar style={{ paddingBottom: insets.bottom + SPACING.cardGap }}>
         <Button
           label="Emergency, no PIN needed"
           variant="dangerOutline"
           icon="medkit"
           onPress={() => navigation.navigate('Emergency')}
         />
-      </View>
+      </FixedBar>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center', paddingTop: 8 },
-  footer: { paddingHorizontal: SPACING.gutter },
 });

@@ -1,7 +1,23 @@
 import { useStore } from 'zustand';
-import { Button, Card, IconBadge, ListGroup, ListRow, StackScreen, StateMessage } from '../../components/ui';
+import { type Fact, FactList } from '../../components/shared/FactList';
+import { Button, Card, StackScreen, StateMessage } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../types/navigation';
+
+const PIN_FACTS: Fact[] = [
+  {
+    icon: 'medkit-outline',
+    title: 'Help never needs it',
+    message: 'Your position, 999, the distress signal, compass and first aid stay open.',
+  },
+  { icon: 'walk-outline', title: 'Recording carries on', message: 'The lock never stops a walk.' },
+  {
+    icon: 'key-outline',
+    tone: 'warning',
+    title: 'A forgotten PIN cannot be recovered',
+    message: 'The only way back in is to reinstall, which erases your walks. Keep a backup.',
+  },
+];
 
 export function PinSettingsScreen({ navigation }: RootScreenProps<'PinSettings'>) {
   const hasPin = useStore(useServices().pin.store, (state) => state.hasPin);
@@ -28,23 +44,7 @@ export function PinSettingsScreen({ navigation }: RootScreenProps<'PinSettings'>
           message="Fellmark asks for the PIN when it opens, and again after five minutes away."
         />
       </Card>
-      <ListGroup>
-        <ListRow
-          leading={<IconBadge icon="medkit-outline" />}
-          title="Help never needs it"
-          subtitle="Your position, emergency calls, the distress signal, compass and first aid stay open."
-        />
-        <ListRow
-          leading={<IconBadge icon="walk-outline" />}
-          title="Recording carries on"
-          subtitle="A walk keeps tracking while Fellmark is locked."
-        />
-        <ListRow
-          leading={<IconBadge icon="key-outline" tone="warning" />}
-          title="A forgotten PIN cannot be recovered"
-          subtitle="The only way back in is to reinstall, which erases your walks. Keep a backup."
-        />
-      </ListGroup>
+      <FactList facts={PIN_FACTS} />
     </StackScreen>
   );
 }

@@ -47,7 +47,7 @@ export function BearingForm({ text, onChangeText, onSubmit }: Props) {
   );
 }
 
-/** Takes a bearing on whatever the phone points at. */
+/** Selects the current heading. A separate component, so that a heading change does not render the form. */
 function CurrentHeadingButton({ onSelect }: { onSelect: (headingDeg: number) => void }) {
   const headingDeg = useHeadingDeg();
   const isReliable = useCompass((state) => state.reading?.quality === 'reliable');

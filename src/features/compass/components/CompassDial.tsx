@@ -13,7 +13,7 @@ import { HeadingReadout } from './HeadingReadout';
 import { TargetMarker, TurnArc } from './TargetMarker';
 
 /** The height of the title, the corner figures, the turn prompt and the tab bar. */
-const RESERVED_HEIGHT = 270;
+const RESERVED_HEIGHT = 266;
 /** Added to RESERVED_HEIGHT while WaypointCard is shown. */
 const WAYPOINT_RESERVED_HEIGHT = 62;
 /** Below this size the heading does not fit in the hub. */

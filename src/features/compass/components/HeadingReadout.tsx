@@ -11,19 +11,19 @@ export function HeadingReadout() {
   const northReference = useCompass((state) => state.reading?.northReference);
   const isReliable = useCompass((state) => state.reading?.quality === 'reliable');
 
-  if (headingDeg === null) return <Caption text="Starting…" />;
+  if (headingDeg === null) return <HubCaption text="Starting…" />;
 
   const heading = formatBearing(headingDeg);
   const caption = isReliable ? `${getCompassPoint(headingDeg)} · ${northReference}` : 'Unreliable';
   return (
     <View accessible role="group" aria-label={`Heading: ${heading}, ${caption}`} style={styles.readout}>
       <Figure value={heading} size="large" color={isReliable ? 'textPrimary' : 'warning'} />
-      <Caption text={caption} />
+      <HubCaption text={caption} />
     </View>
   );
 }
 
-function Caption({ text }: { text: string }) {
+function HubCaption({ text }: { text: string }) {
   return (
     <AppText variant="secondary" maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}>
       {text}

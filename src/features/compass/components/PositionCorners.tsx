@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PositionReadout } from '../../../components/shared/PositionReadout';
+import { PositionReadout } from '../../../components/shared/location/PositionReadout';
 import { AppText, Figure, Stat } from '../../../components/ui';
 import { formatAccuracy, formatHeight, UNKNOWN_VALUE } from '../../../domain/format';
 import type { Position } from '../../../domain/position/position';
@@ -23,7 +23,11 @@ export function PositionCorners({ position, dial }: Props) {
       </View>
       {dial && <View style={!isLargeText && styles.overlappingDial}>{dial}</View>}
       <View style={styles.row}>
-        {position ? <Degrees position={position} /> : <Stat label="Lat, lon" value={UNKNOWN_VALUE} />}
+        {position ? (
+          <LatitudeLongitude position={position} />
+        ) : (
+          <Stat label="Lat, lon" value={UNKNOWN_VALUE} />
+        )}
         <Stat label="Accuracy" value={accuracy} align="right" />
       </View>
     </View>
@@ -51,7 +55,7 @@ function GridReference({ position }: { position: Position }) {
   );
 }
 
-function Degrees({ position }: { position: Position }) {
+function LatitudeLongitude({ position }: { position: Position }) {
   const degrees = formatDegrees(position.fix);
   return (
     <View accessible role="group" aria-label={`Latitude and longitude: ${degrees}`} style={styles.degrees}>
@@ -66,6 +70,6 @@ const styles = StyleSheet.create({
   corners: { gap: 10 },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
   overlappingDial: { marginTop: -24, marginBottom: -38 },
-  gridReference: { flexShrink: 1 },
+  gridReference: { flexShrink: 1, justifyContent: 'space-between' },
   degrees: { alignSelf: 'flex-end' },
 });

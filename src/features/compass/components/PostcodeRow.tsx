@@ -12,7 +12,7 @@ export function PostcodeRow({ position }: { position: Position | null }) {
   const provider = MAP_PROVIDERS[platform.device.os];
   const [sheetState, setSheetState] = useState<{ initialOutcome: PostcodeOutcome | null } | null>(null);
 
-  // There is no point in asking for consent to a lookup that cannot run.
+  // A failed precondition replaces the request for consent.
   async function openSheet() {
     setSheetState({ initialOutcome: await postcode.checkPreconditions(position?.fix ?? null) });
   }

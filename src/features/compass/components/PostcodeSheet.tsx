@@ -13,10 +13,7 @@ const FAILURE_NOTICES = {
     message: 'GPS and the compass still work.',
   },
   noPosition: { title: 'No position yet.', message: 'Try again once GPS has found you.' },
-  notFound: {
-    title: 'No postcode nearby.',
-    message: 'Give your position instead.',
-  },
+  notFound: { title: 'No postcode nearby.', message: 'Give your position instead.' },
   timedOut: { title: 'That took too long.', message: 'The signal may be too weak here.' },
   failed: { title: 'The lookup didn’t work.', message: 'Try again, or give your position instead.' },
 } as const;

@@ -7,7 +7,6 @@ import { useUnits } from '../../../hooks/useUnits';
 import { useCompass } from '../useCompass';
 import { getWaypointAppearance } from '../waypointAppearance';
 
-/** Names the target, and gives the distance to it. */
 export function WaypointCard({ waypoint, onPress }: { waypoint: Waypoint; onPress: () => void }) {
   const units = useUnits();
   const isLargeText = useIsLargeText();

@@ -8,15 +8,15 @@ import { FlashRing } from './FlashRing';
 
 const MIN_RING_SIZE = 190;
 const MAX_RING_SIZE = 284;
-/** The height that the screen's text and buttons need. The ring takes the rest. */
+/** The height that the screen's text and buttons need. */
 const RESERVED_HEIGHT = 456;
 const DIGIT_TO_RING_RATIO = 0.36;
 
 function useRingSize(): number {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const freeHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
-  return useIsLargeText() ? MAX_RING_SIZE : Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, freeHeight));
+  const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  return useIsLargeText() ? MAX_RING_SIZE : Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, availableHeight));
 }
 
 type Props = { frame: FlashFrame | null; isPaused: boolean };

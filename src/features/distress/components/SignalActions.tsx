@@ -8,12 +8,13 @@ import { SPACING } from '../../../theme/layout';
 import type { Palette } from '../../../theme/palettes';
 import { useThemedStyles } from '../../../theme/ThemeContext';
 
-/** Returns the step that leads to the other light source, or null when there is none to take. */
+/** Returns the action that switches to the other light source, or null when none is available. */
 function useLightSourceAction(mode: SignalMode): LinkAction | null {
   const { distress, platform } = useServices();
   if (mode === 'noTorch' || mode === 'awaitingAccess') return null;
-  if (mode === 'accessDenied')
+  if (mode === 'accessDenied') {
     return { label: 'Open Settings', onPress: () => platform.links.openAppSettings() };
+  }
   return SIGNAL_MODES[mode].lightSource === 'screen'
     ? { label: 'Use torch', onPress: () => distress.selectLightSource('torch') }
     : { label: 'Use screen', onPress: () => distress.selectLightSource('screen') };

@@ -37,7 +37,7 @@ export function AdviceCard({ title, color, items, bullet, renderItemFooter }: Pr
   );
 }
 
-/** Sets each "call 999" in bold, so that it can be found without reading every step. */
+/** Renders each "call 999" in bold, so that it can be found without reading every step. */
 function AdviceText({ text }: { text: string }) {
   return (
     <AppText>

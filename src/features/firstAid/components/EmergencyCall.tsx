@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useAccessProblem } from '../../../components/shared/LocationAccessMessage';
+import { useAccessProblem } from '../../../hooks/useAccessProblem';
 import { AppText, Button, TextLink } from '../../../components/ui';
 import type { Position } from '../../../domain/position/position';
 import { formatDegrees, formatFixWarning } from '../../../domain/position/positionText';
@@ -15,7 +15,7 @@ export function EmergencyCall() {
   const gridReference = position?.gridReference?.replaceAll(' ', '\u00A0');
   return (
     <View style={styles.call}>
-      {position ? <PositionCaveats position={position} /> : <MissingPosition access={access} />}
+      {position ? <PositionDetails position={position} /> : <MissingPosition access={access} />}
       <Button
         label={[`Call ${emergencyNumber}`, gridReference].filter(Boolean).join(' · ')}
         icon="call"
@@ -31,7 +31,7 @@ export function EmergencyCall() {
   );
 }
 
-function PositionCaveats({ position }: { position: Position }) {
+function PositionDetails({ position }: { position: Position }) {
   const warning = formatFixWarning(position);
   return (
     <>

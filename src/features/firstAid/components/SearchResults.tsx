@@ -8,7 +8,7 @@ import { TopicSection } from './TopicSection';
 
 type Props = {
   query: string;
-  /** Leaves the search for the topics of `group`, or for every topic when it is null. */
+  /** Clears the search and lists the topics of `group`, or every topic when it is null. */
   onBrowse: (group: FirstAidGroup | null) => void;
 };
 
@@ -32,8 +32,8 @@ export function SearchResults({ query, onBrowse }: Props) {
           title="No topic matches"
           message="Try another word, or choose a group below. If someone is badly hurt or ill, call now."
         />
-        <EmergencyCall />
       </Card>
+      <EmergencyCall />
       <Section title="Groups" action={clearAction}>
         <ListGroup>
           {FIRST_AID_GROUPS.map((group) => (

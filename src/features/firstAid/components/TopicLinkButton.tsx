@@ -7,7 +7,7 @@ import { RADII } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeContext';
 import { getTopicBadge } from '../topicAppearance';
 
-/** Sits under the step that names the topic: a link inside the text would be too small for a gloved hand. */
+/** Rendered under the step that names the topic: an inline link would be too small a touch target. */
 export function TopicLinkButton({ label, topicId }: TopicLink) {
   const navigation = useRootNavigation();
   const { colors } = useTheme();

@@ -10,11 +10,10 @@ import { PinEntry } from './PinEntry';
 const COUNTDOWN_REFRESH_MS = 500;
 const STORAGE_FAILURE_MESSAGE = 'Your PIN couldn’t be checked. Free some space on the phone and try again.';
 
-function describeFailedAttempts(failedPins: number, waitMs: number): string | null {
+function describeFailedAttempts(failureCount: number, waitMs: number): string | null {
   if (waitMs > 0) return `Too many wrong PINs. Try again in ${Math.ceil(waitMs / 1000)} s.`;
-  if (failedPins > 0)
-    return `Wrong PIN. ${formatCount(MAX_PIN_ATTEMPT_COUNT - failedPins, 'try', 'tries')} left.`;
-  return null;
+  if (failureCount === 0) return null;
+  return `Wrong PIN. ${formatCount(MAX_PIN_ATTEMPT_COUNT - failureCount, 'try', 'tries')} left.`;
 }
 
 /** Asks for the stored PIN. The gate and the PIN settings share its attempt limit. */
@@ -22,6 +21,7 @@ export function CurrentPinEntry({ title, onAccepted }: { title: string; onAccept
   const { pin: pinService, platform } = useServices();
   const { failedPins } = useStore(pinService.store, (state) => state.attempts);
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
+  // Re-renders on each tick, so that `waitMs` counts down.
   useNowMs(COUNTDOWN_REFRESH_MS);
   const waitMs = pinService.getLockoutWaitMs();
 

@@ -7,20 +7,15 @@ import type { Palette } from '../../../theme/palettes';
 import { useThemedStyles } from '../../../theme/ThemeContext';
 
 const MAX_KEY_SIZE = 80;
-const COLUMN_GAP = 18;
-/** The share of the window's height that one key takes. */
-const KEY_HEIGHT_RATIO = 0.097;
+const KEY_TO_WINDOW_HEIGHT_RATIO = 0.097;
 
 type Props = { pin: string; isDisabled: boolean; onChange: (pin: string) => void; onSubmit: () => void };
 
 export function Keypad({ pin, isDisabled, onChange, onSubmit }: Props) {
   const styles = useThemedStyles(createStyles);
   const { haptics } = useServices().platform;
-  const { height } = useWindowDimensions();
-  const keySize = Math.min(
-    MAX_KEY_SIZE,
-    Math.max(TOUCH_TARGETS.gloved, Math.round(height * KEY_HEIGHT_RATIO)),
-  );
+  const scaledSize = Math.round(useWindowDimensions().height * KEY_TO_WINDOW_HEIGHT_RATIO);
+  const keySize = Math.min(MAX_KEY_SIZE, Math.max(TOUCH_TARGETS.gloved, scaledSize));
   const keyStyle = [styles.key, { width: keySize, height: keySize }];
 
   function changePin(nextPin: string) {
@@ -73,7 +68,7 @@ export function Keypad({ pin, isDisabled, onChange, onSubmit }: Props) {
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     keypad: { gap: 12 },
-    row: { flexDirection: 'row', gap: COLUMN_GAP },
+    row: { flexDirection: 'row', gap: 18 },
     key: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.capsule },
     digitKey: { backgroundColor: colors.card },
     submitKey: { backgroundColor: colors.accentTint },

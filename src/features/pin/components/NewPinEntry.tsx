@@ -5,7 +5,7 @@ import { PinEntry } from './PinEntry';
 
 const MISMATCH_MESSAGE = 'Those PINs didn’t match. Choose it again.';
 
-/** Asks for a new PIN twice, and starts again when the two differ. */
+/** Asks for a new PIN twice, and restarts when the two differ. */
 export function NewPinEntry({ onConfirmed }: { onConfirmed: (pin: string) => void }) {
   const { haptics } = useServices().platform;
   const [firstPin, setFirstPin] = useState<string | null>(null);

@@ -61,6 +61,6 @@ const createStyles = (colors: Palette) =>
       borderColor: colors.textPrimary,
     },
     filledDot: { backgroundColor: colors.textPrimary },
-    // Two lines are reserved, so that the keys stay put when a message appears.
+    // Two lines are reserved, so that the keys do not move when a message appears.
     message: { minHeight: 44, maxWidth: 320 },
   });

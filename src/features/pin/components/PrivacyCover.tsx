@@ -5,7 +5,7 @@ import { useLifecycleState } from '../../../hooks/useLifecycleState';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../theme/ThemeContext';
 
-/** Covers a private screen in the background, so that it is not glimpsed before the gate appears on return. */
+/** Covers a private screen in the background, so that no frame of it shows before the gate mounts. */
 export function PrivacyCover() {
   const { colors } = useTheme();
   const hasPin = useStore(useServices().pin.store, (state) => state.hasPin);
