@@ -4,6 +4,7 @@ import { nativeFiles } from '../src/platform/native/files';
 import type { Platform } from '../src/platform/platform';
 import { createFakePlatform } from '../test/fakes/createFakePlatform';
 import { createFakeOfflineMaps, type FakeOfflineMaps } from '../test/fakes/fakeOfflineMaps';
+import { addLaunchToasts } from './standIns/addLaunchToasts';
 import { browserFiles } from './standIns/browserFiles';
 import { createDevBackend } from './standIns/devBackend';
 import { createDevPhotos } from './standIns/devPhotos';
@@ -16,6 +17,7 @@ export function createDevPlatform() {
   // The preview never reaches a real dialer: it copies the number or the message, and says so.
   fakes.links.canDial = false;
   fakes.sms.canText = false;
+  addLaunchToasts(fakes);
   return {
     ...fakes,
     ...createDevPhotos(),

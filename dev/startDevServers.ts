@@ -72,6 +72,6 @@ console.log(`
 startBackend().catch((error: Error) =>
   console.warn(`
   ${error.message}
-  The app still runs, without sign-in. To try purchases, set Server to "In memory" in the dev menu.
+  The app still runs. To sign in, set Server to "In memory" in the dev menu and use "Show code".
 `),
 );

@@ -1,3 +1,4 @@
+import { showToast } from '../../src/components/ui';
 import type { DevContext, DevControl } from '../menu/devControl';
 
 export function createServerControls({ platform }: DevContext): DevControl[] {
@@ -8,6 +9,12 @@ export function createServerControls({ platform }: DevContext): DevControl[] {
     return backend.setMode('memory');
   }
 
+  function showSignInCodes(): void {
+    const lines = [...backend.fake.codesByEmail].map(([email, code]) => `${email}: ${code}`);
+    const message = lines.join('\n') || 'No code is in memory. The emulators print theirs in the terminal.';
+    showToast({ tone: 'info', message });
+  }
+
   return [
     {
       label: 'Server',
@@ -16,6 +23,7 @@ export function createServerControls({ platform }: DevContext): DevControl[] {
         'In memory': () => selectFake('available'),
         Down: () => selectFake('unavailable'),
         Slow: () => selectFake('unresponsive'),
+        'Show code': showSignInCodes,
       },
     },
     {

@@ -49,6 +49,7 @@ export function createSubscriptionControls({ platform, services }: DevContext): 
         Cancelled: () => (billing.paymentResult = 'cancelled'),
         Pending: () => (billing.paymentResult = 'pending'),
         'Approve pending': approvePendingPayment,
+        'Buy on another phone': () => billing.addPurchase('fellmark_plus_quarterly'),
       },
     },
   ];

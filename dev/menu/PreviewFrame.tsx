@@ -8,19 +8,26 @@ import { DevMenu } from './DevMenu';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const MIN_WIDE_WINDOW_WIDTH = 820;
+const WINDOW_PADDING = 8;
 
 /**
  * In a wide window, shows the app at phone size beside the dev menu. In a narrow one, the app fills
  * the window and a handle in the left gutter opens the menu.
  */
 export function PreviewFrame({ controls, children }: { controls: DevControl[]; children: ReactNode }) {
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= MIN_WIDE_WINDOW_WIDTH;
+  // The sheet library measures the window, so its container extends above the panel to the window's height.
+  const overflowHeight = Math.max(height - PHONE_SIZE.height, 2 * WINDOW_PADDING);
+  const overflowStyle = { marginTop: -overflowHeight, paddingTop: overflowHeight };
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const narrowMenuStyle = isMenuOpen ? styles.overlayMenu : styles.closedMenu;
 
   return (
     <View style={[styles.window, isWide && styles.wideWindow]}>
-      <View style={isWide ? styles.panel : styles.window}>{children}</View>
+      <View style={isWide ? styles.panel : styles.window}>
+        <View style={[styles.sheetContainer, isWide && overflowStyle]}>{children}</View>
+      </View>
       <ThemeContext value="dark">
         <View style={[styles.menu, isWide ? styles.panel : narrowMenuStyle]}>
           <DevMenu controls={controls} />
@@ -45,17 +52,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 24,
-    padding: 8,
+    padding: WINDOW_PADDING,
     backgroundColor: '#55595A',
   },
-  // The transform makes the panel the containing block of the sheets, which are fixed-position in a browser.
+  // The transform makes this the containing block of the sheets, which are fixed-position in a browser.
+  sheetContainer: { flex: 1, transform: [{ translateX: 0 }] },
   panel: {
     width: PHONE_SIZE.width,
     height: '100%',
     maxHeight: PHONE_SIZE.height,
     borderRadius: 28,
     overflow: 'hidden',
-    transform: [{ translateX: 0 }],
   },
   menu: { backgroundColor: PALETTES.dark.page },
   overlayMenu: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '60%' },

@@ -11,9 +11,18 @@ export function createDevBackend({ backend: fake, network }: Pick<FakePlatform, 
 
   async function getBackend(): Promise<Backend> {
     if ((await storage.getItem(MODE_KEY)) === 'memory') return fake;
-    const { emulatorBackend } = await import('./emulatorBackend');
+    const { emulatorBackend, isEmulatorRunning } = await import('./emulatorBackend');
     // Offline, the fake rejects each request. Signing out makes none.
-    return network.isConnected ? emulatorBackend : { ...fake, signOut: emulatorBackend.signOut };
+    if (!network.isConnected) return { ...fake, signOut: emulatorBackend.signOut };
+    return {
+      ...emulatorBackend,
+      // Verification needs no session, so the fake can do it when the emulators are not running.
+      verifyPurchase: (installId, receipt) =>
+        emulatorBackend.verifyPurchase(installId, receipt).catch(async (error: unknown) => {
+          if (await isEmulatorRunning()) throw error;
+          return fake.verifyPurchase(installId, receipt);
+        }),
+    };
   }
 
   return {

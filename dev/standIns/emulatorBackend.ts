@@ -26,3 +26,10 @@ const functions = getFunctions(app, FUNCTIONS_REGION);
 connectFunctionsEmulator(functions, host, PORTS.functions);
 
 export const emulatorBackend = createFirebaseClient(auth, functions);
+
+/** Any response counts, so an error in a function is not mistaken for a stopped emulator. */
+export const isEmulatorRunning = (): Promise<boolean> =>
+  fetch(`http://${host}:${PORTS.functions}`, { mode: 'no-cors' }).then(
+    () => true,
+    () => false,
+  );
