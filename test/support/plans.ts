@@ -10,6 +10,9 @@ export async function storePlans(...plans: Plan[]): Promise<FakePlatform> {
   return platform;
 }
 
+/** Reads through new services, so that a rendered app is not updated outside `act`. */
+export const listStoredPlans = (platform: FakePlatform) => createServices(platform).plans.listPlans();
+
 export function listScheduledTriggers({ notifications }: FakePlatform) {
   return [...notifications.scheduled.values()].map(({ trigger }) => trigger);
 }

@@ -2,14 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, HeroCard } from '../ui';
 
-type Props = { label: string; title: string; message: ReactNode; children?: ReactNode };
+type Props = {
+  label: string;
+  labelColor?: 'accent' | 'danger';
+  title: string;
+  message: ReactNode;
+  children?: ReactNode;
+};
 
-/** The hero card that introduces a screen. `children` are its buttons. */
-export function HeroMessage({ label, title, message, children }: Props) {
+/** The hero card that introduces a screen. `children` render below the message. */
+export function HeroMessage({ label, labelColor = 'accent', title, message, children }: Props) {
   return (
     <HeroCard>
       <View style={styles.text}>
-        <AppText variant="label" color="accent">
+        <AppText variant="label" color={labelColor}>
           {label}
         </AppText>
         <AppText role="heading" variant="headline">

@@ -15,7 +15,7 @@ async function openSavedMaps(platform: FakePlatform) {
   return app;
 }
 
-test('with no maps, leads to the plans', async () => {
+test('the empty state links to the Dashboard', async () => {
   await openSavedMaps(createFakePlatform());
 
   await pressButton('Go to my plans');
@@ -100,7 +100,7 @@ test('shows a loading state while the maps are read', async () => {
   expect(screen.getByText('Loading your saved maps…')).toBeVisible();
 });
 
-test('a build with no map token says so', async () => {
+test('explains that a build without a map token has no maps', async () => {
   await openSavedMaps({ ...createFakePlatform(), offlineMaps: null });
 
   expect(screen.getByText('No maps in this version')).toBeVisible();

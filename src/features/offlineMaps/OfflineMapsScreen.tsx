@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { IllustratedCard } from '../../components/shared/IllustratedCard';
 import { MapDownloadCard } from '../../components/shared/MapDownloadCard';
 import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
@@ -23,7 +24,7 @@ export function OfflineMapsScreen() {
   return (
     <StackScreen title="Saved maps">
       {platform.offlineMaps ? (
-        <SavedMaps />
+        <SavedMapList />
       ) : (
         <IllustratedCard>
           <StateMessage
@@ -36,15 +37,14 @@ export function OfflineMapsScreen() {
   );
 }
 
-function SavedMaps() {
+function SavedMapList() {
   const navigation = useRootNavigation();
   const { loadMaps } = useServices().offlineMaps;
   const { status, maps, downloads } = useOfflineMaps();
   const totalSizeBytes = [...maps, ...downloads].reduce((total, map) => total + map.sizeBytes, 0);
 
   if (status === 'loading') return <LoadingMessage message="Loading your saved maps…" />;
-  if (status === 'failed')
-    return <ReadFailureCard title="Your saved maps couldn’t be loaded" onRetry={loadMaps} />;
+  if (status === 'failed') return <ReadFailureCard title="Your maps couldn’t be loaded" onRetry={loadMaps} />;
   if (maps.length === 0 && downloads.length === 0) {
     return (
       <IllustratedCard>
@@ -60,11 +60,13 @@ function SavedMaps() {
   return (
     <>
       <HeroCard>
-        <AppText variant="label">Space used</AppText>
-        <Figure value={formatFileSize(totalSizeBytes)} size="large" />
-        <AppText variant="secondary">
-          Saved areas show with no signal. Carry a paper map and compass too.
-        </AppText>
+        <View>
+          <AppText variant="label" color="accent">
+            Space used
+          </AppText>
+          <Figure value={formatFileSize(totalSizeBytes)} size="large" />
+          <AppText variant="secondary">These work with no signal. Take a paper map too.</AppText>
+        </View>
       </HeroCard>
       {downloads.length > 0 && (
         <Section title="Saving now">

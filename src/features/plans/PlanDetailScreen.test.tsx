@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildJanuaryPlan, buildPlan } from '../../../test/support/buildPlan';
-import { storePlans } from '../../../test/support/plans';
+import { openPlanDetail } from '../../../test/support/openPlanDetail';
+import { listStoredPlans, storePlans } from '../../../test/support/plans';
 import { getRecording } from '../../../test/support/recording';
 import { fillField, pressButton, renderApp, runAndFlush } from '../../../test/support/renderApp';
 
-async function openPlan(plan = buildPlan()) {
-  const app = await renderApp(await storePlans(plan));
-  await pressButton(new RegExp(`^${plan.destination}`));
-  return app;
-}
+const openPlan = async (plan = buildPlan()) => openPlanDetail(await storePlans(plan));
 
 test('drafts the plan to the contact', async () => {
   const { platform } = await openPlan();
@@ -27,7 +24,7 @@ test('starts a walk linked to today’s plan', async () => {
 });
 
 test('offers no start before the plan’s day', async () => {
-  await openPlan(buildJanuaryPlan(10));
+  await openPlan(buildJanuaryPlan(10, { destination: 'Helvellyn' }));
 
   expect(screen.getByText('Tomorrow')).toBeOnTheScreen();
   expect(screen.queryByText('Start this walk')).toBeNull();
@@ -43,7 +40,7 @@ test('shows an edit on return from the editor', async () => {
   expect(screen.getByRole('heading', { name: 'Skiddaw' })).toBeOnTheScreen();
 });
 
-test('a cancelled plan leaves the Dashboard', async () => {
+test('a cancelled plan is removed from the Dashboard', async () => {
   await openPlan();
 
   await pressButton('Cancel plan');
@@ -53,17 +50,17 @@ test('a cancelled plan leaves the Dashboard', async () => {
 });
 
 test('a cancelled plan can be rescheduled', async () => {
-  const { services } = await renderApp(await storePlans(buildPlan({ outcome: 'cancelled' })));
+  const { platform } = await renderApp(await storePlans(buildPlan({ outcome: 'cancelled' })));
   await pressButton(/^Past and cancelled/);
   await pressButton(/^Helvellyn/);
 
   await pressButton('Reschedule');
   await pressButton('Save plan');
 
-  expect(await services.plans.listPlans()).toEqual([buildPlan()]);
+  expect(await listStoredPlans(platform)).toEqual([buildPlan()]);
 });
 
-test('offers the way to grant exact alarms', async () => {
+test('allowing exact alarms clears the notice', async () => {
   const { platform } = await openPlan();
   platform.notifications.areExactAlarmsAllowed = false;
   await runAndFlush(() => platform.lifecycle.setState('active'));

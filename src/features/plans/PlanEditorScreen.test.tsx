@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
 import { buildJanuaryPlan } from '../../../test/support/buildPlan';
 import { enterPin, returnFromBackground, TEST_PIN } from '../../../test/support/pin';
-import { storePlans } from '../../../test/support/plans';
+import { listStoredPlans, storePlans } from '../../../test/support/plans';
 import {
   fillField,
   pressAndroidBack,
@@ -30,9 +30,26 @@ async function typeMapPin(text: string): Promise<void> {
 
 const storeThreeUpcomingPlans = () => storePlans(...[10, 11, 12].map((day) => buildJanuaryPlan(day)));
 
+test('opening the editor requests no notification permission', async () => {
+  const { platform } = await openEditor();
+
+  expect(platform.push.permission).toBe('undetermined');
+});
+
+test('the calendar cannot go back past the current month', async () => {
+  await openEditor();
+  await pressButton(/^Start:/);
+  await pressButton('Next month');
+
+  await pressButton('Previous month');
+
+  expect(screen.getByText('January 2027')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+});
+
 describe('saving', () => {
   test('stores every field', async () => {
-    const { services } = await openEditor();
+    const { platform } = await openEditor();
     await typeMapPin('54.56865, -3.17083');
     await pressButton(/^Start:/);
     await pressButton('Next month');
@@ -48,7 +65,7 @@ describe('saving', () => {
 
     await pressButton('Save plan');
 
-    expect(await services.plans.listPlans()).toMatchObject([
+    expect(await listStoredPlans(platform)).toMatchObject([
       {
         destination: 'Catbells',
         destinationCoordinate: { lat: 54.56865, lon: -3.17083 },
@@ -73,16 +90,15 @@ describe('saving', () => {
     ]);
   });
 
-  test('is when notification permission is first requested', async () => {
+  test('requests notification permission', async () => {
     const { platform } = await openEditor();
-    expect(platform.push.permission).toBe('undetermined');
 
     await pressButton('Save plan');
 
     expect(platform.push.permission).toBe('granted');
   });
 
-  test('says so when notifications are refused', async () => {
+  test('reports a denied notification permission', async () => {
     const platform = createFakePlatform();
     platform.push.permission = 'denied';
     await openEditor(platform);
@@ -102,7 +118,7 @@ describe('saving', () => {
     expect(screen.getByLabelText('Where')).toHaveDisplayValue('Catbells');
   });
 
-  test('a fourth upcoming plan opens the paywall', async () => {
+  test('opens the paywall for a fourth upcoming plan', async () => {
     await openEditor(await storeThreeUpcomingPlans());
 
     await pressButton('Save plan');
@@ -110,27 +126,27 @@ describe('saving', () => {
     expect(screen.getByText('Quarterly')).toBeOnTheScreen();
   });
 
-  test('a plan for today succeeds beyond the free limit', async () => {
-    const { services } = await openEditor(await storeThreeUpcomingPlans());
+  test('accepts a plan for today beyond the free limit', async () => {
+    const { platform } = await openEditor(await storeThreeUpcomingPlans());
     await pressButton(/^Start:/);
     await pressButton('Saturday 9 January');
     await pressButton('Done');
 
     await pressButton('Save plan');
 
-    expect(await services.plans.listPlans()).toHaveLength(4);
+    expect(await listStoredPlans(platform)).toHaveLength(4);
   });
 });
 
-describe('feedback', () => {
-  test('a number that cannot be dialed is refused with its cause', async () => {
-    const { services } = await openEditor();
+describe('validation', () => {
+  test('rejects a phone number that is too short', async () => {
+    const { platform } = await openEditor();
     await fillField('Their phone', '07700 9001');
 
     await pressButton('Save plan');
 
     expect(screen.getByText(/too short/)).toBeOnTheScreen();
-    expect(await services.plans.listPlans()).toEqual([]);
+    expect(await listStoredPlans(platform)).toEqual([]);
   });
 
   test.each([
@@ -169,7 +185,7 @@ describe('the map pin', () => {
     expect(screen.getByText(/outside Great Britain/)).toBeOnTheScreen();
   });
 
-  test('asks before Back discards a typed position', async () => {
+  test('requests confirmation before Back discards a typed position', async () => {
     await openEditor();
     await pressButton('Add a map pin');
     await fillField('Grid reference or degrees', 'NY 342 151');
@@ -192,7 +208,7 @@ describe('the map pin', () => {
 });
 
 describe('unsaved changes', () => {
-  test('an untouched form leaves without a question', async () => {
+  test('are not reported for an unedited form', async () => {
     await renderApp();
     await pressButton('Plan a walk');
 
@@ -210,7 +226,7 @@ describe('unsaved changes', () => {
     expect(screen.getByLabelText('Where')).toHaveDisplayValue('Catbells');
   });
 
-  test('are gone from the next form once discarded', async () => {
+  test('are cleared once discarded', async () => {
     await openEditor();
 
     await pressButton('Back');

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
-import { AppText, SegmentedPicker, StackScreen, TextField } from '../../components/ui';
+import { AppText, ListGroup, SegmentedPicker, StackScreen, TextField } from '../../components/ui';
 import { DIFFICULTY_LABELS } from '../../domain/plans/formatPlan';
 import { DIFFICULTIES } from '../../domain/plans/plan';
 import { trimDraft, validateDraft } from '../../domain/plans/planDraft';
@@ -15,7 +15,7 @@ import { SPACING } from '../../theme/layout';
 import type { RootScreenProps } from '../../types/navigation';
 import { ContactFields } from './components/ContactFields';
 import { FreeLimitNotice } from './components/FreeLimitNotice';
-import { MapPinLink } from './components/MapPinLink';
+import { MapPinRow } from './components/MapPinRow';
 import { SaveButtons } from './components/SaveButtons';
 import { TimeFields } from './components/TimeFields';
 import { UnsavedChangesGuard } from './components/UnsavedChangesGuard';
@@ -33,28 +33,29 @@ export function PlanEditorScreen({ navigation, route: { params } }: RootScreenPr
   const [planId] = useState(() => storedPlan?.id ?? cryptography.createUuid());
   const { draft, draftKey, isEdited, changeDraft } = usePlanDraft(storedPlan, params?.isForToday ?? false);
   const { route: editedRoute, ...fields } = draft;
-  const storedEntry = usePlanRoute(planId);
+  const storedRouteEntry = usePlanRoute(planId);
   const routeEntry: RouteEntry =
-    editedRoute === undefined ? storedEntry : { status: 'ready', route: editedRoute };
+    editedRoute === undefined ? storedRouteEntry : { status: 'ready', route: editedRoute };
   const { saveStatus, savePlan } = useSavePlan(planId, editedRoute);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
 
   const details = trimDraft(fields);
-  const openPlan = storedPlan && isPlanOpen(storedPlan, context) ? storedPlan : undefined;
-  const errors = validateDraft(details, context.nowMs, openPlan?.dueBackAtMs);
+  const storedDueBackAtMs =
+    storedPlan && isPlanOpen(storedPlan, context) ? storedPlan.dueBackAtMs : undefined;
+  const errors = validateDraft(details, context.nowMs, storedDueBackAtMs);
   const submittedErrors = isSubmitted ? errors : {};
 
-  function submitDraft(shouldText: boolean) {
+  function submitDraft(shouldDraftText: boolean) {
     Keyboard.dismiss();
     setIsSubmitted(true);
     if (errors.destination || errors.dueBackAtMs) scrollViewRef.current?.scrollTo({ y: 0 });
     else if (errors.contactName || errors.contactPhone) scrollViewRef.current?.scrollToEnd();
-    else void savePlan(details, shouldText);
+    else void savePlan(details, shouldDraftText);
   }
 
   function openMapPin() {
-    // The map screen edits the stored draft, which an untouched form does not have yet.
+    // PlanMapPin edits the draft in the store, which has no entry until the first change.
     changeDraft({});
     navigation.navigate('PlanMapPin', { draftKey });
   }
@@ -69,7 +70,7 @@ export function PlanEditorScreen({ navigation, route: { params } }: RootScreenPr
     >
       <View style={styles.fields}>
         <FreeLimitNotice planId={planId} details={details} />
-        <View>
+        <View style={styles.fieldGroup}>
           <TextField
             label="Where"
             placeholder="Hill, route or area"
@@ -80,26 +81,28 @@ export function PlanEditorScreen({ navigation, route: { params } }: RootScreenPr
             returnKeyType="done"
             onChangeText={(destination) => changeDraft({ destination })}
           />
-          <MapPinLink coordinate={draft.destinationCoordinate} onPress={openMapPin} />
-          <RouteField
-            {...routeEntry}
-            onChange={(route) => changeDraft({ route, ...fillDestination(draft, route, routeEntry.route) })}
-          />
-          <View style={styles.times}>
-            <TimeFields
-              draft={draft}
-              error={errors.dueBackAtMs}
-              isStartFixed={Boolean(storedPlan?.walkId)}
-              onChange={changeDraft}
+          <ListGroup>
+            <MapPinRow coordinate={draft.destinationCoordinate} onPress={openMapPin} />
+            <RouteField
+              {...routeEntry}
+              onChange={(route) => changeDraft({ route, ...fillDestination(draft, route, routeEntry.route) })}
             />
-            {routeEntry.route && (
-              <DueBackSuggestion
-                route={routeEntry.route}
-                plan={draft}
-                onSelect={(dueBackAtMs) => changeDraft({ dueBackAtMs })}
-              />
-            )}
-          </View>
+          </ListGroup>
+        </View>
+        <View style={styles.fieldGroup}>
+          <TimeFields
+            draft={draft}
+            error={errors.dueBackAtMs}
+            isStartDisabled={Boolean(storedPlan?.walkId)}
+            onChange={changeDraft}
+          />
+          {routeEntry.route && (
+            <DueBackSuggestion
+              route={routeEntry.route}
+              plan={draft}
+              onSelect={(dueBackAtMs) => changeDraft({ dueBackAtMs })}
+            />
+          )}
         </View>
         <View style={styles.difficulty}>
           <AppText variant="label">Difficulty</AppText>
@@ -119,6 +122,6 @@ export function PlanEditorScreen({ navigation, route: { params } }: RootScreenPr
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.sectionGap, paddingTop: 6 },
-  times: { gap: SPACING.cardGap },
+  fieldGroup: { gap: SPACING.cardGap },
   difficulty: { gap: 6 },
 });

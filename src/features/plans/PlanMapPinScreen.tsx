@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { RouteMap } from '../../components/shared/RouteMap';
+import { RouteMap } from '../../components/shared/map/RouteMap';
 import { AppText, Button, IconButton, Notice, StackScreen, TextField } from '../../components/ui';
 import type { Coordinate } from '../../domain/geo/coordinate';
 import { isInGreatBritain } from '../../domain/geo/greatBritain';
 import { parsePosition } from '../../domain/geo/parsePosition';
-import { formatCoordinate } from '../../domain/plans/formatPlan';
+import { formatCoordinate } from '../../domain/position/positionText';
 import { usePosition } from '../../hooks/usePosition';
 import { useServices } from '../../hooks/useServices';
 import { RADII } from '../../theme/layout';
@@ -25,14 +25,14 @@ export function PlanMapPinScreen({ navigation, route }: RootScreenProps<'PlanMap
   const [error, setError] = useState<string | null>(null);
   const [isApplied, setIsApplied] = useState(false);
 
-  // Leaving waits for a render, in which the guard is disabled.
+  // Navigates in an effect, after the render that disables UnsavedChangesGuard.
   useEffect(() => {
     if (isApplied) navigation.goBack();
   }, [isApplied, navigation]);
 
   function changeText(nextText: string) {
-    const parsed = parsePosition(nextText);
-    if (parsed.isValid) setCoordinate(parsed.coordinate);
+    const parseResult = parsePosition(nextText);
+    if (parseResult.isValid) setCoordinate(parseResult.coordinate);
     setText(nextText);
     setError(null);
   }
@@ -50,9 +50,9 @@ export function PlanMapPinScreen({ navigation, route }: RootScreenProps<'PlanMap
   }
 
   function submitCoordinate() {
-    const parsed = parsePosition(text);
-    if (parsed.isValid) applyCoordinate(coordinate);
-    else setError(parsed.message);
+    const parseResult = parsePosition(text);
+    if (parseResult.isValid) applyCoordinate(coordinate);
+    else setError(parseResult.message);
   }
 
   const removeButton = (
@@ -66,7 +66,7 @@ export function PlanMapPinScreen({ navigation, route }: RootScreenProps<'PlanMap
     >
       <TextField
         label="Grid reference or degrees"
-        placeholder="NY 342 151"
+        placeholder="For example, NY 342 151"
         icon="location-outline"
         value={text}
         error={error}
@@ -77,7 +77,7 @@ export function PlanMapPinScreen({ navigation, route }: RootScreenProps<'PlanMap
       />
       <RouteMap
         pins={coordinate ? [{ ...coordinate, id: 'destination', type: 'destination' }] : undefined}
-        // The map follows the walker, so the position is only its starting view.
+        // The camera follows `walkerPosition`, which would move it away from the pin.
         walkerPosition={coordinate ? null : position?.fix}
         onPressCoordinate={selectCoordinate}
         style={styles.map}

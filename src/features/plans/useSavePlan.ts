@@ -14,7 +14,7 @@ const FAILURE_MESSAGES = {
   routeFailed: 'The plan was saved, but not its route. Free some space and save again.',
 };
 
-/** Saves valid details and any change of route, asks for the reminder's permission, and leaves the editor. */
+/** Saves validated details and `editedRoute`, requests notification permission, and closes the editor. */
 export function useSavePlan(planId: string, editedRoute: PlanDraft['route']) {
   const navigation = useRootNavigation();
   const { plans, reminders, routes } = useServices();
@@ -22,15 +22,14 @@ export function useSavePlan(planId: string, editedRoute: PlanDraft['route']) {
   const { draftText } = usePhone();
   const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'saved'>('idle');
 
-  // Leaving waits for a render, in which the editor stops guarding its changes.
+  // Navigates in an effect, after the render that disables UnsavedChangesGuard.
   useEffect(() => {
     if (saveStatus === 'saved') navigation.goBack();
   }, [navigation, saveStatus]);
 
   function showSavedToast(): void {
     const { problem } = reminders.store.getState();
-    if (problem === null)
-      return showToast({ message: 'Plan saved, with a reminder for when you’re due back.' });
+    if (problem === null) return showToast({ message: 'Plan saved, with a due-back reminder.' });
 
     const { message, actionLabel } = REMINDER_PROBLEM_TEXT[problem];
     const action = { label: actionLabel, onPress: reminders.resolveProblem };
@@ -46,7 +45,7 @@ export function useSavePlan(planId: string, editedRoute: PlanDraft['route']) {
     );
   }
 
-  async function savePlan(details: PlanDetails, shouldText: boolean): Promise<void> {
+  async function savePlan(details: PlanDetails, shouldDraftText: boolean): Promise<void> {
     setSaveStatus('saving');
     const result = await storePlanAndRoute(details);
     if (result !== 'saved') {
@@ -59,7 +58,7 @@ export function useSavePlan(planId: string, editedRoute: PlanDraft['route']) {
     await reminders.requestPermission();
     setSaveStatus('saved');
     showSavedToast();
-    if (shouldText) await draftText(details.contactPhone, buildPlanMessage(details, units));
+    if (shouldDraftText) await draftText(details.contactPhone, buildPlanMessage(details, units));
   }
 
   return { saveStatus, savePlan };

@@ -12,7 +12,7 @@ export const REMINDER_PROBLEM_TEXT: Record<ReminderProblem, { message: string; a
   schedulingFailed: { message: 'Your reminder couldn’t be set.', actionLabel: 'Try again' },
 };
 
-/** Says why a reminder may not arrive. It belongs beside each promise of one. */
+/** Explains why a reminder may not be delivered. Render it wherever a screen mentions a reminder. */
 export function ReminderNotice() {
   const { store, resolveProblem } = useServices().reminders;
   const problem = useStore(store, (state) => state.problem);

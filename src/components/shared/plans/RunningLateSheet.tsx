@@ -47,7 +47,7 @@ export function RunningLateSheet({ plan, onClose }: { plan: Plan; onClose: () =>
   }
 
   const positionNote = position ? 'with your position' : 'without a position, as there’s no GPS fix yet';
-  const textNote = hasContact(plan) ? ` You’ll get a text to send ${plan.contactName}, ${positionNote}.` : '';
+  const textNote = hasContact(plan) ? ` Fellmark drafts a text to ${plan.contactName}, ${positionNote}.` : '';
   return (
     <Sheet
       controller={sheet}
@@ -58,6 +58,8 @@ export function RunningLateSheet({ plan, onClose }: { plan: Plan; onClose: () =>
         <IconButton
           icon="remove"
           accessibilityLabel="30 minutes earlier"
+          isInset
+          isDisabled={dueBackAtMs === earliestMs}
           onPress={() => setSelectedMs(dueBackAtMs - STEP_MS)}
         />
         <View aria-live="polite" style={styles.time}>
@@ -72,6 +74,7 @@ export function RunningLateSheet({ plan, onClose }: { plan: Plan; onClose: () =>
         <IconButton
           icon="add"
           accessibilityLabel="30 minutes later"
+          isInset
           onPress={() => setSelectedMs(dueBackAtMs + STEP_MS)}
         />
       </Card>

@@ -1,6 +1,7 @@
 import { hasContact, type Plan } from '../../../domain/plans/plan';
 import { Button, Sheet, useSheet } from '../../ui';
-import { SafelyDownButtons, useConfirmSafelyDown } from './SafelyDownButtons';
+import { SafelyDownButtons } from './SafelyDownButtons';
+import { useConfirmSafelyDown } from './useConfirmSafelyDown';
 
 export function SafelyDownSheet({ plan, onClose }: { plan: Plan; onClose: () => void }) {
   const sheet = useSheet(onClose);
@@ -9,8 +10,8 @@ export function SafelyDownSheet({ plan, onClose }: { plan: Plan; onClose: () => 
     ? ` Tell ${plan.contactName}, so that they don’t raise the alarm.`
     : '';
 
-  async function closeAndConfirm(shouldText: boolean) {
-    if (await sheet.close()) await confirmSafelyDown(shouldText);
+  async function closeSheetAndConfirm(shouldDraftText: boolean) {
+    if (await sheet.close()) await confirmSafelyDown(shouldDraftText);
   }
 
   return (
@@ -19,7 +20,7 @@ export function SafelyDownSheet({ plan, onClose }: { plan: Plan; onClose: () => 
       title="Safely down?"
       message={`This closes the plan and its reminder.${contactNote}`}
     >
-      <SafelyDownButtons plan={plan} onConfirm={closeAndConfirm} />
+      <SafelyDownButtons plan={plan} onConfirm={closeSheetAndConfirm} />
       <Button label="Not yet" variant="link" onPress={sheet.close} />
     </Sheet>
   );

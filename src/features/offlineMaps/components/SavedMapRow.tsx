@@ -10,11 +10,11 @@ import { useUnits } from '../../../hooks/useUnits';
 export function SavedMapRow({ map }: { map: SavedMap }) {
   const { offlineMaps, plans } = useServices();
   const units = useUnits();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const plan = useStore(plans.store, (state) => state.plans.find(({ id }) => id === map.planId));
   const title = plan?.destination ?? map.title;
 
-  function deleteAndReport() {
+  function deleteMap() {
     offlineMaps.deleteMap(map.id).then(
       () => showToast({ message: 'Map deleted' }),
       () => showToast({ tone: 'error', message: 'That map couldn’t be deleted. Try again.' }),
@@ -42,19 +42,20 @@ export function SavedMapRow({ map }: { map: SavedMap }) {
         </View>
         <IconButton
           icon="trash-outline"
+          isInset
           accessibilityLabel={`Delete the map of ${title}`}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => setIsConfirmingDeletion(true)}
         />
       </View>
-      {isSheetOpen && (
+      {isConfirmingDeletion && (
         <ConfirmSheet
           title="Delete this map?"
           message={`You’ll need a connection to see the map of ${title}, or to save it again.`}
           confirmLabel="Delete map"
           cancelLabel="Keep map"
           isDestructive
-          onConfirm={deleteAndReport}
-          onClose={() => setIsSheetOpen(false)}
+          onConfirm={deleteMap}
+          onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
     </>

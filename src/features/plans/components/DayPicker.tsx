@@ -1,4 +1,6 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { AppText, Card, IconButton, Touchable } from '../../../components/ui';
@@ -17,19 +19,22 @@ type Props = { selectedMs: number; minDateMs: number; onSelect: (dayMs: number) 
 export function DayPicker({ selectedMs, minDateMs, onSelect }: Props) {
   const selectedDate = formatDate(selectedMs, 'iso');
   const minDate = formatDate(minDateMs, 'iso');
-  const today = formatDate(useServices().platform.clock.getNowMs(), 'iso');
+  const todayDate = formatDate(useServices().platform.clock.getNowMs(), 'iso');
+  const [visibleMonthMs, setVisibleMonthMs] = useState(selectedMs);
   return (
     <Card style={styles.card}>
       <Calendar
         current={selectedDate}
         minDate={minDate}
         // The library never gives today the 'disabled' state, even before `minDate`.
-        markedDates={{ [today]: { disabled: today < minDate }, [selectedDate]: { selected: true } }}
+        markedDates={{ [todayDate]: { disabled: todayDate < minDate }, [selectedDate]: { selected: true } }}
         firstDay={MONDAY_INDEX}
         hideExtraDays
+        disableArrowLeft={differenceInCalendarMonths(visibleMonthMs, minDateMs) <= 0}
         customHeader={MonthHeader}
         dayComponent={DayButton}
         theme={{ calendarBackground: 'transparent', weekVerticalMargin: 0 }}
+        onMonthChange={(day) => setVisibleMonthMs(getLocalMidnightMs(day))}
         onDayPress={(day) => onSelect(getLocalMidnightMs(day))}
       />
     </Card>
@@ -39,17 +44,32 @@ export function DayPicker({ selectedMs, minDateMs, onSelect }: Props) {
 // The library's own `timestamp` is midnight UTC, which is the previous day west of Greenwich.
 const getLocalMidnightMs = (day: DateData) => parseISO(day.dateString).getTime();
 
-type HeaderProps = { month: Pick<Date, 'getFullYear' | 'getMonth'>; addMonth: (count: number) => void };
+type HeaderProps = {
+  month: Pick<Date, 'getFullYear' | 'getMonth'>;
+  disableArrowLeft: boolean;
+  addMonth: (count: number) => void;
+};
 
-function MonthHeader({ month, addMonth }: HeaderProps) {
+function MonthHeader({ month, disableArrowLeft, addMonth }: HeaderProps) {
   return (
     <>
       <View style={styles.monthRow}>
-        <IconButton icon="chevron-back" accessibilityLabel="Previous month" onPress={() => addMonth(-1)} />
+        <IconButton
+          icon="chevron-back"
+          accessibilityLabel="Previous month"
+          isInset
+          isDisabled={disableArrowLeft}
+          onPress={() => addMonth(-1)}
+        />
         <AppText variant="bodyBold" align="center" style={styles.cell}>
           {formatDate(new Date(month.getFullYear(), month.getMonth()).getTime(), 'monthAndYear')}
         </AppText>
-        <IconButton icon="chevron-forward" accessibilityLabel="Next month" onPress={() => addMonth(1)} />
+        <IconButton
+          icon="chevron-forward"
+          accessibilityLabel="Next month"
+          isInset
+          onPress={() => addMonth(1)}
+        />
       </View>
       <View aria-hidden style={styles.weekdayRow}>
         {WEEKDAY_INITIALS.map((initial, index) => (

@@ -5,7 +5,7 @@ import { useEntitlement } from '../../../hooks/useEntitlement';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useServices } from '../../../hooks/useServices';
 
-/** Says, before the form is filled in, that saving it would lead to the paywall. */
+/** Warns that saving `details` would open the paywall. Otherwise renders nothing. */
 export function FreeLimitNotice({ planId, details }: { planId: string; details: PlanDetails }) {
   const navigation = useRootNavigation();
   const { plans } = useServices();

@@ -11,30 +11,30 @@ export function PlanActions({ plan, isOpen, onEdit }: Props) {
   const { plans } = useServices();
   const [openSheet, setOpenSheet] = useState<'cancel' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const isUnwalked = plan.walkId === null;
+  const hasWalk = plan.walkId !== null;
   const contactNote =
     isOpen && hasContact(plan) ? ` If ${plan.contactName} has the plan, let them know.` : '';
 
-  /** Leaves before the change is published, so that the screen does not show its deleted state. */
-  function leaveAndReport(change: Promise<void>, pastParticiple: string) {
+  /** Navigates back before `update` resolves, so that the screen never renders its deleted state. */
+  function closeScreenAndReport(update: Promise<void>, outcome: 'cancelled' | 'deleted') {
     navigation.goBack();
-    change.then(
-      () => showToast({ message: `Plan ${pastParticiple}` }),
-      () => showToast({ tone: 'error', message: `That plan couldn’t be ${pastParticiple}. Try again.` }),
+    update.then(
+      () => showToast({ message: `Plan ${outcome}` }),
+      () => showToast({ tone: 'error', message: `That plan couldn’t be ${outcome}. Try again.` }),
     );
   }
 
   return (
     <Section title="Change of plan">
       <ListGroup>
-        {isUnwalked && isOpen && (
+        {!hasWalk && isOpen && (
           <ListRow
             title="Cancel plan"
             leading={<IconBadge icon="close" tone="warning" />}
             onPress={() => setOpenSheet('cancel')}
           />
         )}
-        {isUnwalked && !isOpen && (
+        {!hasWalk && !isOpen && (
           <ListRow title="Reschedule" leading={<IconBadge icon="calendar-outline" />} onPress={onEdit} />
         )}
         <ListRow
@@ -49,7 +49,7 @@ export function PlanActions({ plan, isOpen, onEdit }: Props) {
           message={`Its reminder stops, and you can reschedule it later.${contactNote}`}
           confirmLabel="Cancel plan"
           cancelLabel="Keep plan"
-          onConfirm={() => leaveAndReport(plans.setOutcome(plan.id, 'cancelled'), 'cancelled')}
+          onConfirm={() => closeScreenAndReport(plans.setOutcome(plan.id, 'cancelled'), 'cancelled')}
           onClose={closeSheet}
         />
       )}
@@ -60,7 +60,7 @@ export function PlanActions({ plan, isOpen, onEdit }: Props) {
           confirmLabel="Delete plan"
           cancelLabel="Keep plan"
           isDestructive
-          onConfirm={() => leaveAndReport(plans.deletePlan(plan.id), 'deleted')}
+          onConfirm={() => closeScreenAndReport(plans.deletePlan(plan.id), 'deleted')}
           onClose={closeSheet}
         />
       )}

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText, HeroCard, StatGrid } from '../../../components/ui';
+import { isSameDay } from 'date-fns/isSameDay';
+import { HeroMessage } from '../../../components/shared/HeroMessage';
+import { StatGrid } from '../../../components/ui';
 import { formatDate, formatShortDuration, formatTime } from '../../../domain/format';
 import { DIFFICULTY_LABELS, formatPlanState } from '../../../domain/plans/formatPlan';
 import type { Plan } from '../../../domain/plans/plan';
@@ -9,31 +10,23 @@ import { useUnits } from '../../../hooks/useUnits';
 export function PlanHero({ plan, context }: { plan: Plan; context: PlanContext }) {
   const units = useUnits();
   const { startAtMs, dueBackAtMs } = plan;
-  const startDate = formatDate(startAtMs, 'long');
-  const dueBackDate = formatDate(dueBackAtMs, 'long');
+  const dateText = isSameDay(startAtMs, dueBackAtMs)
+    ? formatDate(startAtMs, 'long')
+    : `${formatDate(startAtMs, 'short')} to ${formatDate(dueBackAtMs, 'short')}`;
   return (
-    <HeroCard>
-      <View style={styles.titles}>
-        <AppText variant="label" color={isPlanOverdue(plan, context) ? 'danger' : 'accent'}>
-          {formatPlanState(plan, context)}
-        </AppText>
-        <AppText role="heading" variant="headline">
-          {plan.destination}
-        </AppText>
-        <AppText variant="secondary">
-          {startDate === dueBackDate ? startDate : `${startDate} to ${dueBackDate}`} ·{' '}
-          {DIFFICULTY_LABELS[plan.difficulty]}
-        </AppText>
-      </View>
+    <HeroMessage
+      label={formatPlanState(plan, context)}
+      labelColor={isPlanOverdue(plan, context) ? 'danger' : 'accent'}
+      title={plan.destination}
+      message={`${dateText} · ${DIFFICULTY_LABELS[plan.difficulty]}`}
+    >
       <StatGrid
         stats={[
           { label: 'Start', value: formatTime(startAtMs, units) },
           { label: 'Due back', value: formatTime(dueBackAtMs, units) },
-          { label: 'Allowed', value: formatShortDuration((dueBackAtMs - startAtMs) / 1000) },
+          { label: 'Duration', value: formatShortDuration((dueBackAtMs - startAtMs) / 1000) },
         ]}
       />
-    </HeroCard>
+    </HeroMessage>
   );
 }
-
-const styles = StyleSheet.create({ titles: { gap: 3 } });

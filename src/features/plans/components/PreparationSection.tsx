@@ -13,7 +13,7 @@ import { SunsetNotice } from './SunsetNotice';
 
 type Props = { plan: Plan; context: PlanContext; onEdit: () => void };
 
-/** The text to send, the reminder and the daylight of an open plan. None applies once it is overdue. */
+/** The contact, reminder, off-route alert and sunset warning of an open plan that is not overdue. */
 export function PreparationSection({ plan, context, onEdit }: Props) {
   const units = useUnits();
   const { draftText } = usePhone();
@@ -46,7 +46,7 @@ export function PreparationSection({ plan, context, onEdit }: Props) {
         {route && (
           <ListRow
             title="Off-route alert"
-            subtitle={`If you stray ${formatHeight(OFF_ROUTE_OFFSET_M, units)}, even with the phone in your pocket`}
+            subtitle={`Warns you if you stray ${formatHeight(OFF_ROUTE_OFFSET_M, units)}`}
             leading={<IconBadge icon="trail-sign-outline" />}
           />
         )}

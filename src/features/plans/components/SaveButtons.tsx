@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui';
 import { SPACING } from '../../../theme/layout';
 
-type Props = { contactName: string; isBusy: boolean; onSave: (shouldText: boolean) => void };
+type Props = { contactName: string; isBusy: boolean; onSave: (shouldDraftText: boolean) => void };
 
 export function SaveButtons({ contactName, isBusy, onSave }: Props) {
   return (

@@ -18,11 +18,11 @@ type Props = {
   draft: PlanDetails;
   error: string | undefined;
   /** A plan that has been walked cannot move to another day. */
-  isStartFixed: boolean;
+  isStartDisabled: boolean;
   onChange: (changes: Partial<PlanDetails>) => void;
 };
 
-export function TimeFields({ draft, error, isStartFixed, onChange }: Props) {
+export function TimeFields({ draft, error, isStartDisabled, onChange }: Props) {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const { clock } = useServices().platform;
@@ -36,7 +36,7 @@ export function TimeFields({ draft, error, isStartFixed, onChange }: Props) {
           dateText={formatDate(startAtMs, 'short')}
           timestampMs={startAtMs}
           minDateMs={Math.min(clock.getNowMs(), startAtMs)}
-          isDisabled={isStartFixed}
+          isDisabled={isStartDisabled}
           onSelect={(timestampMs) => onChange(moveStart(draft, timestampMs))}
         />
         <DateTimeField
@@ -53,21 +53,21 @@ export function TimeFields({ draft, error, isStartFixed, onChange }: Props) {
   );
 }
 
-type FieldProps = Omit<DateTimeSheetProps, 'onClose'> & {
+type DateTimeFieldProps = Omit<DateTimeSheetProps, 'onClose'> & {
   dateText: string;
   error?: string;
   isDisabled?: boolean;
 };
 
-function DateTimeField({ dateText, error, isDisabled, ...sheetProps }: FieldProps) {
+function DateTimeField({ dateText, error, isDisabled, ...sheetProps }: DateTimeFieldProps) {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const timeText = formatTime(sheetProps.timestampMs, useUnits());
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openSheet() {
     Keyboard.dismiss();
-    setIsOpen(true);
+    setIsSheetOpen(true);
   }
 
   return (
@@ -83,7 +83,7 @@ function DateTimeField({ dateText, error, isDisabled, ...sheetProps }: FieldProp
         <AppText variant="secondary">{dateText}</AppText>
       </Touchable>
       <FieldError message={error} />
-      {isOpen && <DateTimeSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
+      {isSheetOpen && <DateTimeSheet {...sheetProps} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '../../../components/ui';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 
-/** Asks before any navigation removes the screen. */
+/** Requests confirmation before a navigation action removes the screen. */
 export function UnsavedChangesGuard({ isEnabled }: { isEnabled: boolean }) {
   const navigation = useRootNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -1,3 +1,4 @@
+import type { Fact } from '../../../components/shared/FactList';
 import { Button, showToast } from '../../../components/ui';
 import {
   formatAreaSize,
@@ -11,9 +12,9 @@ import type { Plan } from '../../../domain/plans/plan';
 import { useServices } from '../../../hooks/useServices';
 import { useUnits } from '../../../hooks/useUnits';
 import type { DownloadFailure } from '../../../store/offlineMapStore';
-import { type MapStatus, MapStatusCard } from './MapStatusCard';
+import { MapStatusCard } from './MapStatusCard';
 
-type SavePrompt = MapStatus & { actionLabel: string };
+type SavePrompt = Fact & { actionLabel: string };
 
 const PROBLEM_PROMPTS: Record<DownloadFailure | 'interrupted' | 'outdated', SavePrompt> = {
   offline: {
@@ -58,11 +59,11 @@ export function SaveMapCard(props: Props) {
   const { plan, area } = props;
   const { offlineMaps } = useServices();
   const units = useUnits();
-  const size = formatAreaSize(getAreaSize(area.bounds), units);
-  const maxSize = formatAreaSize(MAX_AREA_SIZE, units);
+  const sizeText = formatAreaSize(getAreaSize(area.bounds), units);
+  const maxSizeText = formatAreaSize(MAX_AREA_SIZE, units);
 
-  // The walker may be on another screen by the time that the download ends.
-  async function saveAndReport() {
+  // A toast reports the outcome, because the download can outlive this screen.
+  async function saveMap() {
     const outcome = await offlineMaps.saveMap({
       planId: plan.id,
       title: plan.destination,
@@ -79,26 +80,20 @@ export function SaveMapCard(props: Props) {
         icon="expand-outline"
         tone="warning"
         title="Too large to save"
-        message={`This plan covers ${size}, and the limit is ${maxSize}. ${advice} it into a plan for each day.`}
+        message={`This plan covers ${sizeText}, and the limit is ${maxSizeText}. ${advice} it into a plan for each day.`}
       />
     );
   }
 
   const { actionLabel, ...status }: SavePrompt = getProblemPrompt(props) ?? {
     icon: 'map-outline',
-    title: `${size} round your ${area.source}`,
-    message: `See contours and paths with no signal. Best saved on Wi-Fi. The limit is ${maxSize}.`,
+    title: `${sizeText} round your ${area.source}`,
+    message: `Contours and paths with no signal, up to ${maxSizeText}. Best on Wi-Fi.`,
     actionLabel: 'Save map',
   };
   return (
     <MapStatusCard {...status}>
-      <Button
-        isCompact
-        label={actionLabel}
-        icon="download-outline"
-        variant="outline"
-        onPress={saveAndReport}
-      />
+      <Button isCompact label={actionLabel} icon="download-outline" variant="outline" onPress={saveMap} />
     </MapStatusCard>
   );
 }

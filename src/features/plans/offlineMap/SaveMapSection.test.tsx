@@ -1,20 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import type { FakePlatform } from '../../../../test/fakes/createFakePlatform';
 import { buildPlan } from '../../../../test/support/buildPlan';
 import { buildSavedMap, HELVELLYN } from '../../../../test/support/buildSavedMap';
 import { DOWNLOAD_DURATION_MS, PINNED_PLAN, storePinnedPlan } from '../../../../test/support/offlineMaps';
+import { openPlanDetail } from '../../../../test/support/openPlanDetail';
 import { storePlans } from '../../../../test/support/plans';
-import { advanceTime, pressButton, renderApp, runAndFlush } from '../../../../test/support/renderApp';
+import { advanceTime, pressButton, runAndFlush } from '../../../../test/support/renderApp';
 import { offsetCoordinate } from '../../../domain/geo/distance';
 import type { Services } from '../../../services/createServices';
 
-async function openPlan(platform: FakePlatform) {
-  const app = await renderApp(platform);
-  await pressButton(/^Helvellyn/);
-  return app;
-}
-
-async function pressAndDownload(buttonName: string) {
+async function runDownload(buttonName: string) {
   await pressButton(buttonName);
   await advanceTime(DOWNLOAD_DURATION_MS);
 }
@@ -34,21 +28,21 @@ function attachNorthwardRoute({ routes }: Services, lengthM: number) {
 
 describe('the area', () => {
   test('surrounds the pin', async () => {
-    await openPlan(await storePinnedPlan());
+    await openPlanDetail(await storePinnedPlan());
 
     expect(screen.getByText('16 × 16 km round your pin')).toBeVisible();
   });
 
   test('surrounds the route when there is one', async () => {
-    const { services } = await openPlan(await storePinnedPlan());
+    const { services } = await openPlanDetail(await storePinnedPlan());
 
     await attachNorthwardRoute(services, 10_000);
 
     expect(screen.getByText('4 × 14 km round your route')).toBeVisible();
   });
 
-  test('is refused over the limit', async () => {
-    const { services } = await openPlan(await storePinnedPlan());
+  test('is rejected above the size limit', async () => {
+    const { services } = await openPlanDetail(await storePinnedPlan());
 
     await attachNorthwardRoute(services, 60_000);
 
@@ -57,7 +51,7 @@ describe('the area', () => {
   });
 
   test('needs a pin or a route', async () => {
-    await openPlan(await storePlans(buildPlan()));
+    await openPlanDetail(await storePlans(buildPlan()));
 
     await pressButton(/^Add a pin or a route/);
 
@@ -67,7 +61,7 @@ describe('the area', () => {
 
 describe('a download', () => {
   test('shows its progress', async () => {
-    await openPlan(await storePinnedPlan());
+    await openPlanDetail(await storePinnedPlan());
 
     await pressButton('Save map');
     await advanceTime(DOWNLOAD_DURATION_MS / 2);
@@ -76,15 +70,15 @@ describe('a download', () => {
   });
 
   test('ends with the size of the saved map', async () => {
-    await openPlan(await storePinnedPlan());
+    await openPlanDetail(await storePinnedPlan());
 
-    await pressAndDownload('Save map');
+    await runDownload('Save map');
 
     expect(screen.getByText('16 × 16 km · 24.0 MB')).toBeVisible();
   });
 
   test('is offered again after Cancel', async () => {
-    await openPlan(await storePinnedPlan());
+    await openPlanDetail(await storePinnedPlan());
     await pressButton('Save map');
 
     await pressButton('Cancel');
@@ -94,7 +88,7 @@ describe('a download', () => {
   });
 
   test('needs a connection', async () => {
-    const { platform } = await openPlan(await storePinnedPlan());
+    const { platform } = await openPlanDetail(await storePinnedPlan());
     platform.network.isConnected = false;
 
     await pressButton('Save map');
@@ -103,7 +97,7 @@ describe('a download', () => {
   });
 
   test('reports a lost connection', async () => {
-    const { platform } = await openPlan(await storePinnedPlan());
+    const { platform } = await openPlanDetail(await storePinnedPlan());
     await pressButton('Save map');
 
     platform.network.isConnected = false;
@@ -113,28 +107,28 @@ describe('a download', () => {
   });
 
   test('can be retried after a failure', async () => {
-    const { platform } = await openPlan(await storePinnedPlan());
+    const { platform } = await openPlanDetail(await storePinnedPlan());
     platform.offlineMaps!.downloadBehavior = 'error';
-    await pressAndDownload('Save map');
+    await runDownload('Save map');
     platform.offlineMaps!.downloadBehavior = 'working';
 
-    await pressAndDownload('Try again');
+    await runDownload('Try again');
 
     expect(screen.getByText('Saved on this phone')).toBeVisible();
   });
 
   test('can be finished after an interruption', async () => {
-    await openPlan(await storePinnedPlan(buildSavedMap({ isComplete: false })));
+    await openPlanDetail(await storePinnedPlan(buildSavedMap({ isComplete: false })));
 
-    await pressAndDownload('Finish saving');
+    await runDownload('Finish saving');
 
     expect(screen.getByText('Saved on this phone')).toBeVisible();
   });
 });
 
 describe('a saved map', () => {
-  test('is outdated once the pin moves away', async () => {
-    const { services } = await openPlan(await storePinnedPlan(buildSavedMap()));
+  test('is outdated once the pin moves outside it', async () => {
+    const { services } = await openPlanDetail(await storePinnedPlan(buildSavedMap()));
     const destinationCoordinate = offsetCoordinate(HELVELLYN, 10_000, 0);
 
     await runAndFlush(() =>
@@ -145,10 +139,10 @@ describe('a saved map', () => {
   });
 
   test('can be updated for a route that leaves it', async () => {
-    const { services } = await openPlan(await storePinnedPlan(buildSavedMap()));
+    const { services } = await openPlanDetail(await storePinnedPlan(buildSavedMap()));
     await attachNorthwardRoute(services, 10_000);
 
-    await pressAndDownload('Update map');
+    await runDownload('Update map');
 
     expect(screen.getByText('4 × 14 km · 24.0 MB')).toBeVisible();
   });
@@ -156,7 +150,7 @@ describe('a saved map', () => {
   test('is found by a retry after a failed read', async () => {
     const platform = await storePinnedPlan(buildSavedMap());
     platform.offlineMaps!.failures.isReadFailing = true;
-    await openPlan(platform);
+    await openPlanDetail(platform);
     platform.offlineMaps!.failures.isReadFailing = false;
 
     await pressButton('Check again');
@@ -165,8 +159,8 @@ describe('a saved map', () => {
   });
 });
 
-test('a build with no map token says so', async () => {
-  await openPlan({ ...(await storePinnedPlan()), offlineMaps: null });
+test('explains that a build without a map token has no maps', async () => {
+  await openPlanDetail({ ...(await storePinnedPlan()), offlineMaps: null });
 
   expect(screen.getByText('No maps in this version')).toBeVisible();
 });

@@ -13,7 +13,7 @@ import { useUnits } from '../../../hooks/useUnits';
 
 type Props = { route: PlannedRoute; plan: PlanDetails; onSelect: (dueBackAtMs: number) => void };
 
-/** Suggests a due-back time, and says what it rests on. Renders nothing once that time has passed. */
+/** Suggests a due-back time, with the duration and pace behind it. Renders nothing once that time has passed. */
 export function DueBackSuggestion({ route, plan: { startAtMs, dueBackAtMs }, onSelect }: Props) {
   const { clock } = useServices().platform;
   const units = useUnits();
@@ -23,12 +23,12 @@ export function DueBackSuggestion({ route, plan: { startAtMs, dueBackAtMs }, onS
   const suggestedMs = suggestDueBackMs(startAtMs, durationS);
   if (suggestedMs <= clock.getNowMs()) return null;
 
-  const time = formatTimeRelativeTo(suggestedMs, startAtMs, units);
+  const timeText = formatTimeRelativeTo(suggestedMs, startAtMs, units);
   const heightsWarning = describeMissingHeights(analysis);
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <View accessible role="group" aria-label={`Suggested due back: ${time}`} style={styles.time}>
+        <View accessible role="group" aria-label={`Suggested due back: ${timeText}`} style={styles.time}>
           <AppText variant="label">Suggested due back</AppText>
           <Figure value={formatTime(suggestedMs, units)} size="medium" />
           {!isSameDay(suggestedMs, startAtMs) && (
@@ -45,7 +45,7 @@ export function DueBackSuggestion({ route, plan: { startAtMs, dueBackAtMs }, onS
         ) : (
           <Button
             label="Use it"
-            accessibilityLabel={`Use it: due back ${time}`}
+            accessibilityLabel={`Use it: due back ${timeText}`}
             variant="accent"
             isCompact
             onPress={() => onSelect(suggestedMs)}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { BandTable } from '../../../components/shared/BandTable';
-import { ElevationChart } from '../../../components/shared/ElevationChart';
+import { BandTable } from '../../../components/shared/bands/BandTable';
+import { ElevationChart } from '../../../components/shared/elevation/ElevationChart';
 import { UpgradeCard } from '../../../components/shared/UpgradeCard';
 import { AppText, Card, Section } from '../../../components/ui';
 import { formatDuration } from '../../../domain/format';

@@ -71,7 +71,7 @@ test('the walker chooses among the routes of a file', async () => {
   expect(screen.getByLabelText('Where')).toHaveDisplayValue('Low Moor');
 });
 
-test('a route with no heights says that its time leaves out the climb', async () => {
+test('a route without altitudes warns that its estimate excludes ascent', async () => {
   const { platform } = await openNewPlan();
 
   await attachRoute(platform, LOW_MOOR);
@@ -79,7 +79,7 @@ test('a route with no heights says that its time leaves out the climb', async ()
   expect(screen.getByText(/no heights, so its time leaves out the climb/)).toBeVisible();
 });
 
-test('a file with no route says why', async () => {
+test('a file with no route is rejected with the reason', async () => {
   const { platform } = await openNewPlan();
 
   await chooseFile(platform, '<wpt lat="54" lon="-3"/>');
@@ -118,7 +118,7 @@ test('another file replaces the stored route', async () => {
   expect(screen.getByLabelText('Distance: 4.0 km')).toBeVisible();
 });
 
-test('a removed route is gone once the plan is saved', async () => {
+test('saving deletes a removed route', async () => {
   await openStoredRouteMenu();
 
   await pressButton('Remove route');

@@ -1,17 +1,16 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText, Icon, IconBadge, ListGroup, ListRow, MenuSheet } from '../../../components/ui';
+import { Icon, IconBadge, ListRow, MenuSheet } from '../../../components/ui';
 import type { PlannedRoute } from '../../../domain/routes/plannedRoute';
 import { useServices } from '../../../hooks/useServices';
 import type { RouteEntry } from '../../../store/routeStore';
-import { SPACING } from '../../../theme/layout';
 import { RouteImportSheet } from './RouteImportSheet';
 import { RouteRow } from './RouteRow';
 
 type Props = RouteEntry & { onChange: (route: PlannedRoute | null) => void };
 
-/** Attaches, replaces and removes the route of the editor's draft. */
+/** The list row that attaches, replaces and removes the route of the editor's draft. */
 export function RouteField({ status, route, onChange }: Props) {
   const { routeImport } = useServices();
   const step = useStore(routeImport.store, (state) => state.step);
@@ -40,20 +39,12 @@ export function RouteField({ status, route, onChange }: Props) {
     }
     const badge = <IconBadge icon="trail-sign-outline" />;
     if (status === 'loading') return <ListRow title="Loading…" leading={badge} />;
-    return (
-      <ListRow
-        title="Attach a GPX route"
-        subtitle="From any route planner"
-        leading={badge}
-        onPress={chooseFile}
-      />
-    );
+    return <ListRow title="Attach a GPX route" leading={badge} onPress={chooseFile} />;
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label">Route</AppText>
-      <ListGroup>{renderRow()}</ListGroup>
+    <>
+      {renderRow()}
       {step && <RouteImportSheet step={step} onSelect={onChange} onChooseFile={chooseFile} />}
       {isMenuOpen && (
         <MenuSheet
@@ -70,8 +61,6 @@ export function RouteField({ status, route, onChange }: Props) {
           onClose={() => setIsMenuOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: 6, paddingBottom: SPACING.sectionGap } });

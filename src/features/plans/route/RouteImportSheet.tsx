@@ -1,5 +1,5 @@
 import { FileProgressCard } from '../../../components/shared/FileProgressCard';
-import { describeGpxProblem } from '../../../components/shared/gpxProblemText';
+import { describeGpxProblem } from '../../../domain/gpx/describeGpxProblem';
 import { Button, ListGroup, Sheet, useSheet } from '../../../components/ui';
 import type { PlannedRoute } from '../../../domain/routes/plannedRoute';
 import { useServices } from '../../../hooks/useServices';
@@ -14,7 +14,7 @@ export function RouteImportSheet({ step, onSelect, onChooseFile }: Props) {
   const { routeImport } = useServices();
   const sheet = useSheet(routeImport.closeImport);
 
-  async function closeAndRun(action: () => void) {
+  async function closeSheetAndRun(action: () => void) {
     if (await sheet.close()) action();
   }
 
@@ -35,13 +35,13 @@ export function RouteImportSheet({ step, onSelect, onChooseFile }: Props) {
   if (step.status === 'rejected') {
     return (
       <Sheet controller={sheet} {...describeGpxProblem(step.problem)}>
-        <Button label="Choose another file" onPress={() => closeAndRun(onChooseFile)} />
+        <Button label="Choose another file" onPress={() => closeSheetAndRun(onChooseFile)} />
         <Button label="Close" variant="outline" onPress={sheet.close} />
       </Sheet>
     );
   }
 
-  const selectRoute = (route: PlannedRoute) => closeAndRun(() => onSelect(route));
+  const selectRoute = (route: PlannedRoute) => closeSheetAndRun(() => onSelect(route));
   const [firstRoute] = step.routes;
   if (firstRoute && step.routes.length === 1) {
     return (

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RouteOutline } from '../../../components/shared/RouteOutline';
+import { RouteOutline } from '../../../components/shared/map/RouteOutline';
 import { AppText, Card } from '../../../components/ui';
 import { formatRouteFigures } from '../../../domain/routes/formatRoute';
 import { getRouteAnalysis, type PlannedRoute } from '../../../domain/routes/plannedRoute';

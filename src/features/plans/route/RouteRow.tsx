@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RouteOutline } from '../../../components/shared/RouteOutline';
+import { RouteOutline } from '../../../components/shared/map/RouteOutline';
 import { ListRow } from '../../../components/ui';
 import { formatRouteFigures } from '../../../domain/routes/formatRoute';
 import { getRouteAnalysis, type PlannedRoute } from '../../../domain/routes/plannedRoute';
