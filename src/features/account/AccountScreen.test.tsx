@@ -15,6 +15,12 @@ async function submitEmail(email = TEST_EMAIL) {
   await pressButton('Email me a code');
 }
 
+async function submitEmailToUnresponsiveServer() {
+  const { backend } = await openAccount();
+  backend.availability = 'unresponsive';
+  await submitEmail();
+}
+
 async function openCodeStep() {
   const app = await openAccount();
   await submitEmail();
@@ -31,7 +37,7 @@ async function openSignedInAccount() {
 }
 
 describe('the email step', () => {
-  test('sends the address without case or spaces', async () => {
+  test('sends the address trimmed and in lower case', async () => {
     const { backend } = await openAccount();
 
     await submitEmail(' Sam@Example.com ');
@@ -57,14 +63,19 @@ describe('the email step', () => {
     expect(screen.getByText(/server can’t be reached/)).toBeOnTheScreen();
   });
 
-  test('shows a spinner for 15 s, then offers a retry', async () => {
-    const { backend } = await openAccount();
-    backend.availability = 'unresponsive';
-    await submitEmail();
+  test('shows a spinner until the 15 s timeout', async () => {
+    await submitEmailToUnresponsiveServer();
 
     await advanceTime(14_999);
+
     expect(screen.getByRole('button', { name: 'Email me a code' })).toBeBusy();
-    await advanceTime(1);
+  });
+
+  test('offers a retry after the 15 s timeout', async () => {
+    await submitEmailToUnresponsiveServer();
+
+    await advanceTime(15_000);
+
     expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
   });
 
@@ -131,11 +142,19 @@ describe('the code step', () => {
     expect(screen.getByText('Signed in as')).toBeOnTheScreen();
   });
 
-  test('needs no new code after a failed save', async () => {
+  test('reports a failed save', async () => {
+    const { platform, enterMailedCode } = await openCodeStep();
+    platform.storage.failures.isWriteFailing = true;
+
+    await enterMailedCode();
+
+    expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+  });
+
+  test('retries a failed save without a new code', async () => {
     const { platform, enterMailedCode } = await openCodeStep();
     platform.storage.failures.isWriteFailing = true;
     await enterMailedCode();
-    expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
     platform.storage.failures.isWriteFailing = false;
 
     await pressButton('Try again');
@@ -153,7 +172,7 @@ describe('the code step', () => {
     expect(backend.requests.map(({ name }) => name)).toEqual(['requestCode', 'requestCode']);
   });
 
-  test('returns to the address for a correction', async () => {
+  test('returns to the email step with the address filled in', async () => {
     await openCodeStep();
 
     await pressButton('Change address');
@@ -172,7 +191,7 @@ describe('the code step', () => {
 });
 
 describe('a signed-in account', () => {
-  test('picks up a new grant on request', async () => {
+  test('fetches a new grant on request', async () => {
     const { backend } = await openSignedInAccount();
     backend.grantExpiryMsByEmail.set(TEST_EMAIL, Date.parse('2027-06-30'));
 

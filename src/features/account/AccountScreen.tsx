@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
-import { Button, Card, StackScreen, StateMessage } from '../../components/ui';
+import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
+import { StackScreen } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { AccountDetails } from './components/AccountDetails';
 import { CodeStep } from './components/CodeStep';
@@ -12,16 +13,7 @@ export function AccountScreen() {
   if (status === 'failed') {
     return (
       <StackScreen title="Account">
-        <Card>
-          <StateMessage
-            icon="alert-circle-outline"
-            tone="warning"
-            title="Your account couldn’t be read"
-            message="Fellmark couldn’t open this phone’s storage. Nothing has been changed."
-          >
-            <Button label="Try again" onPress={loadAccount} />
-          </StateMessage>
-        </Card>
+        <ReadFailureCard title="Your account couldn’t be read" onRetry={loadAccount} />
       </StackScreen>
     );
   }

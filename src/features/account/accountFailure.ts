@@ -22,7 +22,7 @@ function describeRetryableError(error: unknown): string {
   if (error instanceof TimeoutError) return 'This is taking too long. Check your signal and try again.';
   if (error instanceof AccountStorageError) return 'That couldn’t be saved. Free some space and try again.';
   if (error instanceof BackendRefusalError) return 'The server refused that. Update Fellmark and try again.';
-  return 'Fellmark’s server can’t be reached. Check your signal and try again. Every free feature still works.';
+  return 'The server can’t be reached. Check your signal. Free features still work.';
 }
 
 export function toAccountFailure(error: unknown): AccountFailure {

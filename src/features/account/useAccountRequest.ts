@@ -6,26 +6,26 @@ type RequestState<Name> = { name: Name; failure?: AccountFailure };
 
 /** Runs one named request at a time, and keeps the failure of the latest. */
 export function useAccountRequest<Name extends string>() {
-  const [request, setRequest] = useState<RequestState<Name> | null>(null);
-  const pendingName = request && !request.failure ? request.name : null;
+  const [lastRequest, setLastRequest] = useState<RequestState<Name> | null>(null);
+  const pendingRequest = lastRequest && !lastRequest.failure ? lastRequest.name : null;
 
   async function runRequest(name: Name, sendRequest: () => Promise<void>): Promise<void> {
-    if (pendingName !== null) return;
+    if (pendingRequest !== null) return;
     // On a small phone the keyboard would cover the spinner and any failure.
     Keyboard.dismiss();
-    setRequest({ name });
+    setLastRequest({ name });
     try {
       await sendRequest();
-      setRequest(null);
+      setLastRequest(null);
     } catch (error) {
-      setRequest({ name, failure: toAccountFailure(error) });
+      setLastRequest({ name, failure: toAccountFailure(error) });
     }
   }
 
   return {
-    pendingName,
-    failure: request?.failure && { ...request.failure, name: request.name },
+    pendingRequest,
+    failure: lastRequest?.failure && { ...lastRequest.failure, requestName: lastRequest.name },
     runRequest,
-    clearFailure: () => setRequest((current) => (current?.failure ? null : current)),
+    clearFailure: () => setLastRequest((current) => (current?.failure ? null : current)),
   };
 }

@@ -1,17 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import {
-  AppText,
-  Button,
-  HeroCard,
-  IconBadge,
-  ListGroup,
-  ListRow,
-  Notice,
-  StackScreen,
-} from '../../components/ui';
+import { FactList } from '../../components/shared/FactList';
+import { HeroMessage } from '../../components/shared/HeroMessage';
+import { Button, IconBadge, ListGroup, ListRow, Notice, Section, StackScreen } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
-import { BackupFacts } from './components/BackupFacts';
+import { BACKUP_FACTS } from './backupText';
 import { BackupSheet } from './components/BackupSheet';
 
 export function BackupScreen() {
@@ -21,21 +13,13 @@ export function BackupScreen() {
 
   return (
     <StackScreen title="Back up and restore">
-      <HeroCard>
-        <View style={styles.heroText}>
-          <AppText variant="label" color="accent">
-            Backup
-          </AppText>
-          <AppText role="heading" variant="headline">
-            Your logbook in one file
-          </AppText>
-          <AppText color="textSecondary">
-            Your walks, notes, photos and plans are only on this phone. Keep a copy for the day you lose or
-            change it.
-          </AppText>
-        </View>
+      <HeroMessage
+        label="Backup"
+        title="Your logbook in one file"
+        message="Your walks, photos and plans are only on this phone. Keep a copy somewhere safe."
+      >
         <Button label="Make a backup" icon="archive-outline" onPress={backup.createBackup} />
-      </HeroCard>
+      </HeroMessage>
       {isRecording && (
         <Notice message="The walk you’re recording won’t be in a backup until you finish it." />
       )}
@@ -47,10 +31,10 @@ export function BackupScreen() {
           onPress={backup.restoreBackup}
         />
       </ListGroup>
-      <BackupFacts />
+      <Section title="Good to know">
+        <FactList facts={BACKUP_FACTS} />
+      </Section>
       {step && <BackupSheet step={step} />}
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ heroText: { gap: 6, paddingBottom: 4 } });

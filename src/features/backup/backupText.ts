@@ -1,3 +1,4 @@
+import type { Fact } from '../../components/shared/FactList';
 import type { BackupProblem } from '../../domain/backup/backupError';
 import type { BackupReport, ItemCounts, RestoreReport } from '../../domain/backup/backupReport';
 import { MAX_PART_SIZE_BYTES } from '../../domain/backup/zipFormat';
@@ -7,6 +8,25 @@ import type { BackupPhase, RestoreOutcome } from '../../store/backupStore';
 type SheetText = { title: string; message: string };
 
 const MAX_LISTED_TITLE_COUNT = 5;
+
+export const BACKUP_FACTS: Fact[] = [
+  {
+    icon: 'add-circle-outline',
+    title: 'Restoring only adds',
+    message: 'What’s already here is kept as it is, so it’s safe to do twice.',
+  },
+  {
+    icon: 'key-outline',
+    title: 'PIN and Plus aren’t included',
+    message: 'On a new phone, set a PIN again and use Restore purchases.',
+  },
+  {
+    icon: 'lock-open-outline',
+    tone: 'warning',
+    title: 'The file isn’t locked',
+    message: 'Anyone who has it can see your routes, photos and contacts.',
+  },
+];
 
 export const PHASE_TEXT: Record<BackupPhase, SheetText> = {
   writing: {
@@ -87,9 +107,9 @@ export function describeRestore(outcome: RestoreOutcome, report: RestoreReport):
   const settingsText = report.areSettingsRestored
     ? 'Your units and theme are back too.'
     : 'This phone kept its own units and theme.';
+  const hasChanges = formatItemCounts(report.added) !== '' || report.areSettingsRestored;
   return {
-    title:
-      formatItemCounts(report.added) || report.areSettingsRestored ? 'Backup restored' : 'Nothing new to add',
+    title: hasChanges ? 'Backup restored' : 'Nothing new to add',
     message: existingItems ? `You already had ${existingItems}. ${settingsText}` : settingsText,
   };
 }

@@ -3,7 +3,7 @@ import { Logo } from '../../components/shared/Logo';
 import { AppText, HeroCard, ListGroup, ListRow, Section, StackScreen } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 
-const CREDITS = {
+const CREDITS_BY_TITLE = {
   Maps: '© Mapbox, © OpenStreetMap contributors.',
   'National Grid': 'Calculated from Ordnance Survey’s published parameters.',
   'Outline of Great Britain': 'Made with Natural Earth, in the public domain.',
@@ -22,12 +22,12 @@ export function AboutScreen() {
         <AppText variant="headline">Fellmark</AppText>
         <AppText variant="secondary">Version {appVersion}</AppText>
         <AppText color="textSecondary" align="center">
-          A phone can fail on the hill. Always carry a map, a compass and a torch too.
+          A phone can fail on the hill. Always carry a map, compass and torch.
         </AppText>
       </HeroCard>
       <Section title="Credits">
         <ListGroup>
-          {Object.entries(CREDITS).map(([title, credit]) => (
+          {Object.entries(CREDITS_BY_TITLE).map(([title, credit]) => (
             <ListRow key={title} title={title} subtitle={credit} />
           ))}
         </ListGroup>

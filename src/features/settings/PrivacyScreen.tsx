@@ -1,13 +1,6 @@
-import {
-  AppText,
-  Button,
-  HeroCard,
-  IconBadge,
-  ListGroup,
-  ListRow,
-  Section,
-  StackScreen,
-} from '../../components/ui';
+import { FactList } from '../../components/shared/FactList';
+import { HeroMessage } from '../../components/shared/HeroMessage';
+import { Button, Section, StackScreen } from '../../components/ui';
 import { useOpenPage } from '../../hooks/useOpenPage';
 import { useServices } from '../../hooks/useServices';
 import { DISCLOSURES_BY_HEADING } from './disclosures';
@@ -18,22 +11,14 @@ export function PrivacyScreen() {
 
   return (
     <StackScreen title="What leaves this phone">
-      <HeroCard>
-        <AppText role="heading" variant="headline">
-          Your walks stay with you
-        </AppText>
-        <AppText color="textSecondary">
-          Fellmark never uploads your walks, photos, notes or plans. It has no advertising, analytics or
-          tracking.
-        </AppText>
-      </HeroCard>
+      <HeroMessage
+        label="Privacy"
+        title="Your walks stay with you"
+        message="Fellmark never uploads your walks, photos, notes or plans. It has no advertising, analytics or tracking."
+      />
       {Object.entries(DISCLOSURES_BY_HEADING).map(([heading, disclosures]) => (
         <Section key={heading} title={heading}>
-          <ListGroup>
-            {disclosures.map(({ icon, title, detail }) => (
-              <ListRow key={title} title={title} subtitle={detail} leading={<IconBadge icon={icon} />} />
-            ))}
-          </ListGroup>
+          <FactList facts={disclosures} />
         </Section>
       ))}
       <Button label="Read the privacy policy" variant="link" onPress={() => openPage(legalUrls.privacy)} />

@@ -4,8 +4,8 @@ import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../types/navigation';
 import { AccountRow } from './components/AccountRow';
 import { DisplaySection } from './components/DisplaySection';
+import { DrinkReminderRow } from './components/DrinkReminderRow';
 import { NotificationsRow } from './components/NotificationsRow';
-import { ReminderRows } from './components/ReminderRows';
 import { RestorePurchasesRow } from './components/RestorePurchasesRow';
 import { SubscriptionCard } from './components/SubscriptionCard';
 
@@ -18,7 +18,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       <DisplaySection />
       <Section title="Reminders">
         <ListGroup>
-          <ReminderRows />
+          <DrinkReminderRow />
           <NotificationsRow />
         </ListGroup>
       </Section>

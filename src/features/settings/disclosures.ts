@@ -1,26 +1,24 @@
-import type { IconName } from '../../components/ui';
-
-type Disclosure = { icon: IconName; title: string; detail: string };
+import type { Fact } from '../../components/shared/FactList';
 
 /** docs/privacy.md states the same facts. */
-export const DISCLOSURES_BY_HEADING: Record<string, Disclosure[]> = {
+export const DISCLOSURES_BY_HEADING: Record<string, Fact[]> = {
   'To Fellmark’s server': [
     {
       icon: 'mail-outline',
       title: 'Your email address',
-      detail:
+      message:
         'Only if you sign in. Our mail provider sends your code, and we check your access each time you open the app.',
     },
     {
       icon: 'notifications-outline',
       title: 'A notification token',
-      detail:
+      message:
         'Issued by Apple or Google, and sent with your phone’s model and the app’s version. Only while you’re signed in with Notifications on.',
     },
     {
       icon: 'receipt-outline',
       title: 'Your store receipt',
-      detail:
+      message:
         'With a random ID made for this install, when you subscribe or restore and about once a day after that. If you’re signed in, the request also carries your sign-in. We don’t store the two together.',
     },
   ],
@@ -28,30 +26,30 @@ export const DISCLOSURES_BY_HEADING: Record<string, Disclosure[]> = {
     {
       icon: 'map-outline',
       title: 'Map tiles, from Mapbox',
-      detail:
+      message:
         'Showing or saving a map tells Mapbox the area, which on a walk is roughly where you are. It counts your phone as a user. Its location telemetry is switched off.',
     },
     {
       icon: 'location-outline',
       title: 'The postcode lookup',
-      detail: 'Sends your position to Apple or Google, only when you tap Nearest postcode and agree.',
+      message: 'Sends your position to Apple or Google, only when you tap Nearest postcode and agree.',
     },
     {
       icon: 'card-outline',
       title: 'Prices and payment',
-      detail:
+      message:
         'Your phone’s app store supplies prices, takes payment and tells Fellmark what you’ve bought. A purchase gives it the random install ID. We never see your card.',
     },
     {
       icon: 'globe-outline',
       title: 'Your internet address',
-      detail:
+      message:
         'Each of these services sees it, and which software is asking, as any website would. Our server runs on Google’s Firebase.',
     },
     {
       icon: 'phone-portrait-outline',
       title: 'Your phone’s own services',
-      detail:
+      message:
         'Dictation and location finding may contact Apple, Google or your keyboard’s maker. Your phone’s settings decide.',
     },
   ],
@@ -59,7 +57,7 @@ export const DISCLOSURES_BY_HEADING: Record<string, Disclosure[]> = {
     {
       icon: 'share-outline',
       title: 'Texts, GPX files and backups',
-      detail:
+      message:
         'You choose whether they go, and to whom. A backup isn’t encrypted, and holds your routes, notes, photos, plans and their contacts.',
     },
   ],
@@ -67,13 +65,13 @@ export const DISCLOSURES_BY_HEADING: Record<string, Disclosure[]> = {
     {
       icon: 'log-out-outline',
       title: 'Signing out',
-      detail:
+      message:
         'Removes your notification token from the server. If you’re offline, the phone keeps your sign-in out of sight until it has done that.',
     },
     {
       icon: 'trash-outline',
       title: 'Deleting your account',
-      detail:
+      message:
         'Removes your address, your notification tokens and any access you were granted. The record of a purchase stays, under the random ID.',
     },
   ],

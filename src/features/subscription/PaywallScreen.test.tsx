@@ -14,14 +14,14 @@ async function openPaywall(): Promise<void> {
   await pressButton('Subscribe');
 }
 
-test('offers both lengths at the store’s prices, with Monthly selected', async () => {
+test('offers both products at the store’s prices, with Monthly selected', async () => {
   await openPaywall();
 
   expect(screen.getByRole('radio', { name: 'Monthly, £2.99 a month, first month free' })).toBeChecked();
   expect(screen.getByRole('radio', { name: /^Quarterly, £6.99 every 3 months/ })).not.toBeChecked();
 });
 
-test('states the renewal price of the selected length', async () => {
+test('states the renewal price of the selected product', async () => {
   await openPaywall();
 
   await pressButton(/^Quarterly/);
@@ -38,7 +38,7 @@ test('mentions no trial to an account that has had one', async () => {
   expect(screen.queryByText(/free month|month free/)).toBeNull();
 });
 
-test('confirms the purchase of the selected length', async () => {
+test('confirms the purchase of the selected product', async () => {
   platform.billing.isTrialEligible = false;
   await openPaywall();
   await pressButton(/^Quarterly/);
@@ -48,7 +48,7 @@ test('confirms the purchase of the selected length', async () => {
   expect(screen.getByText(/^Quarterly, until 9 April\./)).toBeOnTheScreen();
 });
 
-test('shows a spinner while the store is slow', async () => {
+test('shows a spinner while the store is unresponsive', async () => {
   platform.billing.availability = 'unresponsive';
 
   await openPaywall();
@@ -56,7 +56,7 @@ test('shows a spinner while the store is slow', async () => {
   expect(screen.getByText('Getting prices from Google Play…')).toBeOnTheScreen();
 });
 
-test('offers a working retry when the store does not answer in 15 s', async () => {
+test('loads the prices on a retry after the 15 s timeout', async () => {
   platform.billing.availability = 'unresponsive';
   await openPaywall();
   await advanceTime(15_000);
@@ -138,4 +138,13 @@ test.each([
   await pressButton(label);
 
   expect(platform.links.openedUrls).toEqual([expectedUrl]);
+});
+
+test('shows the URL of a page that fails to open', async () => {
+  jest.spyOn(platform.links, 'openUrl').mockRejectedValue(new Error('No app handles url'));
+  await openPaywall();
+
+  await pressButton('Terms');
+
+  expect(screen.getByText(/read it at https:\/\/fellmark\.example\/terms$/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import type { AppDriver } from '../support/appDriver';
 import type { Scenes } from '../support/scenes';
 
-async function openSettingsRow(app: AppDriver, rowName: string) {
+async function pressSettingsRow(app: AppDriver, rowName: string) {
   await app.pressButton('Settings');
   await app.pressButton(rowName);
 }
@@ -12,6 +12,16 @@ export const scenes: Scenes = {
     await app.pressButton('Settings');
     await app.scrollToText('About');
   },
-  'settings-privacy': (app) => openSettingsRow(app, 'What leaves this phone'),
-  'settings-about': (app) => openSettingsRow(app, 'About'),
+  'settings-drink-reminder': async (app) => {
+    await app.runDevAction('Subscription', 'Trial');
+    await pressSettingsRow(app, 'Drink reminder');
+    await app.waitForText('every 30 min');
+  },
+  'settings-notifications-denied': async (app) => {
+    await app.runDevAction('Notification permission', 'Denied');
+    await pressSettingsRow(app, 'Notifications');
+    await app.scrollToText(/blocking notifications/);
+  },
+  'settings-privacy': (app) => pressSettingsRow(app, 'What leaves this phone'),
+  'settings-about': (app) => pressSettingsRow(app, 'About'),
 };

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import {
+  AppText,
   Button,
   ConfirmSheet,
   IconBadge,
   ListGroup,
   ListRow,
   Notice,
+  Section,
   showToast,
   StackScreen,
 } from '../../../components/ui';
@@ -27,8 +29,9 @@ export function AccountDetails({ email }: { email: string }) {
   const navigation = useRootNavigation();
   const { account } = useServices();
   const { isSubscriber } = useEntitlement();
-  const { pendingName, failure, runRequest } = useAccountRequest<RequestName>();
+  const { pendingRequest, failure, runRequest } = useAccountRequest<RequestName>();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const isIdle = pendingRequest === null;
 
   const sendRequest = (name: RequestName) =>
     runRequest(name, async () => {
@@ -47,33 +50,29 @@ export function AccountDetails({ email }: { email: string }) {
           icon="refresh"
           variant="outline"
           isCompact
-          isBusy={pendingName === 'refreshAccount'}
+          isBusy={pendingRequest === 'refreshAccount'}
           onPress={() => sendRequest('refreshAccount')}
         />
       </GrantHero>
-      <ListGroup>
-        <ListRow leading={<IconBadge icon="mail-outline" />} title="Signed in as" subtitle={email} />
-        <ListRow
-          leading={<IconBadge icon="phone-portrait-outline" />}
-          title="Your walks stay on this phone"
-          subtitle="Signing out doesn’t remove them."
-        />
-      </ListGroup>
-      <Button
-        label="Sign out"
-        variant="outline"
-        isCompact
-        isDisabled={pendingName !== null}
-        onPress={() => sendRequest('signOut')}
-      />
-      <Button
-        label="Delete account"
-        variant="dangerOutline"
-        isCompact
-        isDisabled={pendingName !== null}
-        isBusy={pendingName === 'deleteAccount'}
-        onPress={() => setIsConfirmingDeletion(true)}
-      />
+      <Section title="Signed in as">
+        <ListGroup>
+          <ListRow title={email} leading={<IconBadge icon="mail-outline" />} />
+          <ListRow
+            title="Sign out"
+            leading={<IconBadge icon="log-out-outline" />}
+            onPress={isIdle ? () => sendRequest('signOut') : undefined}
+          />
+          <ListRow
+            title="Delete account"
+            value={pendingRequest === 'deleteAccount' ? 'Deleting…' : undefined}
+            leading={<IconBadge icon="trash-outline" tone="danger" />}
+            onPress={isIdle ? () => setIsConfirmingDeletion(true) : undefined}
+          />
+        </ListGroup>
+        <AppText variant="secondary" align="center">
+          Either way, your walks stay on this phone.
+        </AppText>
+      </Section>
       {isConfirmingDeletion && (
         <ConfirmSheet
           title="Delete your account?"

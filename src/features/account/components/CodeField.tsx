@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { AppText, FieldError, Figure } from '../../../components/ui';
+import { FieldError, Figure, Section } from '../../../components/ui';
 import { CODE_LENGTH } from '../../../domain/server/accountContract';
 import { RADII } from '../../../theme/layout';
 import type { Palette } from '../../../theme/palettes';
@@ -17,8 +17,7 @@ export function CodeField({ code, error, onChange }: Props) {
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.field}>
-      <AppText variant="label">{LABEL}</AppText>
+    <Section title={LABEL}>
       <View>
         <TextInput
           aria-label={LABEL}
@@ -48,13 +47,12 @@ export function CodeField({ code, error, onChange }: Props) {
         </View>
       </View>
       <FieldError message={error} />
-    </View>
+    </Section>
   );
 }
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    field: { gap: 6 },
     // Covered by the cells, not transparent: iOS sends no touches to a view with zero opacity.
     input: { color: colors.page, outlineWidth: 0, outlineStyle: 'solid' },
     cells: { flexDirection: 'row', gap: 8, pointerEvents: 'none', backgroundColor: colors.page },

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { HeroMessage } from '../../../components/shared/HeroMessage';
 import {
   AppText,
   Card,
@@ -12,19 +13,18 @@ import { CODE_LENGTH, CODE_LIFETIME_MIN } from '../../../domain/server/accountCo
 import { useServices } from '../../../hooks/useServices';
 import type { CodeRequest } from '../../../store/accountStore';
 import { useAccountRequest } from '../useAccountRequest';
-import { AccountHero } from './AccountHero';
 import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
 
 export function CodeStep({ email, sentAtMs }: CodeRequest) {
   const { editEmail, requestCode, signIn } = useServices().account;
   const [code, setCode] = useState('');
-  const { pendingName, failure, runRequest, clearFailure } = useAccountRequest<'signIn' | 'resend'>();
+  const { pendingRequest, failure, runRequest, clearFailure } = useAccountRequest<'signIn' | 'resend'>();
 
   const submitCode = (enteredCode: string) => runRequest('signIn', () => signIn(email, enteredCode));
 
   function changeCode(nextCode: string) {
-    if (nextCode === code || pendingName === 'signIn') return;
+    if (nextCode === code || pendingRequest === 'signIn') return;
     setCode(nextCode);
     clearFailure();
     if (nextCode.length === CODE_LENGTH) void submitCode(nextCode);
@@ -37,17 +37,17 @@ export function CodeStep({ email, sentAtMs }: CodeRequest) {
       showToast({ message: 'A new code is on its way.' });
     });
 
-  const retryRequest = () => (failure?.name === 'resend' ? resendCode() : submitCode(code));
+  const retryRequest = () => (failure?.requestName === 'resend' ? resendCode() : submitCode(code));
 
   return (
     <StackScreen title="Sign in">
-      <AccountHero
+      <HeroMessage
         label="Code sent"
         title="Check your email"
         message={
           <>
-            We sent a code to <AppText variant="bodyMedium">{email}</AppText>. It lasts {CODE_LIFETIME_MIN}{' '}
-            minutes.
+            We sent a code to <AppText variant="bodyMedium">{email}</AppText>. It lasts {CODE_LIFETIME_MIN}
+            &nbsp;minutes.
           </>
         }
       />
@@ -56,11 +56,11 @@ export function CodeStep({ email, sentAtMs }: CodeRequest) {
         error={failure?.isRetryable === false ? failure.message : null}
         onChange={changeCode}
       />
-      {pendingName === 'signIn' && <LoadingMessage message="Signing you in…" />}
+      {pendingRequest === 'signIn' && <LoadingMessage message="Signing you in…" />}
       {failure?.isRetryable && (
         <Notice message={failure.message} action={{ label: 'Try again', onPress: retryRequest }} />
       )}
-      {pendingName !== 'signIn' && (
+      {pendingRequest !== 'signIn' && (
         <Section
           title="Nothing arrived?"
           action={{ label: 'Change address', onPress: () => editEmail(email) }}
@@ -69,7 +69,7 @@ export function CodeStep({ email, sentAtMs }: CodeRequest) {
             <AppText variant="secondary">
               It can take a minute, and sometimes lands in your junk folder.
             </AppText>
-            <ResendButton sentAtMs={sentAtMs} isBusy={pendingName === 'resend'} onPress={resendCode} />
+            <ResendButton sentAtMs={sentAtMs} isBusy={pendingRequest === 'resend'} onPress={resendCode} />
           </Card>
         </Section>
       )}

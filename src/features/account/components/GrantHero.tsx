@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { HeroMessage } from '../../../components/shared/HeroMessage';
 import type { Grant } from '../../../domain/entitlement/entitlement';
 import { formatDate } from '../../../domain/format';
 import { useServices } from '../../../hooks/useServices';
-import { AccountHero } from './AccountHero';
 
 function describeGrant(grant: Grant | null, nowMs: number) {
   if (!grant) {
     return {
       title: 'No access to claim',
-      message:
-        'None has been granted to this address. If you expected some, ask which address it was given to.',
+      message: 'If you were expecting some, ask which address it was given to.',
     };
   }
   const endDate = formatDate(grant.expiresAtMs, 'dayMonthAndYear');
@@ -23,8 +22,8 @@ export function GrantHero({ children }: { children: ReactNode }) {
   const { entitlement, platform } = useServices();
   const grant = useStore(entitlement.store, (state) => state.grant);
   return (
-    <AccountHero label="Fellmark Plus" {...describeGrant(grant, platform.clock.getNowMs())}>
+    <HeroMessage label="Fellmark Plus" {...describeGrant(grant, platform.clock.getNowMs())}>
       {children}
-    </AccountHero>
+    </HeroMessage>
   );
 }

@@ -7,7 +7,7 @@ const RESEND_DELAY_S = 30;
 type Props = { sentAtMs: number; isBusy: boolean; onPress: () => void };
 
 export function ResendButton({ sentAtMs, isBusy, onPress }: Props) {
-  // The absolute value covers a wall clock that has been set back.
+  // The absolute value handles a system clock that was set back after `sentAtMs`.
   const elapsedS = Math.floor(Math.abs(useNowMs(1000) - sentAtMs) / 1000);
   const remainingS = RESEND_DELAY_S - elapsedS;
   return (

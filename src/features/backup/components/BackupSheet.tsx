@@ -8,7 +8,7 @@ import { describeRestore, PHASE_TEXT, PROBLEM_TEXT } from '../backupText';
 import { RestoreSummary } from './RestoreSummary';
 import { WrittenBackup } from './WrittenBackup';
 
-/** Both systems suspend the app, and so the work, when the screen locks. */
+/** iOS and Android suspend the app when the screen locks, which would pause the operation. */
 function useKeepAwake(isEnabled: boolean): void {
   const { keepAwake } = useServices().platform;
   useEffect(() => {

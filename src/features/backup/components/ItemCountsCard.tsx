@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Divider, IconBadge, type IconName, StatGrid } from '../../../components/ui';
+import { FactRow } from '../../../components/shared/FactList';
+import { Card, Divider, type IconName, StatGrid } from '../../../components/ui';
 import type { ItemCounts } from '../../../domain/backup/backupReport';
 import { formatNumber } from '../../../domain/format';
 
@@ -12,13 +12,7 @@ function buildStat(count: number, noun: string) {
 export function ItemCountsCard({ icon, title, subtitle, counts }: Props) {
   return (
     <Card>
-      <View style={styles.header}>
-        <IconBadge icon={icon} />
-        <View style={styles.titles}>
-          <AppText variant="bodyMedium">{title}</AppText>
-          <AppText variant="secondary">{subtitle}</AppText>
-        </View>
-      </View>
+      <FactRow icon={icon} title={title} message={subtitle} />
       <Divider />
       <StatGrid
         stats={[
@@ -30,8 +24,3 @@ export function ItemCountsCard({ icon, title, subtitle, counts }: Props) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titles: { flex: 1 },
-});

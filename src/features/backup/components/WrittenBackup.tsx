@@ -5,7 +5,7 @@ import type { BackupStep } from '../../../store/backupStore';
 import { describeOmissions } from '../backupText';
 import { ItemCountsCard } from './ItemCountsCard';
 
-/** Stays after the share sheet closes, because the system does not report whether the file was saved. */
+/** Remains visible after the share sheet closes, because the system does not report whether the file was saved. */
 export function WrittenBackup({ step }: { step: Extract<BackupStep, { status: 'written' }> }) {
   const { file, fileName, sizeBytes, report } = step;
   const [hasShareFailed, setHasShareFailed] = useState(false);

@@ -12,7 +12,7 @@ export function NotificationsRow() {
   const isSignedIn = useStore(account.store, (state) => state.email !== null);
   const status = useStore(store, (state) => state.status);
 
-  function changeSetting(isOn: boolean) {
+  function toggleNotifications(isOn: boolean) {
     setNotificationsOn(isOn).catch(() =>
       showToast({ tone: 'error', message: 'Notifications couldn’t be changed. Try again.' }),
     );
@@ -27,10 +27,10 @@ export function NotificationsRow() {
     <View style={status !== 'synchronized' && styles.withNotice}>
       <ListRow
         title="Notifications"
-        subtitle={isSignedIn ? 'Messages from Fellmark' : 'Takes effect once you’re signed in'}
+        subtitle={isSignedIn ? 'Messages from Fellmark' : 'Sent once you sign in'}
         leading={<IconTile icon="notifications" fill="infoFill" />}
         trailing={
-          <Toggle accessibilityLabel="Notifications" isOn={notificationsOn} onChange={changeSetting} />
+          <Toggle accessibilityLabel="Notifications" isOn={notificationsOn} onChange={toggleNotifications} />
         }
       />
       {status === 'denied' && (

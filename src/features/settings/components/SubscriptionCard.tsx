@@ -15,19 +15,15 @@ export function SubscriptionCard() {
   const isLargeText = useIsLargeText();
   const description = useAccessDescription();
   const fallbackDescription =
-    status === 'failed'
-      ? 'Your status couldn’t be read. Try Restore purchases.'
-      : 'Gradients, photos and more';
+    status === 'failed' ? 'Your status couldn’t be read. Try Restore purchases.' : 'Gradients and photos';
 
-  function openManage(): void {
-    platform.billing
-      .openManage()
-      .catch(() =>
-        showToast({
-          tone: 'error',
-          message: `That didn’t open. Look under Subscriptions in ${appStoreName}.`,
-        }),
-      );
+  function openStoreSubscriptions(): void {
+    platform.billing.openManage().catch(() =>
+      showToast({
+        tone: 'error',
+        message: `That didn’t open. Look under Subscriptions in ${appStoreName}.`,
+      }),
+    );
   }
 
   return (
@@ -42,7 +38,12 @@ export function SubscriptionCard() {
         <Button label="Subscribe" isCompact onPress={() => navigation.navigate('Paywall')} />
       )}
       {accessSource === 'subscription' && (
-        <Button label="Manage" accessibilityLabel="Manage subscription" isCompact onPress={openManage} />
+        <Button
+          label="Manage"
+          accessibilityLabel="Manage subscription"
+          isCompact
+          onPress={openStoreSubscriptions}
+        />
       )}
       {accessSource === 'grant' && <Icon name="checkmark-circle" size={28} color="accent" />}
     </HeroCard>

@@ -20,7 +20,7 @@ function StatusPanel({ action, children }: { action?: ReactNode; children: React
   );
 }
 
-/** Shows the prices, or the state of the purchase in their place. */
+/** Shows the purchase form, or a status while there is nothing to buy. */
 export function CheckoutPanel() {
   const navigation = useRootNavigation();
   const { isSubscriber } = useEntitlement();
@@ -47,7 +47,7 @@ export function CheckoutPanel() {
         <StateMessage
           icon="hourglass-outline"
           title="Waiting for approval"
-          message={`Fellmark Plus unlocks once ${appStoreName} confirms the payment. There’s no need to buy again.`}
+          message={`Plus unlocks once ${appStoreName} confirms the payment. There’s no need to buy again.`}
         />
       </StatusPanel>
     );
@@ -61,7 +61,7 @@ export function CheckoutPanel() {
           icon="cloud-offline-outline"
           tone="warning"
           title="Bought, but not confirmed yet"
-          message="Fellmark couldn’t reach its server. It tries again each time you open the app, and you won’t pay twice."
+          message="Fellmark couldn’t reach its server, and will try again each time you open the app. You won’t be charged twice."
         />
       </StatusPanel>
     );

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
-import { ProfileShape } from '../../../components/shared/ProfileShape';
+import { ProfileShape } from '../../../components/shared/elevation/ProfileShape';
 import type { GradientBand } from '../../../domain/track/bands';
 
-const WIDTH = 390;
-const HEIGHT = 112;
+const VIEW_BOX_WIDTH = 390;
+const VIEW_BOX_HEIGHT = 112;
 
 /** Heights above the bottom edge of the drawing, at even spacing. */
 const SECTIONS: { band: GradientBand; heights: number[] }[] = [
@@ -24,19 +24,24 @@ const SECTIONS: { band: GradientBand; heights: number[] }[] = [
 const SAMPLES = SECTIONS.flatMap(({ band, heights }) => heights.map((altM) => ({ band, altM })));
 const PROFILE = SAMPLES.map((sample, index) => ({
   ...sample,
-  distanceM: (WIDTH * index) / (SAMPLES.length - 1),
+  distanceM: (VIEW_BOX_WIDTH * index) / (SAMPLES.length - 1),
   isSectionStart: index === 0,
 }));
 
-/** A drawing of a hill's profile in the band colors. It is decoration, and shows no figures. */
+/** A decorative elevation profile in the band colors. */
 export function ProfileIllustration({ height }: { height: number }) {
   return (
     <View aria-hidden>
-      <Svg width="100%" height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+      <Svg
+        width="100%"
+        height={height}
+        viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}
+        preserveAspectRatio="none"
+      >
         <ProfileShape
           profile={PROFILE}
-          toPoint={({ distanceM, altM }) => ({ x: distanceM, y: HEIGHT - altM })}
-          baselineY={HEIGHT}
+          toPoint={({ distanceM, altM }) => ({ x: distanceM, y: VIEW_BOX_HEIGHT - altM })}
+          baselineY={VIEW_BOX_HEIGHT}
         />
       </Svg>
     </View>

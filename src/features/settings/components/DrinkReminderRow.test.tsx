@@ -11,7 +11,7 @@ async function enableDrinkReminder(platform = createFakePlatform()) {
   return app;
 }
 
-test('leads a free walker to the paywall', async () => {
+test('opens the paywall for a free walker', async () => {
   await renderApp();
   await pressButton('Settings');
 
@@ -20,13 +20,13 @@ test('leads a free walker to the paywall', async () => {
   expect(screen.getByText('Quarterly')).toBeOnTheScreen();
 });
 
-test('requests notification permission when switched on', async () => {
+test('requests notification permission when enabled', async () => {
   const { platform } = await enableDrinkReminder();
 
   expect(platform.push.permission).toBe('granted');
 });
 
-test('shows a refusal beside the switch', async () => {
+test('shows a notice when notification permission is denied', async () => {
   const platform = createFakePlatform();
   platform.push.permission = 'denied';
 
