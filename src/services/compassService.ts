@@ -1,4 +1,4 @@
-import { getTurnDeg, isOnBearing } from '../domain/compass/bearings';
+import { isOnBearing } from '../domain/compass/bearings';
 import { createHeadingFilter } from '../domain/compass/headingFilter';
 import { getLeg } from '../domain/compass/leg';
 import { getLocalField, UNKNOWN_LOCAL_FIELD } from '../domain/compass/localField';
@@ -7,9 +7,9 @@ import { isPlanCurrent } from '../domain/plans/planStatus';
 import type { LocationFix } from '../domain/track/locationFix';
 import type { Platform } from '../platform/platform';
 import type { Unsubscribe } from '../platform/unsubscribe';
-import { type CompassState, createCompassStore, NO_TARGET } from '../store/compassStore';
-import type { PinService } from './pinService';
-import type { PlanService } from './planService';
+import { createCompassStore, NO_TARGET, selectTurnDeg } from '../store/compassStore';
+import type { PinService } from './pin/pinService';
+import type { PlanService } from './plans/planService';
 import type { RecordingService } from './recording/recordingService';
 
 type Dependencies = {
@@ -22,16 +22,7 @@ type Dependencies = {
 /** The haptic plays again only after a deviation above this, so jitter at the tolerance does not repeat it. */
 const HAPTIC_RESET_DEG = 15;
 
-/** Returns the turn to the target, or null without both a target and a reliable reading. */
-export function selectTurnDeg({ reading, targetDeg }: CompassState): number | null {
-  if (targetDeg === null || reading?.quality !== 'reliable') return null;
-  return getTurnDeg(reading.headingDeg, targetDeg);
-}
-
-export function selectHasTarget({ targetDeg, waypoint }: CompassState): boolean {
-  return targetDeg !== null || waypoint !== null;
-}
-
+/** Turns sensor samples into a heading, and keeps the bearing or waypoint that the walker follows. */
 export function createCompassService({ platform, pin, plans, recording }: Dependencies) {
   const { clock, haptics, motionSensors } = platform;
   const store = createCompassStore();
@@ -53,10 +44,10 @@ export function createCompassService({ platform, pin, plans, recording }: Depend
   }
 
   function listStoredWaypoints(): Waypoint[] {
-    const current = recording.store.getState().recording;
+    const snapshot = recording.store.getState().recording;
     const context = plans.getContext();
     return listWaypoints({
-      walk: current && { id: current.walk.id, start: current.track.route[0], marks: current.marks },
+      walk: snapshot && { id: snapshot.walk.id, start: snapshot.track.route[0], marks: snapshot.marks },
       plans: plans.store.getState().plans.filter((plan) => isPlanCurrent(plan, context)),
     });
   }
@@ -69,7 +60,10 @@ export function createCompassService({ platform, pin, plans, recording }: Depend
 
     const target = store.getState().waypoint;
     if (!target) return;
-    if (target.type === 'typed') return publishWaypoint(target);
+    if (target.type === 'typed') {
+      publishWaypoint(target);
+      return;
+    }
     const waypoint = storedWaypoints.find(({ id }) => id === target.id);
     if (waypoint) publishWaypoint(isLocked ? redactWaypoint(waypoint) : waypoint);
     else resetTarget(null);

@@ -1,5 +1,6 @@
 import { createFakePlatform } from '../../test/fakes/createFakePlatform';
 import { buildPickedImage } from '../../test/fakes/fakeImagePicker';
+import { flushPromises } from '../../test/support/flushPromises';
 import { launchServices } from '../../test/support/launchServices';
 import { readStoredPhotos, storePhotos } from '../../test/support/photos';
 import { getRecording, launchAndStartWalk } from '../../test/support/recording';
@@ -71,17 +72,17 @@ describe('adding', () => {
   });
 });
 
-describe('after the app is ended with the camera open', () => {
-  async function endAppInCamera() {
+describe('after process death with the camera open', () => {
+  async function launchAndOpenCamera() {
     const context = await launchWithStoredWalk();
     context.platform.imagePicker.selectImages = createUnsettledPromise;
     void context.photos.addPhotos(context.request, 'camera');
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     return context;
   }
 
   test('the next launch saves the photo at its position', async () => {
-    const { platform, walkId, request } = await endAppInCamera();
+    const { platform, walkId, request } = await launchAndOpenCamera();
     platform.imagePicker.pendingImages = [buildPickedImage('pending')];
 
     await launchServices(platform);
@@ -90,7 +91,7 @@ describe('after the app is ended with the camera open', () => {
   });
 
   test('the next launch removes a request that has no photo', async () => {
-    const { platform } = await endAppInCamera();
+    const { platform } = await launchAndOpenCamera();
 
     await launchServices(platform);
 
@@ -99,7 +100,7 @@ describe('after the app is ended with the camera open', () => {
 });
 
 describe('files', () => {
-  test('deleting a photo removes its file alone', async () => {
+  test('deleting a photo removes only its file', async () => {
     const { platform, photos, walkId } = await launchWithStoredWalk(2);
     const [firstPhoto, secondPhoto] = await readStoredPhotos(platform, walkId);
 
@@ -108,7 +109,7 @@ describe('files', () => {
     expect([...platform.photoFiles.items.keys()]).toEqual([secondPhoto!.uri]);
   });
 
-  test('deleting a walk removes its files alone', async () => {
+  test('deleting a walk removes only its files', async () => {
     const { platform, walks, walkId } = await launchWithStoredWalk(2);
     const otherWalk = await storeWalk(platform, { fixes: simulateLevelWalk(50) });
     await storePhotos(platform, otherWalk.id, 1);
@@ -140,7 +141,7 @@ describe('files', () => {
     const { platform, walks, walkId } = await launchWithStoredWalk(2);
     jest.spyOn(platform.photoFiles, 'removeDirectory').mockImplementationOnce(createUnsettledPromise);
     void walks.deleteWalk(walkId);
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
 
     await launchServices(platform);
 

@@ -3,6 +3,7 @@ import type { ImageSource, PickedImage } from '../platform/imagePicker';
 import type { Platform } from '../platform/platform';
 import { createPhotoStorage } from '../storage/photoStorage';
 import type { RecordStorage } from '../storage/recordStorage';
+import { createPhotoRequestStorage } from '../storage/singleRecordStorage';
 import { createPhotoStore, type PhotoProblem, type WalkPhotos } from '../store/photoStore';
 
 type Dependencies = { platform: Platform; records: RecordStorage };
@@ -12,15 +13,22 @@ export function createPhotoService({ platform, records }: Dependencies) {
   const { cryptography, imagePicker, photoFiles } = platform;
   const store = createPhotoStore();
   const storage = createPhotoStorage(records);
+  const requestStorage = createPhotoRequestStorage(records);
 
   const setProblem = (problem: PhotoProblem | null) => store.setState({ problem });
 
+  async function readWalkPhotos(walkId: string): Promise<WalkPhotos> {
+    try {
+      const { photos, invalidCount } = await storage.readPhotos(walkId);
+      return { status: invalidCount > 0 ? 'damaged' : 'ready', photos };
+    } catch {
+      return { status: 'failed', photos: [] };
+    }
+  }
+
   /** Reads a walk's photos into the store. A failure goes to their `status`. */
   async function loadPhotos(walkId: string): Promise<void> {
-    const walkPhotos = await storage.readPhotos(walkId).then(
-      ({ photos, invalidCount }): WalkPhotos => ({ status: invalidCount > 0 ? 'damaged' : 'ready', photos }),
-      (): WalkPhotos => ({ status: 'failed', photos: [] }),
-    );
+    const walkPhotos = await readWalkPhotos(walkId);
     store.setState(({ photosByWalkId }) => ({ photosByWalkId: { ...photosByWalkId, [walkId]: walkPhotos } }));
   }
 
@@ -38,7 +46,7 @@ export function createPhotoService({ platform, records }: Dependencies) {
       await photoFiles.removeFile(uri);
       throw error;
     }
-    // The system clears the cache eventually.
+    // A temporary file that fails to be deleted is in the cache, which the system clears.
     await imagePicker.releaseImage(image).catch(() => undefined);
   }
 
@@ -52,8 +60,8 @@ export function createPhotoService({ platform, records }: Dependencies) {
   }
 
   async function pickImages(request: PhotoRequest, source: ImageSource): Promise<PickedImage[]> {
-    // The stored request serves only recoverPendingPhotos, so a failure to store it does not stop the photo.
-    await storage.writeRequest(request).catch(() => undefined);
+    // The stored request serves only recoverPendingPhotos, so failing to write or remove it is ignored.
+    await requestStorage.writeRecord(request).catch(() => undefined);
     try {
       const result = await imagePicker.pickImages(source);
       if (result !== 'denied') return result;
@@ -61,7 +69,7 @@ export function createPhotoService({ platform, records }: Dependencies) {
     } catch {
       setProblem({ code: 'pickerFailed', request, source });
     } finally {
-      await storage.removeRequest().catch(() => undefined);
+      await requestStorage.removeRecord().catch(() => undefined);
     }
     return [];
   }
@@ -83,10 +91,10 @@ export function createPhotoService({ platform, records }: Dependencies) {
 
     /** Saves what the walker picked if Android ended the app while the camera or the library was open. */
     async recoverPendingPhotos(): Promise<void> {
-      const request = await storage.readRequest();
+      const request = await requestStorage.readRecord();
       if (!request) return;
       await saveImages(request, await imagePicker.getPendingImages());
-      await storage.removeRequest();
+      await requestStorage.removeRecord();
       // If only the activity was destroyed, the addPhotos call that it served may never settle.
       store.setState({ isAdding: false });
     },

@@ -3,18 +3,19 @@ import type { Units } from '../domain/format';
 import { getDefaultSettings, type Settings } from '../domain/settings/settings';
 import type { Platform } from '../platform/platform';
 import type { RecordStorage } from '../storage/recordStorage';
-import { readSettings, writeSettings } from '../storage/settingsStorage';
+import { createSettingsStorage } from '../storage/singleRecordStorage';
 import { createSettingsStore } from '../store/settingsStore';
 
 type Dependencies = { platform: Platform; records: RecordStorage };
 
 export function createSettingsService({ platform, records }: Dependencies) {
   const store = createSettingsStore(getDefaultSettings(platform.device.measurementSystem));
+  const storage = createSettingsStorage(records);
   const mutex = new Mutex();
 
-  async function readOnce(): Promise<void> {
+  async function readSettingsOnce(): Promise<void> {
     if (store.getState().status === 'ready') return;
-    const storedSettings = await readSettings(records);
+    const storedSettings = await storage.readRecord();
     store.setState(({ settings }) => ({ status: 'ready', settings: storedSettings ?? settings }));
   }
 
@@ -23,15 +24,15 @@ export function createSettingsService({ platform, records }: Dependencies) {
 
     /** Loads the stored settings unless already loaded. A failure keeps the defaults, in memory only. */
     async loadSettings(): Promise<void> {
-      await mutex.runExclusive(readOnce).catch(() => store.setState({ status: 'failed' }));
+      await mutex.runExclusive(readSettingsOnce).catch(() => store.setState({ status: 'failed' }));
     },
 
     /** Stores and applies `changes`. Rejects, changing nothing, if the record cannot be read or written. */
     updateSettings(changes: Partial<Settings>): Promise<void> {
       return mutex.runExclusive(async () => {
-        await readOnce();
+        await readSettingsOnce();
         const settings = { ...store.getState().settings, ...changes };
-        await writeSettings(records, settings);
+        await storage.writeRecord(settings);
         store.setState({ settings });
       });
     },

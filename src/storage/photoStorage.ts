@@ -1,16 +1,13 @@
-import { type Photo, type PhotoRequest, photoRequestSchema, photoSchema } from '../domain/photos/photo';
+import { type Photo, photoSchema } from '../domain/photos/photo';
 import type { RecordFormat, RecordStorage } from './recordStorage';
 import { getWalkKeyPrefix } from './walkContentStorage';
 
 const PHOTO_FORMAT: RecordFormat<Photo> = { version: 1, schema: photoSchema };
 
-const REQUEST_KEY = 'photoRequest';
-const REQUEST_FORMAT: RecordFormat<PhotoRequest> = { version: 1, schema: photoRequestSchema };
-
 const getPhotoPrefix = (walkId: string) => `${getWalkKeyPrefix(walkId)}photos/`;
 const getPhotoKey = (photo: Photo) => getPhotoPrefix(photo.walkId) + photo.id;
 
-/** Stores one record for each photo, and the request that the open camera or library will answer. */
+/** Stores one record for each photo. */
 export function createPhotoStorage(records: RecordStorage) {
   return {
     /** Resolves to the valid photos, oldest first, and the number of invalid records. */
@@ -24,9 +21,5 @@ export function createPhotoStorage(records: RecordStorage) {
     hasPhoto: (photo: Photo) => records.hasRecord(getPhotoKey(photo)),
     writePhoto: (photo: Photo) => records.writeRecord(getPhotoKey(photo), PHOTO_FORMAT, photo),
     removePhoto: (photo: Photo) => records.removeRecords([getPhotoKey(photo)]),
-
-    readRequest: () => records.readRecord(REQUEST_KEY, REQUEST_FORMAT),
-    writeRequest: (request: PhotoRequest) => records.writeRecord(REQUEST_KEY, REQUEST_FORMAT, request),
-    removeRequest: () => records.removeRecords([REQUEST_KEY]),
   };
 }

@@ -1,9 +1,11 @@
 import * as z from 'zod/mini';
 import { type Plan, planSchema } from '../domain/plans/plan';
+import { type PlannedRoute, plannedRouteSchema } from '../domain/routes/plannedRoute';
 import { InvalidRecordError, type RecordFormat, type RecordStorage } from './recordStorage';
 
 const PLAN_PREFIX = 'plan/';
 const PLAN_FORMAT: RecordFormat<Plan> = { version: 1, schema: planSchema };
+const ROUTE_FORMAT: RecordFormat<PlannedRoute> = { version: 1, schema: plannedRouteSchema };
 
 const INDEX_KEY = 'planIds';
 const INDEX_FORMAT: RecordFormat<string[]> = { version: 1, schema: z.array(z.string()) };
@@ -11,9 +13,10 @@ const INDEX_FORMAT: RecordFormat<string[]> = { version: 1, schema: z.array(z.str
 const getPlanKey = (planId: string) => PLAN_PREFIX + planId;
 
 /** Records whose keys start with this prefix are removed with the plan. */
-export const getPlanContentPrefix = (planId: string) => `planContent/${planId}/`;
+const getPlanContentPrefix = (planId: string) => `planContent/${planId}/`;
+const getRouteKey = (planId: string) => `${getPlanContentPrefix(planId)}route`;
 
-/** Stores one record for each plan, and an index of the plans that a launch reads. */
+/** Stores one record for each plan and each route, and an index of the plans that a launch reads. */
 export function createPlanStorage(records: RecordStorage) {
   /** Lists every plan that has a record, valid or not. */
   async function listPlanIds(): Promise<string[]> {
@@ -45,6 +48,11 @@ export function createPlanStorage(records: RecordStorage) {
     },
 
     writePlan: (plan: Plan) => records.writeRecord(getPlanKey(plan.id), PLAN_FORMAT, plan),
+
+    readRoute: (planId: string) => records.readRecord(getRouteKey(planId), ROUTE_FORMAT),
+    writeRoute: (planId: string, route: PlannedRoute) =>
+      records.writeRecord(getRouteKey(planId), ROUTE_FORMAT, route),
+    removeRoute: (planId: string) => records.removeRecords([getRouteKey(planId)]),
 
     async removePlan(planId: string): Promise<void> {
       const contentKeys = await records.listKeys(getPlanContentPrefix(planId));

@@ -1,6 +1,9 @@
 import * as z from 'zod/mini';
 import { grantSchema, subscriptionSchema } from '../domain/entitlement/entitlement';
+import { photoRequestSchema } from '../domain/photos/photo';
+import { routeProgressSchema } from '../domain/routes/routeProgress';
 import { deviceRecordSchema } from '../domain/server/accountContract';
+import { settingsSchema } from '../domain/settings/settings';
 import type { RecordFormat, RecordStorage } from './recordStorage';
 
 /** Returns the storage factory of a record that has one fixed `key`. */
@@ -12,6 +15,25 @@ function defineRecord<Data>(key: string, format: RecordFormat<Data>) {
     removeRecord: () => records.removeRecords([key]),
   });
 }
+
+export const createSettingsStorage = defineRecord('settings', { version: 1, schema: settingsSchema });
+
+/** `walkId` and `routeLengthM` identify the walk and the route that `progress` belongs to. */
+export const createRouteProgressStorage = defineRecord('routeProgress', {
+  version: 1,
+  schema: z.object({
+    walkId: z.string(),
+    routeLengthM: z.number(),
+    rotationM: z.nullable(z.number()),
+    progress: routeProgressSchema,
+  }),
+});
+
+/** The request that the open camera or library will answer. */
+export const createPhotoRequestStorage = defineRecord('photoRequest', {
+  version: 1,
+  schema: photoRequestSchema,
+});
 
 export const createInstallIdStorage = defineRecord('installId', { version: 1, schema: z.uuid() });
 

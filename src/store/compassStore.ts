@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { getTurnDeg } from '../domain/compass/bearings';
 import type { CompassReading } from '../domain/compass/headingFilter';
 import type { Leg } from '../domain/compass/leg';
 import type { Waypoint } from '../domain/compass/waypoints';
@@ -18,6 +19,16 @@ export type CompassState = {
 };
 
 export const NO_TARGET = { targetDeg: null, waypoint: null, leg: null };
+
+/** Returns the turn to the target, or null without both a target and a reliable reading. */
+export function selectTurnDeg({ reading, targetDeg }: CompassState): number | null {
+  if (targetDeg === null || reading?.quality !== 'reliable') return null;
+  return getTurnDeg(reading.headingDeg, targetDeg);
+}
+
+export function selectHasTarget({ targetDeg, waypoint }: CompassState): boolean {
+  return targetDeg !== null || waypoint !== null;
+}
 
 export function createCompassStore() {
   return createStore<CompassState>(() => ({

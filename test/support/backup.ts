@@ -1,8 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import type { PlannedRoute } from '../../src/domain/routes/plannedRoute';
 import { createServices, type Services } from '../../src/services/createServices';
-import { createRecordStorage } from '../../src/storage/recordStorage';
-import { writePlanRoute } from '../../src/storage/routeStorage';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
 import { buildPickedFile } from '../fakes/fakeFiles';
 import { buildPlan } from './buildPlan';
@@ -12,7 +11,6 @@ import { simulateLevelWalk, storeWalk } from './walks';
 
 type Entry = [name: string, content: Uint8Array];
 
-const DAY_MS = 86_400_000;
 const ROUTE: PlannedRoute = {
   name: 'Striding Edge',
   points: [
@@ -25,7 +23,7 @@ const ROUTE: PlannedRoute = {
 export async function storeLogbook() {
   const platform = createFakePlatform();
   const simulateFixes = (ageDays: number) =>
-    simulateLevelWalk(100, { timestampMs: TEST_START_MS - ageDays * DAY_MS });
+    simulateLevelWalk(100, { timestampMs: TEST_START_MS - ageDays * millisecondsInDay });
   const walk = await storeWalk(platform, {
     title: 'Catbells',
     fixes: simulateFixes(2),
@@ -34,13 +32,9 @@ export async function storeLogbook() {
   await storePhotos(platform, walk.id, 2);
   await storeWalk(platform, { title: 'Tryfan', fixes: simulateFixes(1) });
 
-  const { plans, settings } = createServices(platform);
+  const { plans, routes, settings } = createServices(platform);
   await plans.addPlan(buildPlan({ id: 'plan-1' }));
-  await writePlanRoute(
-    createRecordStorage(platform.storage, () => undefined),
-    'plan-1',
-    ROUTE,
-  );
+  await routes.saveRoute('plan-1', ROUTE);
   await settings.updateSettings({ theme: 'dark' });
   return { platform, walk };
 }

@@ -4,7 +4,7 @@ import { createZipWriter } from '../../domain/backup/zipWriter';
 import { formatDate } from '../../domain/format';
 import type { PickedFile } from '../../platform/files';
 import { type BackupPhase, type BackupStep, createBackupStore } from '../../store/backupStore';
-import type { TaskOptions } from '../runTaskAsync';
+import type { TaskOptions } from '../async/runTaskAsync';
 import { type BackupDependencies, mergeBackup } from './mergeBackup';
 import { type Backup, openBackup } from './openBackup';
 import { writeBackup } from './writeBackup';
@@ -15,7 +15,7 @@ const ZIP_MIME_TYPE = 'application/zip';
 export function createBackupService(dependencies: BackupDependencies) {
   const { clock, files } = dependencies.platform;
   const store = createBackupStore();
-  let controller: AbortController | null = null;
+  let activeController: AbortController | null = null;
 
   const setStep = (step: BackupStep | null) => store.setState({ step });
 
@@ -27,10 +27,10 @@ export function createBackupService(dependencies: BackupDependencies) {
 
   /** Publishes the step that `operation` resolves to. Does nothing while another operation runs. */
   async function runOperation(operation: (signal: AbortSignal) => Promise<BackupStep | null>): Promise<void> {
-    if (controller) return;
-    controller = new AbortController();
-    setStep(await operation(controller.signal));
-    controller = null;
+    if (activeController) return;
+    activeController = new AbortController();
+    setStep(await operation(activeController.signal));
+    activeController = null;
   }
 
   async function writeFile(signal: AbortSignal): Promise<BackupStep> {
@@ -90,7 +90,7 @@ export function createBackupService(dependencies: BackupDependencies) {
     createBackup: () => runOperation(createBackup),
     /** Asks for a file, validates all of it, and only then merges it. */
     restoreBackup: () => runOperation(restoreBackup),
-    cancelOperation: () => controller?.abort(),
+    cancelOperation: () => activeController?.abort(),
     clearStep: () => setStep(null),
 
     /** Removes the file that an earlier launch exported, which can be gigabytes. */

@@ -1,5 +1,5 @@
+import type { TaskOptions } from '../async/runTaskAsync';
 import { waitForDelay } from '../async/waitForDelay';
-import type { TaskOptions } from '../runTaskAsync';
 
 /**
  * Processes `items` in turn, yielding to the event loop before each. Each item reports its own progress in

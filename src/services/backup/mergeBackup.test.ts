@@ -155,7 +155,9 @@ test('reports what it added before the disk became full', async () => {
 test('reports what it added before it was cancelled', async () => {
   const { target, bytes } = await backUpLogbook();
   const services = createServices(target);
-  services.walks.store.subscribe(({ walks }) => walks.length === 1 && services.backup.cancelOperation());
+  services.walks.store.subscribe(({ walks }) => {
+    if (walks.length === 1) services.backup.cancelOperation();
+  });
 
   const step = await runRestore(target, bytes, services);
 

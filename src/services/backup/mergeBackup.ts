@@ -8,12 +8,11 @@ import type { Manifest, PlanEntry, WalkEntry } from '../../storage/backupFormat'
 import { createPhotoStorage } from '../../storage/photoStorage';
 import { createPlanStorage } from '../../storage/planStorage';
 import { InvalidRecordError, type RecordStorage } from '../../storage/recordStorage';
-import { writePlanRoute } from '../../storage/routeStorage';
-import { hasSettings } from '../../storage/settingsStorage';
+import { createSettingsStorage } from '../../storage/singleRecordStorage';
 import { decodePoint } from '../../storage/walkContentStorage';
 import { createWalkSummaryStorage, decodeSummary } from '../../storage/walkSummaryStorage';
-import type { PlanService } from '../planService';
-import type { TaskOptions } from '../runTaskAsync';
+import type { TaskOptions } from '../async/runTaskAsync';
+import type { PlanService } from '../plans/planService';
 import type { SettingsService } from '../settingsService';
 import type { WalkService } from '../walkService';
 import { forEachWithProgress } from './forEachWithProgress';
@@ -29,7 +28,7 @@ export type BackupDependencies = {
 
 type MergeResult = 'added' | 'existing' | 'blocked';
 
-/** A copy of a recording has its distance to within this. Another device's recording of the outing does not. */
+/** Largest distanceM difference between copies of one recording. Two devices' recordings differ by more. */
 const COPY_TOLERANCE_M = 1;
 
 /** An invalid record may come from a newer release, so it is not overwritten either. */
@@ -78,21 +77,21 @@ async function mergePlan(
   { records, plans }: BackupDependencies,
   { plan, route }: PlanEntry,
 ): Promise<MergeResult> {
-  if ((await plans.listPlans()).some(({ id }) => id === plan.id)) return 'existing';
-  // Rejects if the plan is missing from that list because its record is invalid.
-  await createPlanStorage(records).readPlan(plan.id);
-  if (route) await writePlanRoute(records, plan.id, route);
+  const storage = createPlanStorage(records);
+  if (await storage.readPlan(plan.id)) return 'existing';
+  if (route) await storage.writeRoute(plan.id, route);
   await plans.addPlan(plan);
   return 'added';
 }
 
-/** Resolves to whether any setting changed. */
+/** Applies `changes` only if the walker has never changed a setting. Resolves to whether any changed. */
 async function mergeSettings(
   { records, settings }: BackupDependencies,
   changes: Manifest['settings'],
 ): Promise<boolean> {
-  const current = settings.store.getState().settings;
-  if (shallow(current, { ...current, ...changes }) || (await hasSettings(records))) return false;
+  const currentSettings = settings.store.getState().settings;
+  const isUnchanged = shallow(currentSettings, { ...currentSettings, ...changes });
+  if (isUnchanged || (await createSettingsStorage(records).hasRecord())) return false;
   await settings.updateSettings(changes);
   return true;
 }

@@ -55,13 +55,13 @@ test.each<[string, BackupProblem, Alteration]>([
   ['a photo uri outside its walk', 'damaged', replaceText(/"uri":"[^/]+/, '"uri":"..')],
   ['a mark of another walk', 'damaged', replaceText(/"walkId":"[^"]+/, '"walkId":"other')],
   ['an unknown difficulty', 'damaged', replaceText('"hard"', '"extreme"')],
-  ['a start time that is no date', 'damaged', replaceText(/"startedAtMs":\d+/, '"startedAtMs":1e20')],
+  ['a start time outside the Date range', 'damaged', replaceText(/"startedAtMs":\d+/, '"startedAtMs":1e20')],
   ['a latitude of 95', 'damaged', replaceText(/"lat":[\d.]+/, '"lat":95')],
   ['a title too long to store', 'damaged', replaceText('Tryfan', 'a'.repeat(700_000))],
-])('refuses %s as %s, and changes nothing', async (_description, problem, alter) => {
+])('refuses %s as %s, and changes nothing', async (_description, problem, alterBytes) => {
   const { bytes } = await exportBackup((await storeLogbook()).platform);
 
-  expect(await restoreOnFreshInstall(alter(bytes))).toEqual({
+  expect(await restoreOnFreshInstall(alterBytes(bytes))).toEqual({
     step: { status: 'rejected', problem },
     contents: NO_CONTENTS,
   });

@@ -17,7 +17,7 @@ import {
   manifestSchema,
   manifestVersionSchema,
 } from '../../storage/backupFormat';
-import { runTaskAsync, type TaskOptions } from '../runTaskAsync';
+import { runTaskAsync, type TaskOptions } from '../async/runTaskAsync';
 import { forEachWithProgress } from './forEachWithProgress';
 
 /** Matches an absolute path, or one with a ".." segment. */
@@ -28,8 +28,9 @@ function createEntryLookup(entries: ZipEntry[]): (name: string) => ZipEntry {
   const manifestEntry = entries.find(({ name }) => name.split('/').at(-1) === MANIFEST_ENTRY_NAME);
   if (!manifestEntry) throw new BackupError('notBackup', `No entry is named ${MANIFEST_ENTRY_NAME}`);
   const unsafeEntry = entries.find(({ name }) => UNSAFE_NAME_PATTERN.test(name));
-  if (unsafeEntry)
+  if (unsafeEntry) {
     throw new BackupError('damaged', `Entry name "${unsafeEntry.name}" is outside the archive`);
+  }
 
   const rootDirectory = manifestEntry.name.slice(0, -MANIFEST_ENTRY_NAME.length);
   const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));

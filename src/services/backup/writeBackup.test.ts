@@ -109,7 +109,9 @@ test('removes the partial file when the disk is full', async () => {
 test('progress never decreases', async () => {
   const services = createServices((await storeLogbook()).platform);
   const fractions: number[] = [];
-  services.backup.store.subscribe(({ step }) => step?.status === 'running' && fractions.push(step.fraction));
+  services.backup.store.subscribe(({ step }) => {
+    if (step?.status === 'running') fractions.push(step.fraction);
+  });
 
   await runBackup(services);
 

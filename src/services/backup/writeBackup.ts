@@ -18,10 +18,9 @@ import {
 import { createPhotoStorage } from '../../storage/photoStorage';
 import { createPlanStorage } from '../../storage/planStorage';
 import type { RecordStorage } from '../../storage/recordStorage';
-import { readPlanRoute } from '../../storage/routeStorage';
 import { createWalkContentStorage, encodePoint } from '../../storage/walkContentStorage';
 import { createWalkSummaryStorage, encodeSummary } from '../../storage/walkSummaryStorage';
-import { runTaskAsync, type TaskOptions } from '../runTaskAsync';
+import { runTaskAsync, type TaskOptions } from '../async/runTaskAsync';
 import type { SettingsService } from '../settingsService';
 import { forEachWithProgress } from './forEachWithProgress';
 
@@ -57,6 +56,7 @@ async function addPhotoFiles(
 ): Promise<Photo[]> {
   const addedPhotos: Photo[] = [];
   await forEachWithProgress(photos, options, async (photo, photoOptions) => {
+    // addWalks reports each skipped photo as unreadable.
     const bytes = await platform.photoFiles.readFile(photo.uri).catch(() => null);
     if (!bytes || bytes.length > MAX_PART_SIZE_BYTES) return;
     await runTaskAsync(zip.addStoredEntry(getPhotoEntryName(photo), bytes), photoOptions);
@@ -72,22 +72,22 @@ async function addWalks(context: Context, options: TaskOptions): Promise<string[
   const addedIds: string[] = [];
 
   await forEachWithProgress(storedIds, options, async (walkId, walkOptions) => {
-    const stored = await readWalk(records, walkId).catch(() => {
+    const storedWalk = await readWalk(records, walkId).catch(() => {
       report.unreadable.walkCount += 1;
       return null;
     });
-    if (!stored) return;
-    const photos = await addPhotoFiles(context, stored.photos, walkOptions);
+    if (!storedWalk) return;
+    const photos = await addPhotoFiles(context, storedWalk.photos, walkOptions);
     addJsonEntry(zip, getWalkEntryName(walkId), {
-      summary: encodeSummary(stored.walk),
-      points: stored.points.map(encodePoint),
-      marks: stored.marks,
+      summary: encodeSummary(storedWalk.walk),
+      points: storedWalk.points.map(encodePoint),
+      marks: storedWalk.marks,
       photos,
     });
     addedIds.push(walkId);
     report.included.photoCount += photos.length;
-    report.unreadable.photoCount += stored.invalidPhotoCount + stored.photos.length - photos.length;
-    if (stored.isDamaged) report.incompleteTitles.push(stored.walk.title);
+    report.unreadable.photoCount += storedWalk.invalidPhotoCount + storedWalk.photos.length - photos.length;
+    if (storedWalk.isDamaged) report.incompleteTitles.push(storedWalk.walk.title);
   });
 
   report.included.walkCount = addedIds.length;
@@ -99,7 +99,7 @@ async function addPlans({ records, zip, report }: Context): Promise<string[]> {
   const storage = createPlanStorage(records);
   const plans = await storage.readPlans();
   for (const plan of plans) {
-    const route = await readPlanRoute(records, plan.id).catch(() => {
+    const route = await storage.readRoute(plan.id).catch(() => {
       report.incompleteTitles.push(plan.destination);
       return null;
     });

@@ -2,7 +2,7 @@ import { GpxError, type GpxProblem } from '../../domain/gpx/gpxError';
 import type { GpxReadStep } from '../../domain/gpx/gpxReadStep';
 import type { IncrementalTask } from '../../domain/incrementalTask';
 import type { Platform } from '../../platform/platform';
-import { runTaskAsync } from '../runTaskAsync';
+import { runTaskAsync } from '../async/runTaskAsync';
 
 const MAX_SIZE_BYTES = 25_000_000;
 

@@ -5,7 +5,7 @@ import type { LocalNotification } from '../../platform/notifications';
 import type { Platform } from '../../platform/platform';
 import { createReminderStore, type ReminderProblem } from '../../store/reminderStore';
 import type { EntitlementService } from '../entitlementService';
-import type { PlanService } from '../planService';
+import type { PlanService } from '../plans/planService';
 import type { RecordingService } from '../recording/recordingService';
 import type { SettingsService } from '../settingsService';
 import {

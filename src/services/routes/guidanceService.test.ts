@@ -1,13 +1,13 @@
-import type { FakePlatform } from '../../../test/fakes/createFakePlatform';
 import { expectWithin } from '../../../test/support/expectWithin';
-import { launchServices } from '../../../test/support/launchServices';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { launchServices, startInBackground } from '../../../test/support/launchServices';
 import { storePlanWithRoute, walkPath } from '../../../test/support/routes';
 import { buildRoute, parsePoints, SUMMIT_AND_BACK } from '../../../test/support/routeShapes';
 import { getRemainingDistanceM } from '../../domain/routes/routeMatch';
 import { getRoutePosition } from '../../domain/routes/routeProgress';
-import { createServices, type Services } from '../createServices';
+import type { Services } from '../createServices';
 
-const STRAY_PATH = '0,500 200,500';
+const OFF_ROUTE_PATH = '0,500 200,500';
 
 /** Starts the planned walk, and walks its first 500 m. */
 async function startOnRoute(routePoints = SUMMIT_AND_BACK) {
@@ -18,23 +18,16 @@ async function startOnRoute(routePoints = SUMMIT_AND_BACK) {
   return { platform, services };
 }
 
-/** Starts a new process as the system does for a batch of fixes: with no screen and no launch work. */
-function restartInBackground(platform: FakePlatform) {
-  const services = createServices(platform);
-  platform.location.defineBackgroundTask(services.recording.recordFixes);
-  return services;
-}
-
 function getRemainingM({ guidance }: Services): number {
   const { progress, index } = guidance.store.getState().guidance!;
   return getRemainingDistanceM(getRoutePosition(progress), index.lengthM);
 }
 
 describe('the off-route alert', () => {
-  test('says where the route is', async () => {
+  test('gives the distance and direction to the route', async () => {
     const { platform } = await startOnRoute();
 
-    await walkPath(platform, STRAY_PATH);
+    await walkPath(platform, OFF_ROUTE_PATH);
 
     expect(platform.notifications.delivered).toMatchObject([
       {
@@ -45,25 +38,25 @@ describe('the off-route alert', () => {
     ]);
   });
 
-  test('comes once while the walker wanders about the 100 m line', async () => {
+  test('is delivered once while the offset varies around the 100 m threshold', async () => {
     const { platform } = await startOnRoute();
 
-    for (const path of [STRAY_PATH, '200,500 70,500', '70,500 300,500']) await walkPath(platform, path);
+    for (const path of [OFF_ROUTE_PATH, '200,500 70,500', '70,500 300,500']) await walkPath(platform, path);
 
     expect(platform.notifications.delivered).toHaveLength(1);
   });
 
-  test('comes again after the walker has rejoined the route', async () => {
+  test('is delivered again after the walker has rejoined the route', async () => {
     const { platform } = await startOnRoute();
 
-    for (const path of [STRAY_PATH, '200,500 0,500', STRAY_PATH]) await walkPath(platform, path);
+    for (const path of [OFF_ROUTE_PATH, '200,500 0,500', OFF_ROUTE_PATH]) await walkPath(platform, path);
 
     expect(platform.notifications.delivered).toHaveLength(2);
   });
 
-  test('is withdrawn when the walker rejoins the route', async () => {
+  test('is cancelled when the walker rejoins the route', async () => {
     const { platform } = await startOnRoute();
-    await walkPath(platform, STRAY_PATH);
+    await walkPath(platform, OFF_ROUTE_PATH);
     const cancelNotification = jest.spyOn(platform.notifications, 'cancelNotification');
 
     await walkPath(platform, '200,500 0,500');
@@ -71,10 +64,10 @@ describe('the off-route alert', () => {
     expect(cancelNotification).toHaveBeenCalledWith('offRoute');
   });
 
-  test('comes from a background start, in the walker’s units', async () => {
+  test('is delivered from a background start, in the walker’s units', async () => {
     const { platform, services } = await startOnRoute();
     await services.settings.updateSettings({ heightUnit: 'ft' });
-    restartInBackground(platform);
+    startInBackground(platform);
 
     await walkPath(platform, '150,500 200,500');
 
@@ -83,46 +76,46 @@ describe('the off-route alert', () => {
 
   test('is not repeated after process death', async () => {
     const { platform } = await startOnRoute();
-    await walkPath(platform, STRAY_PATH);
-    restartInBackground(platform);
+    await walkPath(platform, OFF_ROUTE_PATH);
+    startInBackground(platform);
 
     await walkPath(platform, '200,500 400,500');
 
     expect(platform.notifications.delivered).toHaveLength(1);
   });
 
-  test('comes when storage is full', async () => {
+  test('is delivered when storage is full', async () => {
     const { platform } = await startOnRoute();
     platform.storage.failures.isWriteFailing = true;
 
-    await walkPath(platform, STRAY_PATH);
+    await walkPath(platform, OFF_ROUTE_PATH);
 
     expect(platform.notifications.delivered).toHaveLength(1);
   });
 
-  test('does not come during a manual pause', async () => {
+  test('is not delivered during a manual pause', async () => {
     const { platform, services } = await startOnRoute();
     await services.recording.pauseWalk();
 
-    await walkPath(platform, STRAY_PATH);
+    await walkPath(platform, OFF_ROUTE_PATH);
 
     expect(platform.notifications.delivered).toEqual([]);
   });
 
-  test('does not come once the plan is deleted', async () => {
+  test('is not delivered once the plan is deleted', async () => {
     const { platform, services } = await startOnRoute();
     await services.plans.deletePlan('plan-1');
 
-    await walkPath(platform, STRAY_PATH);
+    await walkPath(platform, OFF_ROUTE_PATH);
 
     expect(platform.notifications.delivered).toEqual([]);
   });
 
-  test('does not come for a replacement route that the walker has yet to reach', async () => {
+  test('is not delivered for a replacement route that the walker has yet to reach', async () => {
     const { platform, services } = await startOnRoute();
     await services.routes.saveRoute('plan-1', buildRoute(parsePoints('2000,0 2000,3000')));
 
-    await walkPath(platform, STRAY_PATH);
+    await walkPath(platform, OFF_ROUTE_PATH);
 
     expect(platform.notifications.delivered).toEqual([]);
   });
@@ -131,14 +124,14 @@ describe('the off-route alert', () => {
     const { platform } = await startOnRoute();
     platform.notifications.isSchedulingFailing = true;
 
-    await expect(walkPath(platform, STRAY_PATH)).resolves.toBeUndefined();
+    await expect(walkPath(platform, OFF_ROUTE_PATH)).resolves.toBeUndefined();
   });
 });
 
-test('the way back of an out-and-back is still the way back after process death', async () => {
+test('progress on the return leg of an out-and-back route persists across process death', async () => {
   const { platform } = await startOnRoute();
   await walkPath(platform, '0,500 0,5000 0,4000');
-  const services = restartInBackground(platform);
+  const services = startInBackground(platform);
 
   await walkPath(platform, '0,4000');
 
@@ -147,18 +140,18 @@ test('the way back of an out-and-back is still the way back after process death'
 
 test('a circuit still ends where it was joined after process death', async () => {
   const { platform } = await startOnRoute(parsePoints('1000,1000 1000,0 0,0 0,1000 1000,1000'));
-  const services = restartInBackground(platform);
+  const services = startInBackground(platform);
 
   await walkPath(platform, '0,500 0,800');
 
   expectWithin(getRemainingM(services), 4000 - 800, 35);
 });
 
-test('discarding the walk removes the stored position', async () => {
+test('discarding the walk removes the stored progress', async () => {
   const { platform, services } = await startOnRoute();
 
   await services.recording.discardWalk();
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect(platform.storage.items.has('routeProgress')).toBe(false);
 });

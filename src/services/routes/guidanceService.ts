@@ -5,11 +5,7 @@ import type { PlannedRoute } from '../../domain/routes/plannedRoute';
 import { isFixUsable, type LocationFix } from '../../domain/track';
 import type { Platform } from '../../platform/platform';
 import type { RecordStorage } from '../../storage/recordStorage';
-import {
-  readRouteProgress,
-  removeRouteProgress,
-  writeRouteProgress,
-} from '../../storage/routeProgressStorage';
+import { createRouteProgressStorage } from '../../storage/singleRecordStorage';
 import { createGuidanceStore, type Guidance } from '../../store/guidanceStore';
 import type { RecordingService } from '../recording/recordingService';
 import type { SettingsService } from '../settingsService';
@@ -31,17 +27,20 @@ const isOffRoute = ({ progress }: Guidance) => progress.status === 'offRoute';
 export function createGuidanceService({ platform, records, recording, routes, settings }: Dependencies) {
   const { notifications } = platform;
   const store = createGuidanceStore();
+  const storage = createRouteProgressStorage(records);
   const mutex = new Mutex();
 
   const getWalk = () => recording.store.getState().recording?.walk;
   const cancelAlert = () => notifications.cancelNotification(OFF_ROUTE_NOTIFICATION_ID);
 
-  /** Without stored progress for this walk and route, matching starts again from the next fix. */
+  /** Without readable progress for this walk and route, matching starts again from the next fix. */
   async function resumeRoute(walkId: string, plannedRoute: PlannedRoute) {
-    const stored = await readRouteProgress(records).catch(() => null);
-    if (stored?.walkId === walkId) {
-      const followed = createFollowedRoute(plannedRoute, stored.rotationM);
-      if (stored.routeLengthM === followed.index.lengthM) return { ...followed, progress: stored.progress };
+    const record = await storage.readRecord().catch(() => null);
+    if (record?.walkId === walkId) {
+      const followedRoute = createFollowedRoute(plannedRoute, record.rotationM);
+      if (record.routeLengthM === followedRoute.index.lengthM) {
+        return { ...followedRoute, progress: record.progress };
+      }
     }
     return createFollowedRoute(plannedRoute);
   }
@@ -60,7 +59,8 @@ export function createGuidanceService({ platform, records, recording, routes, se
     const previous = store.getState().guidance;
     const guidance = await loadGuidance(previous);
     store.setState({ guidance });
-    if (previous && !guidance) await Promise.allSettled([cancelAlert(), removeRouteProgress(records)]);
+    // A record that fails to be removed is harmless, because it names its walk.
+    if (previous && !guidance) await Promise.allSettled([cancelAlert(), storage.removeRecord()]);
     return guidance;
   }
 
@@ -88,18 +88,19 @@ export function createGuidanceService({ platform, records, recording, routes, se
     if (progress === previous.progress) return;
 
     store.setState({ guidance });
-    // Tracking shows the status even if these fail. In this order, process death can repeat an alert but not lose it.
-    if (isOffRoute(guidance) !== isOffRoute(previous))
+    // Both failures are ignored, because Tracking shows the status from the store.
+    // In this order, process death can repeat an alert but not lose it.
+    if (isOffRoute(guidance) !== isOffRoute(previous)) {
       await updateAlert(guidance, lastFix).catch(() => undefined);
-    await writeRouteProgress(records, { walkId, routeLengthM: index.lengthM, rotationM, progress }).catch(
-      () => undefined,
-    );
+    }
+    const record = { walkId, routeLengthM: index.lengthM, rotationM, progress };
+    await storage.writeRecord(record).catch(() => undefined);
   }
 
   const requestSynchronization = () => void mutex.runExclusive(synchronizeGuidance);
   routes.store.subscribe(requestSynchronization);
-  recording.store.subscribe((current, previous) => {
-    if (current.recording?.walk !== previous.recording?.walk) requestSynchronization();
+  recording.store.subscribe((state, previous) => {
+    if (state.recording?.walk !== previous.recording?.walk) requestSynchronization();
   });
   recording.addFixListener((fixes) => mutex.runExclusive(() => applyFixes(fixes)));
 

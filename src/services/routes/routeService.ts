@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import type { Plan } from '../../domain/plans/plan';
 import type { PlannedRoute } from '../../domain/routes/plannedRoute';
+import { createPlanStorage } from '../../storage/planStorage';
 import type { RecordStorage } from '../../storage/recordStorage';
-import { readPlanRoute, removePlanRoute, writePlanRoute } from '../../storage/routeStorage';
 import { createRouteStore, type RouteEntry } from '../../store/routeStore';
-import type { PlanService } from '../planService';
+import type { PlanService } from '../plans/planService';
 
 type Dependencies = { records: RecordStorage; plans: PlanService };
 
@@ -13,6 +13,7 @@ const includesPlan = (plans: Plan[], planId: string) => plans.some(({ id }) => i
 /** Keeps the route of each plan. A route is read when first needed, never at launch. */
 export function createRouteService({ records, plans }: Dependencies) {
   const store = createRouteStore();
+  const storage = createPlanStorage(records);
   const mutex = new Mutex();
 
   function publishEntry(planId: string, entry: RouteEntry): RouteEntry {
@@ -37,7 +38,7 @@ export function createRouteService({ records, plans }: Dependencies) {
         const entry = store.getState().entries[planId];
         if (entry?.status === 'ready') return entry;
         try {
-          return publishEntry(planId, { status: 'ready', route: await readPlanRoute(records, planId) });
+          return publishEntry(planId, { status: 'ready', route: await storage.readRoute(planId) });
         } catch {
           // A repeated failure is not published, because subscribers respond to a change by loading again.
           return entry ?? publishEntry(planId, { status: 'failed', route: null });
@@ -48,8 +49,8 @@ export function createRouteService({ records, plans }: Dependencies) {
     /** Attaches or replaces the plan's route, or removes it when `route` is null. Rejects if storage fails. */
     saveRoute(planId: string, route: PlannedRoute | null): Promise<void> {
       return mutex.runExclusive(async () => {
-        if (route) await writePlanRoute(records, planId, route);
-        else await removePlanRoute(records, planId);
+        if (route) await storage.writeRoute(planId, route);
+        else await storage.removeRoute(planId);
         publishEntry(planId, { status: 'ready', route });
       });
     },

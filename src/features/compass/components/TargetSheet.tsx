@@ -4,8 +4,7 @@ import type { Waypoint } from '../../../domain/compass/waypoints';
 import type { Coordinate } from '../../../domain/geo/coordinate';
 import { useIsLocked } from '../../../hooks/useIsLocked';
 import { useServices } from '../../../hooks/useServices';
-import { selectHasTarget } from '../../../services/compassService';
-import type { CompassState } from '../../../store/compassStore';
+import { type CompassState, selectHasTarget } from '../../../store/compassStore';
 import { useCompass } from '../useCompass';
 import { BearingForm } from './BearingForm';
 import { GridReferenceForm } from './GridReferenceForm';
@@ -25,10 +24,12 @@ const LOCKED_MODE_OPTIONS = MODE_OPTIONS.filter(({ value }) => value !== 'waypoi
 
 function buildDraft({ waypoint, targetDeg, availableWaypoints }: CompassState): TargetDraft {
   const emptyTexts = { bearingText: '', positionText: '' };
-  if (waypoint?.type === 'typed')
+  if (waypoint?.type === 'typed') {
     return { ...emptyTexts, mode: 'gridReference', positionText: waypoint.text };
-  if (!waypoint && targetDeg !== null)
+  }
+  if (!waypoint && targetDeg !== null) {
     return { ...emptyTexts, mode: 'bearing', bearingText: String(targetDeg) };
+  }
   return { ...emptyTexts, mode: availableWaypoints.length > 0 ? 'waypoint' : 'bearing' };
 }
 

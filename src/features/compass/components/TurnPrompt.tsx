@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Icon, type IconName, Notice } from '../../../components/ui';
 import { formatTurn, isOnBearing } from '../../../domain/compass/bearings';
-import { selectHasTarget, selectTurnDeg } from '../../../services/compassService';
-import type { CompassState } from '../../../store/compassStore';
+import { type CompassState, selectHasTarget, selectTurnDeg } from '../../../store/compassStore';
 import { RADII, TOUCH_TARGETS } from '../../../theme/layout';
 import type { Palette } from '../../../theme/palettes';
 import { useThemedStyles } from '../../../theme/ThemeContext';

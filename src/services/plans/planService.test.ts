@@ -1,12 +1,11 @@
-import { exportBackup } from '../../test/support/backup';
-import { buildJanuaryPlan, buildPlan } from '../../test/support/buildPlan';
-import { launchServices } from '../../test/support/launchServices';
-import { storePlans } from '../../test/support/plans';
-import { getRecording, launchAndStartWalk } from '../../test/support/recording';
-import { grantSubscription } from '../../test/support/subscription';
-import { storeWalk } from '../../test/support/walks';
-import { getPlanContentPrefix } from '../storage/planStorage';
-import { createServices, type Services } from './createServices';
+import { exportBackup } from '../../../test/support/backup';
+import { buildJanuaryPlan, buildPlan } from '../../../test/support/buildPlan';
+import { launchServices } from '../../../test/support/launchServices';
+import { storePlans } from '../../../test/support/plans';
+import { getRecording, launchAndStartWalk } from '../../../test/support/recording';
+import { grantSubscription } from '../../../test/support/subscription';
+import { storeWalk } from '../../../test/support/walks';
+import { createServices, type Services } from '../createServices';
 
 const PLAN_LINK = { planId: 'plan-1', title: 'Helvellyn' };
 const buildPlans = (...daysOfMonth: number[]) => daysOfMonth.map((day) => buildJanuaryPlan(day));
@@ -49,7 +48,7 @@ describe('storage', () => {
 
   test('deletePlan removes the plan and its content, even on a full disk', async () => {
     const platform = await storePlans(buildPlan());
-    platform.storage.items.set(`${getPlanContentPrefix('plan-1')}attachment`, '{}');
+    platform.storage.items.set('planContent/plan-1/route', '{}');
     const { plans } = await launchServices(platform);
     jest.spyOn(platform.storage, 'setItem').mockRejectedValue(new Error('Disk is full'));
 

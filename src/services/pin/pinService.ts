@@ -8,12 +8,12 @@ import {
   NO_FAILED_ATTEMPTS,
   type PinAttempts,
   startLockout,
-} from '../domain/pin/pinRules';
-import type { Platform } from '../platform/platform';
-import { createPinStorage } from '../storage/pinStorage';
-import { InvalidRecordError, type RecordStorage } from '../storage/recordStorage';
-import { createPinStore } from '../store/pinStore';
-import { watchBackgroundTime } from './pin/watchBackgroundTime';
+} from '../../domain/pin/pinRules';
+import type { Platform } from '../../platform/platform';
+import { createPinStorage } from '../../storage/pinStorage';
+import { InvalidRecordError, type RecordStorage } from '../../storage/recordStorage';
+import { createPinStore } from '../../store/pinStore';
+import { watchBackgroundTime } from './watchBackgroundTime';
 
 const BACKGROUND_LOCK_DELAY_MS = 5 * millisecondsInMinute;
 

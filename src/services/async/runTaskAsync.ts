@@ -1,5 +1,5 @@
-import type { IncrementalTask } from '../domain/incrementalTask';
-import { waitForDelay } from './async/waitForDelay';
+import type { IncrementalTask } from '../../domain/incrementalTask';
+import { waitForDelay } from './waitForDelay';
 
 export type TaskOptions = { signal: AbortSignal; onProgress: (fraction: number) => void };
 
