@@ -1,4 +1,4 @@
-import { getAngleDifferenceDeg, normalizeDegrees } from '../geo/angles';
+import { getAngleDifferenceDeg, getDirectionName, normalizeDegrees } from '../geo/angles';
 
 const ON_BEARING_TOLERANCE_DEG = 5;
 
@@ -9,7 +9,7 @@ export function roundBearing(bearingDeg: number): number {
   return normalizeDegrees(Math.round(bearingDeg));
 }
 
-/** Formats with three figures, as bearings are written and spoken: "067°". */
+/** Formats with three digits, as bearings are written and spoken: "067°". */
 export function formatBearing(bearingDeg: number): string {
   return `${String(roundBearing(bearingDeg)).padStart(3, '0')}°`;
 }
@@ -20,8 +20,7 @@ export function getBackBearingDeg(bearingDeg: number): number {
 
 /** Returns the nearest of the 16 compass points, such as "WSW". */
 export function getCompassPoint(bearingDeg: number): string {
-  const pointIndex = Math.round((normalizeDegrees(bearingDeg) / 360) * COMPASS_POINTS.length);
-  return COMPASS_POINTS[pointIndex] ?? 'N';
+  return getDirectionName(bearingDeg, COMPASS_POINTS);
 }
 
 /** Parses whole degrees from 0 to 360, with an optional degree sign. Returns 0 for 360, and null if invalid. */

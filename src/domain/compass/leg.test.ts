@@ -4,7 +4,7 @@ import { fromGridPoint } from '../geo/nationalGrid';
 import { getLeg } from './leg';
 
 // On St Kilda grid north is 5.6° from true north. 3 km east and 4 km north is 5 km on atan(3/4) = 36.87°.
-test('gives the grid bearing that a map would', () => {
+test('gives the grid bearing when northReference is grid', () => {
   const fix = buildSummitFix(fromGridPoint({ eastingM: 10_000, northingM: 900_000 }));
   const waypoint = fromGridPoint({ eastingM: 13_000, northingM: 904_000 });
 
@@ -13,7 +13,7 @@ test('gives the grid bearing that a map would', () => {
   expect(leg).toMatchObject({ bearingDeg: expect.closeTo(36.87, 0), distanceM: expect.closeTo(5000, -2) });
 });
 
-test('gives the true bearing when the card shows true north', () => {
+test('gives the true bearing when northReference is true', () => {
   const waypoint = { ...PARIS, lat: PARIS.lat - 0.1 };
 
   const leg = getLeg(buildSummitFix(PARIS), waypoint, { northReference: 'true', hasArrived: false });

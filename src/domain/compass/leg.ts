@@ -11,7 +11,7 @@ export type Leg = {
   distanceM: number;
   /** Meaningful only while 'approaching'. */
   bearingDeg: number;
-  /** 'uncertain' when the waypoint is within the error of a poor fix, so it could lie in any direction. */
+  /** 'uncertain' when the waypoint is within the error of an inaccurate fix, so it could lie in any direction. */
   status: 'approaching' | 'uncertain' | 'arrived';
 };
 
@@ -25,7 +25,7 @@ function getLegStatus(distanceM: number, hAccM: number, hasArrived: boolean): Le
   return distanceM <= radiusM ? 'arrived' : 'approaching';
 }
 
-/** `northReference` is the card's. `hasArrived` is whether the previous leg to this waypoint was 'arrived'. */
+/** `northReference` is that of the displayed heading. `hasArrived` is whether the last status was 'arrived'. */
 type LegOptions = { northReference: NorthReference; hasArrived: boolean };
 
 export function getLeg(

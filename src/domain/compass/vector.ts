@@ -1,3 +1,5 @@
+import { interpolateValue } from '../math';
+
 /** Device axes: x to the right, y to the top edge, z out of the screen. */
 export type Vector3 = { x: number; y: number; z: number };
 
@@ -13,11 +15,10 @@ export function getCrossProduct(left: Vector3, right: Vector3): Vector3 {
   };
 }
 
-/** Returns `start` at `fraction` 0 and `end` at `fraction` 1. */
 export function interpolateVectors(start: Vector3, end: Vector3, fraction: number): Vector3 {
   return {
-    x: start.x + (end.x - start.x) * fraction,
-    y: start.y + (end.y - start.y) * fraction,
-    z: start.z + (end.z - start.z) * fraction,
+    x: interpolateValue(start.x, end.x, fraction),
+    y: interpolateValue(start.y, end.y, fraction),
+    z: interpolateValue(start.z, end.z, fraction),
   };
 }

@@ -1,7 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { advanceFlashPhase, FIRST_FLASH_PHASE, getFlashFrame, getNextFrameDelayMs } from './flashPattern';
 
-const HOUR_MS = 3_600_000;
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 30 };
 
 /** Runs the pattern on timers that are each late by the next of `latenciesMs`, which repeat. */
@@ -33,7 +33,7 @@ test('gives one flash of 1 s every 10 s', () => {
 test('gives 360 flashes in an hour when every timer is up to 2.5 s late', () => {
   fc.assert(
     fc.property(generateLatencies(2500), (latenciesMs) => {
-      expect(simulateFlashes(HOUR_MS, latenciesMs)).toHaveLength(360);
+      expect(simulateFlashes(millisecondsInHour, latenciesMs)).toHaveLength(360);
     }),
     PROPERTY_OPTIONS,
   );
@@ -42,13 +42,15 @@ test('gives 360 flashes in an hour when every timer is up to 2.5 s late', () => 
 test('gives 360 flashes in an hour that starts with a stall of 45 s', () => {
   const latenciesMs = [45_000, ...Array<number>(3600).fill(0)];
 
-  expect(simulateFlashes(HOUR_MS, latenciesMs)).toHaveLength(360);
+  expect(simulateFlashes(millisecondsInHour, latenciesMs)).toHaveLength(360);
 });
 
 test('never shortens a flash, however late the timers are', () => {
   fc.assert(
     fc.property(generateLatencies(60_000), (latenciesMs) => {
-      const durationsMs = simulateFlashes(HOUR_MS, latenciesMs).map(({ startMs, endMs }) => endMs - startMs);
+      const durationsMs = simulateFlashes(millisecondsInHour, latenciesMs).map(
+        ({ startMs, endMs }) => endMs - startMs,
+      );
 
       expect(Math.min(...durationsMs)).toBeGreaterThanOrEqual(1000);
     }),
@@ -59,7 +61,7 @@ test('never shortens a flash, however late the timers are', () => {
 test('keeps flashes at least 4 s apart, however late the timers are', () => {
   fc.assert(
     fc.property(generateLatencies(60_000), (latenciesMs) => {
-      const flashes = simulateFlashes(HOUR_MS, latenciesMs);
+      const flashes = simulateFlashes(millisecondsInHour, latenciesMs);
 
       const gapsMs = flashes.slice(1).map(({ startMs }, index) => startMs - flashes[index]!.endMs);
       expect(Math.min(...gapsMs)).toBeGreaterThanOrEqual(4000);

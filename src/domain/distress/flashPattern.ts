@@ -6,7 +6,7 @@ const FLASH_DURATION_MS = 1000;
 /** Separates flashes that are catching up after a stall, so that they never form a burst. */
 const MIN_DARK_DURATION_MS = 4000;
 
-export type FlashPhase = {
+type FlashPhase = {
   isLit: boolean;
   /** The number of flashes that have started. */
   flashCount: number;

@@ -1,6 +1,6 @@
 import { getAngleDifferenceDeg } from '../geo/angles';
 import type { Coordinate } from '../geo/coordinate';
-import { getRange } from './geometry';
+import { getRange } from '../math';
 
 /** In degrees. Across the antimeridian, `west` or `east` passes ±180 so that west ≤ east. */
 export type Bounds = { south: number; west: number; north: number; east: number };

@@ -18,7 +18,7 @@ function formatLineLabel(valueM: number, spacingM: number): string {
   return digits.slice(0, spacingM < 1000 ? 3 : 2);
 }
 
-/** Returns the National Grid lines in view: none outside Great Britain, or when they would crowd. */
+/** Returns the National Grid lines in view: none outside Great Britain, or when every spacing is too dense. */
 export function getGridLines(
   { gridOrigin, metresPerPixel }: Pick<Viewport, 'gridOrigin' | 'metresPerPixel'>,
   { width, height }: Size,

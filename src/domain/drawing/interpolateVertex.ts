@@ -1,6 +1,6 @@
-import { getAngleDifferenceDeg } from '../geo/angles';
+import { interpolatePoint } from '../geo/interpolatePoint';
+import { getFraction, interpolateValue } from '../math';
 import type { TrackVertex } from '../track/trackTypes';
-import { getFraction } from './geometry';
 
 /**
  * Returns the point of a track at which `key` equals `value`, clamped to the track's ends. It has the band
@@ -18,13 +18,10 @@ export function interpolateVertex(
   if (end.isSectionStart) return start;
 
   const fraction = Math.max(0, getFraction(value, { min: start[key], max: end[key] }));
-  const interpolateValue = (from: number, to: number) => from + (to - from) * fraction;
   return {
     ...end,
-    lat: interpolateValue(start.lat, end.lat),
-    lon: start.lon + getAngleDifferenceDeg(start.lon, end.lon) * fraction,
-    distanceM: interpolateValue(start.distanceM, end.distanceM),
-    timestampMs: interpolateValue(start.timestampMs, end.timestampMs),
-    altM: start.altM === null || end.altM === null ? null : interpolateValue(start.altM, end.altM),
+    ...interpolatePoint(start, end, fraction),
+    distanceM: interpolateValue(start.distanceM, end.distanceM, fraction),
+    timestampMs: interpolateValue(start.timestampMs, end.timestampMs, fraction),
   };
 }

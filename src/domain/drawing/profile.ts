@@ -1,5 +1,6 @@
+import { getFraction, getRange, type Range } from '../math';
 import type { ProfileVertex } from '../walks/walk';
-import { getFraction, getRange, type Point, type Range, type Rectangle } from './geometry';
+import type { Point, Rectangle } from './geometry';
 import { splitIntoPolylines } from './polylines';
 
 /** The distances and altitudes that a drawing of a profile spans. */

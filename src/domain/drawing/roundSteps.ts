@@ -1,5 +1,5 @@
 // A round step is 1, 2 or 5 times a power of ten. Every `value` and `step` must be positive.
-import type { Range } from './geometry';
+import type { Range } from '../math';
 
 const getPowerOfTen = (value: number) => 10 ** Math.floor(Math.log10(value));
 

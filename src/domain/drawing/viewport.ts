@@ -1,8 +1,8 @@
 // An equirectangular projection about the center of the view, rotated to grid north in Great Britain.
 // It costs a few multiplications a vertex, and is within 2 px of the National Grid over a day's walk.
-import { getAngleDifferenceDeg, toRadians } from '../geo/angles';
+import { getAngleDifferenceDeg, normalizeLongitude, toRadians } from '../geo/angles';
 import type { Coordinate } from '../geo/coordinate';
-import { METRES_PER_LAT_DEGREE } from '../geo/distance';
+import { getMetresPerLonDegree, METRES_PER_LAT_DEGREE } from '../geo/distance';
 import { isInGreatBritain } from '../geo/greatBritain';
 import { getGridConvergenceDeg, type GridPoint, toGridPoint } from '../geo/nationalGrid';
 import { type Bounds, getBoundsCenter } from './bounds';
@@ -21,7 +21,7 @@ export function fitViewport(bounds: Bounds, frame: Rectangle, minMetresPerPixel:
   const center = getBoundsCenter(bounds);
   const centerX = frame.x + frame.width / 2;
   const centerY = frame.y + frame.height / 2;
-  const metresPerLonDegree = METRES_PER_LAT_DEGREE * Math.cos(toRadians(center.lat));
+  const metresPerLonDegree = getMetresPerLonDegree(center.lat);
   const metresPerPixel = Math.max(
     ((bounds.east - bounds.west) * metresPerLonDegree) / Math.max(1, frame.width),
     ((bounds.north - bounds.south) * METRES_PER_LAT_DEGREE) / Math.max(1, frame.height),
@@ -52,7 +52,7 @@ export function fitViewport(bounds: Bounds, frame: Rectangle, minMetresPerPixel:
       const upM = (centerY - y) * metresPerPixel;
       return {
         lat: center.lat + (upM * cos - rightM * sin) / METRES_PER_LAT_DEGREE,
-        lon: getAngleDifferenceDeg(0, center.lon + (rightM * cos + upM * sin) / metresPerLonDegree),
+        lon: normalizeLongitude(center.lon + (rightM * cos + upM * sin) / metresPerLonDegree),
       };
     },
   };

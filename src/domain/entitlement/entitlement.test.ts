@@ -1,6 +1,6 @@
-import { millisecondsInDay as DAY_MS } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import { buildSubscription } from '../../../test/support/subscription';
-import { TEST_START_MS as NOW_MS } from '../../../test/support/testTime';
+import { TEST_START_MS } from '../../../test/support/testTime';
 import { describeAccess } from './describeAccess';
 import { type Entitlements, getAccessSource } from './entitlement';
 
@@ -13,25 +13,25 @@ const buildEntitlements = (overrides: Partial<Entitlements>): Entitlements => ({
 describe('getAccessSource', () => {
   test.each([
     ['before expiry', -1, 'subscription'],
-    ['just inside 3 days after expiry', 3 * DAY_MS - 1, 'subscription'],
-    ['3 days after expiry', 3 * DAY_MS, null],
+    ['just inside 3 days after expiry', 3 * millisecondsInDay - 1, 'subscription'],
+    ['3 days after expiry', 3 * millisecondsInDay, null],
   ])('evaluates an active subscription %s', (_, sinceExpiryMs, expectedSource) => {
-    const subscription = buildSubscription(NOW_MS, { expiresAtMs: NOW_MS - sinceExpiryMs });
+    const subscription = buildSubscription(TEST_START_MS, { expiresAtMs: TEST_START_MS - sinceExpiryMs });
 
-    expect(getAccessSource(buildEntitlements({ subscription }), NOW_MS)).toBe(expectedSource);
+    expect(getAccessSource(buildEntitlements({ subscription }), TEST_START_MS)).toBe(expectedSource);
   });
 
   test('gives no access for an inactive subscription that has not expired', () => {
-    const subscription = buildSubscription(NOW_MS, { active: false });
+    const subscription = buildSubscription(TEST_START_MS, { active: false });
 
-    expect(getAccessSource(buildEntitlements({ subscription }), NOW_MS)).toBeNull();
+    expect(getAccessSource(buildEntitlements({ subscription }), TEST_START_MS)).toBeNull();
   });
 
   test('uses the grant when the subscription has ended', () => {
-    const subscription = buildSubscription(NOW_MS, { active: false });
-    const grant = { active: true, expiresAtMs: NOW_MS + DAY_MS };
+    const subscription = buildSubscription(TEST_START_MS, { active: false });
+    const grant = { active: true, expiresAtMs: TEST_START_MS + millisecondsInDay };
 
-    expect(getAccessSource({ subscription, grant }, NOW_MS)).toBe('grant');
+    expect(getAccessSource({ subscription, grant }, TEST_START_MS)).toBe('grant');
   });
 });
 
@@ -43,20 +43,23 @@ describe('describeAccess on 9 January 2027', () => {
     ['Go online to confirm your access', -4, {}],
     ['Your subscription has ended', -1, { active: false }],
   ])('describes a subscription as "%s"', (expectedText, remainingDays, overrides) => {
-    const expiresAtMs = NOW_MS + remainingDays * DAY_MS;
-    const subscription = buildSubscription(NOW_MS, { expiresAtMs, ...overrides });
+    const expiresAtMs = TEST_START_MS + remainingDays * millisecondsInDay;
+    const subscription = buildSubscription(TEST_START_MS, { expiresAtMs, ...overrides });
 
-    expect(describeAccess(buildEntitlements({ subscription }), NOW_MS)).toBe(expectedText);
+    expect(describeAccess(buildEntitlements({ subscription }), TEST_START_MS)).toBe(expectedText);
   });
 
   test.each([
-    ['Access granted until 9 January 2028', { active: true, expiresAtMs: NOW_MS + 365 * DAY_MS }],
-    ['Your access has ended', { active: false, expiresAtMs: NOW_MS - DAY_MS }],
+    [
+      'Access granted until 9 January 2028',
+      { active: true, expiresAtMs: TEST_START_MS + 365 * millisecondsInDay },
+    ],
+    ['Your access has ended', { active: false, expiresAtMs: TEST_START_MS - millisecondsInDay }],
   ])('describes a grant as "%s"', (expectedText, grant) => {
-    expect(describeAccess(buildEntitlements({ grant }), NOW_MS)).toBe(expectedText);
+    expect(describeAccess(buildEntitlements({ grant }), TEST_START_MS)).toBe(expectedText);
   });
 
   test('returns null without any entitlement', () => {
-    expect(describeAccess(buildEntitlements({}), NOW_MS)).toBeNull();
+    expect(describeAccess(buildEntitlements({}), TEST_START_MS)).toBeNull();
   });
 });

@@ -28,12 +28,12 @@ export type Entitlements = { subscription: Subscription | null; grant: Grant | n
 
 export type AccessSource = keyof Entitlements;
 
-function isValid(entitlement: Grant | Subscription | null, nowMs: number): boolean {
+function isEntitlementValid(entitlement: Grant | Subscription | null, nowMs: number): boolean {
   return entitlement !== null && entitlement.active && nowMs < entitlement.expiresAtMs + OFFLINE_GRACE_MS;
 }
 
 /** Returns the entitlement that unlocks subscriber features at `nowMs`, or null for a free walker. */
 export function getAccessSource({ subscription, grant }: Entitlements, nowMs: number): AccessSource | null {
-  if (isValid(subscription, nowMs)) return 'subscription';
-  return isValid(grant, nowMs) ? 'grant' : null;
+  if (isEntitlementValid(subscription, nowMs)) return 'subscription';
+  return isEntitlementValid(grant, nowMs) ? 'grant' : null;
 }

@@ -1,24 +1,24 @@
-import { millisecondsInDay as DAY_MS } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import { buildSubscription } from '../../../test/support/subscription';
-import { TEST_START_MS as NOW_MS } from '../../../test/support/testTime';
+import { TEST_START_MS } from '../../../test/support/testTime';
 import { isVerificationDue, selectSubscription, type VerificationResult } from './verification';
 
 describe('isVerificationDue', () => {
   test.each([
-    ['verified under a day ago', { lastVerifiedMs: NOW_MS - DAY_MS + 1 }, false],
-    ['verified a day ago', { lastVerifiedMs: NOW_MS - DAY_MS }, true],
-    ['verified before the clock was set back', { lastVerifiedMs: NOW_MS + DAY_MS }, true],
-    ['at its expiry', { expiresAtMs: NOW_MS }, true],
+    ['verified under a day ago', { lastVerifiedMs: TEST_START_MS - millisecondsInDay + 1 }, false],
+    ['verified a day ago', { lastVerifiedMs: TEST_START_MS - millisecondsInDay }, true],
+    ['verified before the clock was set back', { lastVerifiedMs: TEST_START_MS + millisecondsInDay }, true],
+    ['at its expiry', { expiresAtMs: TEST_START_MS }, true],
     ['that is inactive', { active: false }, true],
   ])('evaluates a subscription %s', (_, overrides, expected) => {
-    expect(isVerificationDue(buildSubscription(NOW_MS, overrides), NOW_MS)).toBe(expected);
+    expect(isVerificationDue(buildSubscription(TEST_START_MS, overrides), TEST_START_MS)).toBe(expected);
   });
 });
 
 describe('selectSubscription', () => {
-  const stored = buildSubscription(NOW_MS);
+  const stored = buildSubscription(TEST_START_MS);
   const ended = { ...stored, active: false };
-  const later = buildSubscription(NOW_MS + DAY_MS);
+  const later = buildSubscription(TEST_START_MS + millisecondsInDay);
   const laterEnded = { ...later, active: false };
 
   test.each<[string, VerificationResult, VerificationResult, VerificationResult]>([

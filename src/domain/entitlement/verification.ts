@@ -4,7 +4,7 @@ import type { Subscription } from './entitlement';
 /** How often an unexpired subscription is verified again, which detects a refund. */
 const VERIFICATION_INTERVAL_MS = millisecondsInDay;
 
-/** The server's answer for one receipt. */
+/** The server's response for one receipt. */
 export type VerificationResult = Subscription | 'refused' | 'unreachable';
 
 export function isVerified(result: VerificationResult | undefined): result is Subscription {

@@ -1,4 +1,4 @@
-/** Words that say nothing about which topic is meant. */
+/** Words that distinguish no topic. */
 const STOP_WORDS = new Set(
   `a about after all am an and are as at be been being but by can could did do does for from get gets getting
   go going gone got had has have having he her hers hes him his how i if im in into is it its ive just keeps

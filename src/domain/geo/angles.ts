@@ -18,3 +18,14 @@ export function getAngleDifferenceDeg(fromDeg: number, toDeg: number): number {
   const clockwiseDeg = normalizeDegrees(toDeg - fromDeg);
   return clockwiseDeg > 180 ? clockwiseDeg - 360 : clockwiseDeg;
 }
+
+/** Wraps `lon` into (-180, 180]. */
+export function normalizeLongitude(lon: number): number {
+  return getAngleDifferenceDeg(0, lon);
+}
+
+/** Returns the nearest of `directionNames`, which are evenly spaced clockwise from north. */
+export function getDirectionName(bearingDeg: number, directionNames: readonly string[]): string {
+  const index = Math.round((normalizeDegrees(bearingDeg) / 360) * directionNames.length);
+  return directionNames[index % directionNames.length] ?? '';
+}

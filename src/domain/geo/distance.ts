@@ -1,11 +1,15 @@
 // Great-circle geometry on a sphere, which is within 0.5% of the WGS84 ellipsoid.
-import { getAngleDifferenceDeg, normalizeDegrees, toDegrees, toRadians } from './angles';
+import { normalizeDegrees, normalizeLongitude, toDegrees, toRadians } from './angles';
 import type { Coordinate } from './coordinate';
 
 /** IUGG mean radius. */
-export const EARTH_RADIUS_M = 6_371_008.8;
+const EARTH_RADIUS_M = 6_371_008.8;
 
 export const METRES_PER_LAT_DEGREE = toRadians(EARTH_RADIUS_M);
+
+export function getMetresPerLonDegree(lat: number): number {
+  return METRES_PER_LAT_DEGREE * Math.cos(toRadians(lat));
+}
 
 /** Returns the horizontal distance by the haversine formula. */
 export function getDistanceM(from: Coordinate, to: Coordinate): number {
@@ -45,6 +49,6 @@ export function offsetCoordinate(origin: Coordinate, distanceM: number, bearingD
   );
   return {
     lat: toDegrees(Math.asin(sinLat)),
-    lon: getAngleDifferenceDeg(0, origin.lon + toDegrees(deltaLonRad)),
+    lon: normalizeLongitude(origin.lon + toDegrees(deltaLonRad)),
   };
 }

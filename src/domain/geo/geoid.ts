@@ -1,11 +1,11 @@
 import geoidGrid from '../../../assets/geo/geoid.json';
+import { interpolateValue } from '../math';
 import { normalizeDegrees } from './angles';
 import type { Coordinate } from './coordinate';
 
 /** Interpolates linearly between the values at the integer indices on either side of `index`. */
-function interpolate(index: number, getValue: (integerIndex: number) => number): number {
-  const lowerValue = getValue(Math.floor(index));
-  return lowerValue + (getValue(Math.ceil(index)) - lowerValue) * (index % 1);
+function interpolateAtIndex(index: number, getValue: (integerIndex: number) => number): number {
+  return interpolateValue(getValue(Math.floor(index)), getValue(Math.ceil(index)), index % 1);
 }
 
 /**
@@ -14,8 +14,8 @@ function interpolate(index: number, getValue: (integerIndex: number) => number):
  */
 export function getGeoidHeightM({ lat, lon }: Coordinate): number {
   const { spacingDeg, heightsDm } = geoidGrid;
-  const heightDm = interpolate((lat + 90) / spacingDeg, (rowIndex) =>
-    interpolate(
+  const heightDm = interpolateAtIndex((lat + 90) / spacingDeg, (rowIndex) =>
+    interpolateAtIndex(
       normalizeDegrees(lon + 180) / spacingDeg,
       (columnIndex) => heightsDm[rowIndex]?.[columnIndex] ?? NaN,
     ),

@@ -3,7 +3,7 @@ import type { Coordinate } from './coordinate';
 type Edge = { from: Coordinate; to: Coordinate };
 
 /** The edges of one or more polygons that do not overlap. */
-export type Outline = Edge[];
+type Outline = Edge[];
 
 /** Converts closed GeoJSON rings of [lon, lat] pairs. */
 export function createOutline(rings: number[][][]): Outline {

@@ -3,17 +3,17 @@ import { getSquareOrigin, GRID_SQUARE_SIZE_M } from './gridSquares';
 import { fromGridPoint } from './nationalGrid';
 
 /** `message` is user-facing text that names the cause. */
-export type ParsedPosition = { isValid: true; coordinate: Coordinate } | { isValid: false; message: string };
+type ParsedPosition = { isValid: true; coordinate: Coordinate } | { isValid: false; message: string };
 
 const GRID_REFERENCE_PATTERN = /^([A-Z]) ?([A-Z])[ ,]*(\d[\d ,/-]*)$/;
-const GRID_FIGURE_COUNTS = [4, 6, 8, 10];
+const GRID_DIGIT_COUNTS = [4, 6, 8, 10];
 
-const NUMBER = String.raw`[+-]?(?:\d+(?:\.\d+)?|\.\d+) ?°?`;
+const ANGLE = String.raw`[+-]?(?:\d+(?:\.\d+)?|\.\d+) ?°?`;
 /** Each pattern captures two angles: unlettered, with trailing letters, or with leading letters. */
 const DEGREES_PATTERNS = [
-  new RegExp(`^(${NUMBER})[ ,;/]+(${NUMBER})$`),
-  new RegExp(`^(${NUMBER} ?[NSEW])[ ,;/]*(${NUMBER} ?[NSEW])$`),
-  new RegExp(`^([NSEW] ?${NUMBER})[ ,;/]*([NSEW] ?${NUMBER})$`),
+  new RegExp(`^(${ANGLE})[ ,;/]+(${ANGLE})$`),
+  new RegExp(`^(${ANGLE} ?[NSEW])[ ,;/]*(${ANGLE} ?[NSEW])$`),
+  new RegExp(`^([NSEW] ?${ANGLE})[ ,;/]*([NSEW] ?${ANGLE})$`),
 ];
 
 /** The labels that guidebooks, map apps and Fellmark's own texts put before a position. */
@@ -23,31 +23,32 @@ const LONGITUDE_LABEL_PATTERN = / LON(?:G|GITUDE)?\b(?:\. )?[ :]*/;
 const MAX_TEXT_LENGTH = 200;
 const FORMAT_HINT = 'Enter a grid reference like NY 215 072, or degrees like 54.45412, -3.21167.';
 
-const reject = (message: string): ParsedPosition => ({ isValid: false, message });
+const createFailure = (message: string): ParsedPosition => ({ isValid: false, message });
 
 /** Returns the centre of the square that `text` names, or null when `text` is not shaped like a reference. */
 function parseGridReference(text: string): ParsedPosition | null {
-  const [, firstLetter, secondLetter, figureText] = GRID_REFERENCE_PATTERN.exec(text) ?? [];
-  if (figureText === undefined) return null;
+  const [, firstLetter, secondLetter, digitText] = GRID_REFERENCE_PATTERN.exec(text) ?? [];
+  if (digitText === undefined) return null;
 
   const letters = `${firstLetter}${secondLetter}`;
   const origin = getSquareOrigin(letters);
-  if (origin === null) return reject(`${letters} isn’t a National Grid square. Check the two letters.`);
+  if (origin === null)
+    return createFailure(`${letters} isn’t a National Grid square. Check the two letters.`);
 
-  const groups = figureText.match(/\d+/g) ?? [];
-  const figures = groups.join('');
-  if (!GRID_FIGURE_COUNTS.includes(figures.length)) {
-    return reject(`A grid reference has 4, 6, 8 or 10 figures. This one has ${figures.length}.`);
+  const groups = digitText.match(/\d+/g) ?? [];
+  const digits = groups.join('');
+  if (!GRID_DIGIT_COUNTS.includes(digits.length)) {
+    return createFailure(`A grid reference has 4, 6, 8 or 10 figures. This one has ${digits.length}.`);
   }
-  const halfLength = figures.length / 2;
+  const halfLength = digits.length / 2;
   if (groups.length > 1 && groups.some((group) => group.length !== halfLength)) {
-    return reject('A grid reference has two halves with the same number of figures, like NY 215 072.');
+    return createFailure('A grid reference has two halves with the same number of figures, like NY 215 072.');
   }
 
   const resolutionM = GRID_SQUARE_SIZE_M / 10 ** halfLength;
   const coordinate = fromGridPoint({
-    eastingM: origin.eastingM + (Number(figures.slice(0, halfLength)) + 0.5) * resolutionM,
-    northingM: origin.northingM + (Number(figures.slice(halfLength)) + 0.5) * resolutionM,
+    eastingM: origin.eastingM + (Number(digits.slice(0, halfLength)) + 0.5) * resolutionM,
+    northingM: origin.northingM + (Number(digits.slice(halfLength)) + 0.5) * resolutionM,
   });
   return { isValid: true, coordinate };
 }
@@ -64,28 +65,28 @@ function parseDegrees(text: string): ParsedPosition | null {
 
   const [latText, lonText] = /[EW]/.test(first) ? [second, first] : [first, second];
   if (/[EW]/.test(latText) || /[NS]/.test(lonText)) {
-    return reject('Mark one number N or S, and the other E or W.');
+    return createFailure('Mark one number N or S, and the other E or W.');
   }
   if (/[NSEW]/.test(text) && text.includes('-')) {
-    return reject('Use either a minus sign or the letters N, S, E and W, not both.');
+    return createFailure('Use either a minus sign or the letters N, S, E and W, not both.');
   }
 
   const coordinate = { lat: parseAngleDeg(latText), lon: parseAngleDeg(lonText) };
-  if (Math.abs(coordinate.lat) > 90) return reject('Latitude must be between -90 and 90.');
-  if (Math.abs(coordinate.lon) > 180) return reject('Longitude must be between -180 and 180.');
+  if (Math.abs(coordinate.lat) > 90) return createFailure('Latitude must be between -90 and 90.');
+  if (Math.abs(coordinate.lon) > 180) return createFailure('Longitude must be between -180 and 180.');
   return { isValid: true, coordinate };
 }
 
 /** Recognizes common notations that are incomplete or ambiguous. */
 function rejectUnsupportedNotation(text: string): ParsedPosition | null {
   if (/^\d{2,}[ ,]*\d{2,}$/.test(text)) {
-    return reject('Start the grid reference with its two letters, like NY 215 072.');
+    return createFailure('Start the grid reference with its two letters, like NY 215 072.');
   }
   if (/\d ?['’′]/.test(text)) {
-    return reject('Use decimal degrees, like 54.45412, -3.21167, not minutes and seconds.');
+    return createFailure('Use decimal degrees, like 54.45412, -3.21167, not minutes and seconds.');
   }
   if (/^\D*\d+,\d+[^\d.]+\d+,\d+\D*$/.test(text)) {
-    return reject('Use a full stop as the decimal point, like 54.45412, -3.21167.');
+    return createFailure('Use a full stop as the decimal point, like 54.45412, -3.21167.');
   }
   return null;
 }
@@ -95,7 +96,7 @@ function normalizeText(text: string): string {
     .toUpperCase()
     .replace(/[−–—‐‑]/g, '-')
     .replace(/[º˚]/g, '°')
-    .replace(/[\s()\u200B-\u200F\u202A-\u202E\u2060-\u2069]+/g, ' ') // Pasted text can hold direction marks.
+    .replace(/[\s()\u200B-\u200F\u202A-\u202E\u2060-\u2069]+/g, ' ') // Pasted text can contain direction marks.
     .replace(/[ .,]+$/, '')
     .trim()
     .replace(LEADING_LABEL_PATTERN, '')
@@ -104,12 +105,12 @@ function normalizeText(text: string): string {
 
 /** Parses a grid reference of 4 to 10 figures, decimal degrees, or the text that the app's Copy produces. */
 export function parsePosition(text: string): ParsedPosition {
-  if (text.length > MAX_TEXT_LENGTH) return reject(`That’s too long to be a position. ${FORMAT_HINT}`);
+  if (text.length > MAX_TEXT_LENGTH) return createFailure(`That’s too long to be a position. ${FORMAT_HINT}`);
 
   // Copied text is "grid reference · degrees · …". Its degrees are the more precise, so they are tried first.
   const fields = text.split('·').map(normalizeText);
   const results = [rejectUnsupportedNotation, parseDegrees, parseGridReference].flatMap((parse) =>
     fields.map(parse),
   );
-  return results.find((result) => result !== null) ?? reject(FORMAT_HINT);
+  return results.find((result) => result !== null) ?? createFailure(FORMAT_HINT);
 }

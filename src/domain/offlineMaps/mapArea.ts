@@ -1,8 +1,7 @@
 import { type Bounds, getBounds, getBoundsCenter } from '../drawing/bounds';
 import { convertMetres, formatNumber, type Units } from '../format';
-import { toRadians } from '../geo/angles';
 import type { Coordinate } from '../geo/coordinate';
-import { METRES_PER_LAT_DEGREE } from '../geo/distance';
+import { getMetresPerLonDegree, METRES_PER_LAT_DEGREE } from '../geo/distance';
 
 type AreaSize = { widthM: number; heightM: number };
 
@@ -19,12 +18,9 @@ export const MAX_AREA_SIZE: AreaSize = { widthM: 50_000, heightM: 50_000 };
 /** A pin is usually on the summit, so its margin has to include the approach. */
 const MARGINS_M = { pin: 8000, route: 2000 };
 
-const getMetresPerLonDegree = (bounds: Bounds) =>
-  METRES_PER_LAT_DEGREE * Math.cos(toRadians(getBoundsCenter(bounds).lat));
-
 function padBounds(bounds: Bounds, marginM: number): Bounds {
   const latMarginDeg = marginM / METRES_PER_LAT_DEGREE;
-  const lonMarginDeg = marginM / getMetresPerLonDegree(bounds);
+  const lonMarginDeg = marginM / getMetresPerLonDegree(getBoundsCenter(bounds).lat);
   return {
     south: Math.max(-90, bounds.south - latMarginDeg),
     west: Math.max(-180, bounds.west - lonMarginDeg),
@@ -47,7 +43,7 @@ export function getMapArea(pin: Coordinate | null, route: readonly Coordinate[])
 
 export function getAreaSize(bounds: Bounds): AreaSize {
   return {
-    widthM: (bounds.east - bounds.west) * getMetresPerLonDegree(bounds),
+    widthM: (bounds.east - bounds.west) * getMetresPerLonDegree(getBoundsCenter(bounds).lat),
     heightM: (bounds.north - bounds.south) * METRES_PER_LAT_DEGREE,
   };
 }

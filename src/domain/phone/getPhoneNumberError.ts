@@ -4,7 +4,7 @@ import { toDialString } from './dialString';
 const SEPARATOR_PATTERN = /[\s()./\u200B-\u2015\u202A-\u202E\u2060-\u2069\u2212-]/g;
 const UK_PREFIX_PATTERN = /^(\+44|0044|0(?!0))/;
 
-/** Returns the digits after the prefix, and how many of them a number of that kind has. */
+/** Returns the digits after the prefix, and the valid range of their count. */
 function classifyNumber(dialString: string) {
   if (!UK_PREFIX_PATTERN.test(dialString)) {
     return { digits: dialString.replace(/^(\+|00)/, ''), minCount: 8, maxCount: 15 };

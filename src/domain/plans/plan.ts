@@ -1,19 +1,15 @@
 import * as z from 'zod/mini';
+import { coordinateSchema } from '../geo/coordinate';
 
 export const DIFFICULTIES = ['easy', 'moderate', 'hard', 'severe'] as const;
 
-const createRangeSchema = (minimum: number, maximum: number) =>
-  z.number().check(z.gte(minimum), z.lte(maximum));
-
 /** Bounded because a plan can come from a backup file, and formatting an out-of-range time throws. */
-const timestampSchema = createRangeSchema(0, Date.UTC(9999, 0));
+const timestampSchema = z.number().check(z.gte(0), z.lte(Date.UTC(9999, 0)));
 
 /** The fields that the walker edits. */
 const planDetailsSchema = z.object({
   destination: z.string(),
-  destinationCoordinate: z.nullable(
-    z.object({ lat: createRangeSchema(-90, 90), lon: createRangeSchema(-180, 180) }),
-  ),
+  destinationCoordinate: z.nullable(coordinateSchema),
   startAtMs: timestampSchema,
   dueBackAtMs: timestampSchema,
   difficulty: z.enum(DIFFICULTIES),

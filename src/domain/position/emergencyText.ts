@@ -25,8 +25,8 @@ const spellDigits = (digits: string) => [...digits].map((digit) => DIGIT_WORDS[N
 
 /** Spells "NY 215 072" as "November Yankee, two one five, zero seven two". */
 function spellGridReference(gridReference: string): string {
-  const [, ...figureGroups] = gridReference.split(' ');
-  return [spellSquareLetters(gridReference), ...figureGroups.map(spellDigits)].join(', ');
+  const [, ...digitGroups] = gridReference.split(' ');
+  return [spellSquareLetters(gridReference), ...digitGroups.map(spellDigits)].join(', ');
 }
 
 /** Returns the sentences that give `position` to an emergency operator, one on each line. */

@@ -1,23 +1,15 @@
 import type { Coordinate } from '../geo/coordinate';
+import { interpolatePoint } from '../geo/interpolatePoint';
 import type { RoutePoint } from '../track';
 import { getStepLengthM } from '../track/stepMeasures';
 import { projectOntoRoute, type RouteIndex } from './routeIndex';
 import { OFF_ROUTE_OFFSET_M } from './routeProgress';
 
 /** A circuit's ends are within both limits. A recording of one often starts late or stops early. */
-const MAX_END_GAP = { lengthM: 600, shareOfRoute: 0.1 };
+const MAX_END_GAP = { lengthM: 600, fractionOfRoute: 0.1 };
 
 /** Where isRetracedUpTo samples the route, as fractions of `distanceM`. */
 const SAMPLE_FRACTIONS = [0.25, 0.5, 0.75];
-
-function interpolatePoint(from: RoutePoint, to: RoutePoint, fraction: number): RoutePoint {
-  const interpolate = (start: number, end: number) => start + fraction * (end - start);
-  return {
-    lat: interpolate(from.lat, to.lat),
-    lon: interpolate(from.lon, to.lon),
-    altM: from.altM === null || to.altM === null ? null : interpolate(from.altM, to.altM),
-  };
-}
 
 /** Returns the position `distanceM` along `points` and the index of the point after it, or null past the end. */
 function findSplit(points: RoutePoint[], distanceM: number) {
@@ -38,9 +30,9 @@ export function rotatePoints(points: RoutePoint[], distanceM: number): RoutePoin
   return [split.point, ...points.slice(split.nextIndex), ...points.slice(0, split.nextIndex), split.point];
 }
 
-function isClosed(points: RoutePoint[], lengthM: number): boolean {
+function isCircuit(points: RoutePoint[], lengthM: number): boolean {
   const [first, last] = [points[0], points.at(-1)];
-  const maxGapM = Math.min(MAX_END_GAP.lengthM, MAX_END_GAP.shareOfRoute * lengthM);
+  const maxGapM = Math.min(MAX_END_GAP.lengthM, MAX_END_GAP.fractionOfRoute * lengthM);
   return first !== undefined && last !== undefined && getStepLengthM(first, last) <= maxGapM;
 }
 
@@ -59,7 +51,7 @@ function isRetracedUpTo(points: RoutePoint[], index: RouteIndex, distanceM: numb
 export function findRotationM(points: RoutePoint[], index: RouteIndex, position: Coordinate): number | null {
   const passes = projectOntoRoute(index, position, OFF_ROUTE_OFFSET_M);
   const [nearestPass] = passes;
-  if (!nearestPass || !isClosed(points, index.lengthM)) return null;
+  if (!nearestPass || !isCircuit(points, index.lengthM)) return null;
   const firstPassM = Math.min(...passes.map(({ distanceM }) => distanceM));
   return isRetracedUpTo(points, index, firstPassM) ? null : nearestPass.distanceM;
 }

@@ -1,7 +1,7 @@
 import type { Coordinate } from '../geo/coordinate';
 import { getDistanceM } from '../geo/distance';
+import { findMinItem } from '../math';
 import type { PlanDetails } from '../plans/plan';
-import type { RoutePoint } from '../track';
 import { getRoutePoints, type PlannedRoute } from './plannedRoute';
 
 type Destination = Pick<PlanDetails, 'destination' | 'destinationCoordinate'>;
@@ -10,9 +10,9 @@ type Destination = Pick<PlanDetails, 'destination' | 'destinationCoordinate'>;
 function findDestinationCoordinate(route: PlannedRoute): Coordinate {
   const points = getRoutePoints(route);
   const hasAltitudes = points.some(({ altM }) => altM !== null);
-  const getScore = (point: RoutePoint) =>
-    hasAltitudes ? (point.altM ?? -Infinity) : getDistanceM(points[0] ?? point, point);
-  const { lat, lon } = points.reduce((best, point) => (getScore(point) > getScore(best) ? point : best));
+  const { lat, lon } = hasAltitudes
+    ? findMinItem(points, ({ altM }) => -(altM ?? -Infinity))
+    : findMinItem(points, (point) => -getDistanceM(points[0] ?? point, point));
   return { lat, lon };
 }
 

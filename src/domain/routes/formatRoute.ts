@@ -1,7 +1,9 @@
 import { formatCount, formatDistance, formatHeight, type Units } from '../format';
+import { getDirectionName } from '../geo/angles';
 import type { Coordinate } from '../geo/coordinate';
 import { getBearingDeg, getDistanceM } from '../geo/distance';
 import type { TrackAnalysis } from '../track';
+import { describeAscent } from '../walks/formatWalk';
 import { MIN_WALK_COUNT, type Pace } from './pace';
 import { getRouteAnalysis, type PlannedRoute } from './plannedRoute';
 import { projectOntoRoute, type RouteIndex } from './routeIndex';
@@ -16,17 +18,16 @@ const OFFSET_STEP_M = 10;
 /** Shorter distances read better in the height unit, as accuracies do. */
 const MIN_LONG_DISTANCE_M = 1000;
 
-/** A smaller share of the distance without altitudes hardly changes the time. */
-const MIN_REPORTED_SHARE_WITHOUT_ALTITUDE = 0.05;
+/** A smaller fraction of the distance without altitudes hardly changes the time. */
+const MIN_REPORTED_FRACTION_WITHOUT_ALTITUDE = 0.05;
 
 /** Formats as "16.6 km · 1,055 m of ascent". */
 export function formatRouteFigures(route: PlannedRoute, units: Units): string {
-  const { distanceM, ascentM, maxAltM } = getRouteAnalysis(route).stats;
-  const ascent = maxAltM === null ? 'no heights' : `${formatHeight(ascentM, units)} of ascent`;
-  return `${formatDistance(distanceM, units)} · ${ascent}`;
+  const { stats } = getRouteAnalysis(route);
+  return `${formatDistance(stats.distanceM, units)} · ${describeAscent(stats, units)}`;
 }
 
-/** Says whose pace an estimate uses. */
+/** Describes whether an estimate uses the walker's pace or TYPICAL_PACE. */
 export function describePace({ walkCount }: Pace): string {
   return walkCount > 0
     ? `At your own pace, with your usual stops, from ${formatCount(walkCount, 'recent walk')}.`
@@ -37,7 +38,7 @@ export function describePace({ walkCount }: Pace): string {
 export function describeMissingHeights({ stats, distanceWithoutAltitudeM }: TrackAnalysis): string | null {
   if (stats.maxAltM === null)
     return 'This route has no heights, so its time leaves out the climb. Allow longer.';
-  return distanceWithoutAltitudeM / stats.distanceM >= MIN_REPORTED_SHARE_WITHOUT_ALTITUDE
+  return distanceWithoutAltitudeM / stats.distanceM >= MIN_REPORTED_FRACTION_WITHOUT_ALTITUDE
     ? 'Part of this route has no heights, so its time leaves out that climb. Allow longer.'
     : null;
 }
@@ -48,6 +49,6 @@ export function describeRouteOffset(index: RouteIndex, position: Coordinate, uni
   const offsetM = Math.round(getDistanceM(position, nearest) / OFFSET_STEP_M) * OFFSET_STEP_M;
   const distance =
     offsetM < MIN_LONG_DISTANCE_M ? formatHeight(offsetM, units) : formatDistance(offsetM, units);
-  const directionIndex = Math.round((getBearingDeg(position, nearest) / 360) * DIRECTIONS.length);
-  return `The route is ${distance} to the ${DIRECTIONS[directionIndex] ?? 'north'}.`;
+  const direction = getDirectionName(getBearingDeg(position, nearest), DIRECTIONS);
+  return `The route is ${distance} to the ${direction}.`;
 }

@@ -1,15 +1,14 @@
+import { secondsInHour } from 'date-fns/constants';
 import { analyzeTrack, type TrackStats } from '../track';
 import { blendPace, calculatePace, estimateDurationS, suggestDueBackMs, TYPICAL_PACE } from './pace';
-
-const HOUR_S = 3600;
 
 function buildStats(naismithH: number, movingH: number, totalH: number): TrackStats {
   return {
     ...analyzeTrack([]),
     maxAltM: 900,
-    naismithS: naismithH * HOUR_S,
-    movingS: movingH * HOUR_S,
-    totalS: totalH * HOUR_S,
+    naismithS: naismithH * secondsInHour,
+    movingS: movingH * secondsInHour,
+    totalS: totalH * secondsInHour,
   };
 }
 
@@ -50,16 +49,16 @@ describe('calculatePace', () => {
 
 describe('blendPace', () => {
   test('is midway between the usual pace and today’s when half of the day is walked', () => {
-    expect(blendPace(TYPICAL_PACE, buildStats(2, 3, 3), 2 * HOUR_S).movingRatio).toBe(1.25);
+    expect(blendPace(TYPICAL_PACE, buildStats(2, 3, 3), 2 * secondsInHour).movingRatio).toBe(1.25);
   });
 
   test('ignores the first minutes of a walk', () => {
-    expect(blendPace(USUAL_PACE, buildStats(0.1, 0.2, 0.2), HOUR_S)).toEqual(USUAL_PACE);
+    expect(blendPace(USUAL_PACE, buildStats(0.1, 0.2, 0.2), secondsInHour)).toEqual(USUAL_PACE);
   });
 });
 
 test('a duration includes the pace and the stops', () => {
-  expect(estimateDurationS(2 * HOUR_S, USUAL_PACE)).toBe(3 * HOUR_S);
+  expect(estimateDurationS(2 * secondsInHour, USUAL_PACE)).toBe(3 * secondsInHour);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { calculateMedian, interpolateValue } from '../math';
 import type { TrackStats } from '../track';
 
 export type Pace = {
@@ -13,14 +14,14 @@ export type Pace = {
 /** Naismith's pace, with ten minutes of stops for each hour of walking. */
 export const TYPICAL_PACE: Pace = { movingRatio: 1, stopRatio: 1 / 6, walkCount: 0 };
 
-/** Keeps an ordinary delay from worrying the contact. */
+/** Keeps an ordinary delay from making the plan overdue. */
 export const DUE_BACK_MARGIN_S = 30 * 60;
 const DUE_BACK_STEP_MIN = 15;
 
 export const MIN_WALK_COUNT = 3;
 const MAX_WALK_COUNT = 10;
 
-/** A shorter walk says little about a day on the hill. */
+/** The pace of a shorter walk does not predict that of a full day. */
 const MIN_NAISMITH_S = 45 * 60;
 /** Faster is a drive or a ride, and slower is a faulty recording. */
 const MOVING_RATIO_RANGE = { min: 0.5, max: 2.5 };
@@ -37,14 +38,6 @@ function hasUsableMovingRatio(stats: TrackStats): boolean {
   return ratio >= MOVING_RATIO_RANGE.min && ratio <= MOVING_RATIO_RANGE.max;
 }
 
-function calculateMedian(values: number[]): number {
-  const outerCount = Math.floor((values.length - 1) / 2);
-  const middleValues = [...values]
-    .sort((first, second) => first - second)
-    .slice(outerCount, values.length - outerCount);
-  return middleValues.reduce((sum, value) => sum + value) / middleValues.length;
-}
-
 /** Returns the medians of the latest usable walks. `history` must be newest first. */
 export function calculatePace(history: readonly TrackStats[]): Pace {
   const walks = history
@@ -58,11 +51,14 @@ export function calculatePace(history: readonly TrackStats[]): Pace {
   };
 }
 
-/** Moves `pace` towards that of the walk in progress, by the share of the day that has been walked. */
+/** Moves `pace` towards that of the walk in progress, by the fraction of the day that has been walked. */
 export function blendPace(pace: Pace, liveStats: TrackStats, remainingNaismithS: number): Pace {
   if (!hasUsableMovingRatio(liveStats)) return pace;
-  const weight = liveStats.naismithS / (liveStats.naismithS + remainingNaismithS);
-  return { ...pace, movingRatio: weight * getMovingRatio(liveStats) + (1 - weight) * pace.movingRatio };
+  const walkedFraction = liveStats.naismithS / (liveStats.naismithS + remainingNaismithS);
+  return {
+    ...pace,
+    movingRatio: interpolateValue(pace.movingRatio, getMovingRatio(liveStats), walkedFraction),
+  };
 }
 
 /** Returns the time that `naismithS` of walking takes at `pace`, stops included. */

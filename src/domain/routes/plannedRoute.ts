@@ -1,13 +1,12 @@
 import * as z from 'zod/mini';
+import { latSchema, lonSchema } from '../geo/coordinate';
 import { analyzeRoute, type RoutePoint, type TrackAnalysis } from '../track';
 
 /** Keeps the stored record under 350 KB. */
 export const MAX_ROUTE_POINT_COUNT = 10_000;
 
-const createRangeSchema = (limit: number) => z.number().check(z.gte(-limit), z.lte(limit));
-
 /** `[lat, lon, altM]`. */
-const pointSchema = z.tuple([createRangeSchema(90), createRangeSchema(180), z.nullable(z.number())]);
+const pointSchema = z.tuple([latSchema, lonSchema, z.nullable(z.number())]);
 
 export const plannedRouteSchema = z.object({
   name: z.string(),

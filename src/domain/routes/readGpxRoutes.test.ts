@@ -87,6 +87,11 @@ test.each<[string, string, GpxProblem]>([
   ['only waypoints', '<wpt lat="54" lon="-3"/>', { code: 'noSegments', waypointCount: 1 }],
   ['one point', buildNamedRoute('Dot', '0,0'), { code: 'routeTooShort' }],
   ['a route of 99 m', buildNamedRoute('Short', '0,0 0,99'), { code: 'routeTooShort' }],
+  [
+    'only GPS scatter at a stop',
+    buildNamedRoute('Stop', `${'0,0 6,0 '.repeat(20)}0,0`),
+    { code: 'routeTooShort' },
+  ],
   ['a route of 501 km', buildNamedRoute('Long', '0,0 0,501000'), { code: 'routeTooLong' }],
   [
     '31 separate routes',

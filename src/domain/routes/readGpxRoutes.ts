@@ -4,6 +4,7 @@ import type { GpxPath } from '../gpx/gpxTypes';
 import { parseGpxIncrementally } from '../gpx/parseGpx';
 import { collapseWhitespace, truncateText } from '../gpx/text';
 import type { IncrementalTask } from '../incrementalTask';
+import { roundToDecimals, sumValues } from '../math';
 import type { RoutePoint } from '../track';
 import { getStepLengthM } from '../track/stepMeasures';
 import { MAX_TITLE_LENGTH } from '../walks/walk';
@@ -20,13 +21,22 @@ const MIN_POINT_SPACING_M = 10;
 /** Parts whose ends are this close belong to one walk, and a straight line joins them. */
 const MAX_JOINED_GAP_M = 2000;
 
-type Polyline = { name: string; points: RoutePoint[]; lengthM: number };
+type MeasuredPath = { name: string; points: RoutePoint[]; lengthM: number };
 
-function createPolyline(name: string, points: RoutePoint[]): Polyline {
-  const lengthM = points.reduce(
-    (sumM, point, index) => sumM + getStepLengthM(points[index - 1] ?? point, point),
-    0,
-  );
+/** Keeps both ends, and each point that is at least `spacingM` from the last one kept. */
+function downsamplePoints(points: RoutePoint[], spacingM: number): RoutePoint[] {
+  const keptPoints: RoutePoint[] = [];
+  points.forEach((point, index) => {
+    const previous = keptPoints.at(-1);
+    const isLast = index === points.length - 1;
+    if (!previous || isLast || getStepLengthM(previous, point) >= spacingM) keptPoints.push(point);
+  });
+  return keptPoints;
+}
+
+function measurePath(name: string, filePoints: RoutePoint[]): MeasuredPath {
+  const points = downsamplePoints(filePoints, MIN_POINT_SPACING_M);
+  const lengthM = sumValues(points.map((point, index) => getStepLengthM(points[index - 1] ?? point, point)));
   return { name, points, lengthM };
 }
 
@@ -42,40 +52,29 @@ function groupAdjoiningParts(parts: RoutePoint[][]): RoutePoint[][][] {
   return groups;
 }
 
-function convertPath({ name, segments }: GpxPath, defaultName: string): Polyline[] {
+function convertPath({ name, segments }: GpxPath, defaultName: string): MeasuredPath[] {
   const groups = groupAdjoiningParts(segments);
   return groups.map((group, index) => {
     const suffix = groups.length > 1 ? `, part ${index + 1}` : '';
-    return createPolyline((name ?? defaultName) + suffix, group.flat());
+    return measurePath((name ?? defaultName) + suffix, group.flat());
   });
 }
 
-/** Keeps both ends, and each point that is at least `spacingM` from the last one kept. */
-function downsamplePoints(points: RoutePoint[], spacingM: number): RoutePoint[] {
-  const keptPoints: RoutePoint[] = [];
-  points.forEach((point, index) => {
-    const previous = keptPoints.at(-1);
-    const isLast = index === points.length - 1;
-    if (!previous || isLast || getStepLengthM(previous, point) >= spacingM) keptPoints.push(point);
-  });
-  return keptPoints;
-}
-
-function encodeRoute({ name, points, lengthM }: Polyline): PlannedRoute {
+function encodeRoute({ name, points, lengthM }: MeasuredPath): PlannedRoute {
   const spacingM = Math.max(MIN_POINT_SPACING_M, lengthM / (MAX_ROUTE_POINT_COUNT - 2));
   return {
     name: truncateText(collapseWhitespace(name), MAX_TITLE_LENGTH),
     points: downsamplePoints(points, spacingM).map(({ lat, lon, altM }) => [
-      Number(lat.toFixed(6)),
-      Number(lon.toFixed(6)),
-      altM === null ? null : Number(altM.toFixed(1)),
+      roundToDecimals(lat, 6),
+      roundToDecimals(lon, 6),
+      altM === null ? null : roundToDecimals(altM, 1),
     ]),
   };
 }
 
 /**
  * Returns the routes in `xml`, at least one. Several that run end to end also come joined, as the first.
- * @throws GpxError if `xml` is not valid GPX or holds no usable route.
+ * @throws GpxError if `xml` is not valid GPX or contains no usable route.
  */
 export function* readGpxRoutes(xml: string, fileName: string): IncrementalTask<PlannedRoute[]> {
   const { name, paths, waypoints } = yield* parseGpxIncrementally(xml);
@@ -83,21 +82,21 @@ export function* readGpxRoutes(xml: string, fileName: string): IncrementalTask<P
 
   const baseName = fileName.replace(/\.gpx$/i, '');
   const defaultName = paths.length === 1 ? (name ?? baseName) : baseName;
-  const polylines = paths
+  const measuredPaths = paths
     .flatMap((path) => convertPath(path, defaultName))
     .filter(({ lengthM }) => lengthM >= MIN_LENGTH_M);
-  if (polylines.length === 0) throw new GpxError({ code: 'routeTooShort' });
+  if (measuredPaths.length === 0) throw new GpxError({ code: 'routeTooShort' });
 
-  const parts = polylines.map(({ points }) => points);
-  const areStages = parts.length > 1 && groupAdjoiningParts(parts).length === 1;
-  const areListable = polylines.length <= MAX_ROUTE_COUNT;
-  if (!areStages && !areListable)
-    throw new GpxError({ code: 'tooManyRoutes', maxRouteCount: MAX_ROUTE_COUNT });
+  const parts = measuredPaths.map(({ points }) => points);
+  const canJoin = parts.length > 1 && groupAdjoiningParts(parts).length === 1;
+  const canList = measuredPaths.length <= MAX_ROUTE_COUNT;
+  if (!canJoin && !canList) throw new GpxError({ code: 'tooManyRoutes', maxRouteCount: MAX_ROUTE_COUNT });
 
-  const joinedName = `${baseName} (${parts.length} routes joined)`;
-  const options = [areStages ? createPolyline(joinedName, parts.flat()) : [], areListable ? polylines : []]
-    .flat()
-    .filter(({ lengthM }) => lengthM <= MAX_LENGTH_M);
-  if (options.length === 0) throw new GpxError({ code: 'routeTooLong' });
-  return options.map(encodeRoute);
+  const joinedPaths = canJoin
+    ? [measurePath(`${baseName} (${parts.length} routes joined)`, parts.flat())]
+    : [];
+  const separatePaths = canList ? measuredPaths : [];
+  const offeredPaths = [...joinedPaths, ...separatePaths].filter(({ lengthM }) => lengthM <= MAX_LENGTH_M);
+  if (offeredPaths.length === 0) throw new GpxError({ code: 'routeTooLong' });
+  return offeredPaths.map(encodeRoute);
 }

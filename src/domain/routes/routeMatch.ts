@@ -1,5 +1,5 @@
 // Online Viterbi map matching. Where a route passes a position more than once, each pass in each direction
-// is a candidate, and the cheapest is the one that best explains the whole walk. Costs are in metres.
+// is a candidate, and the one with the lowest cost best explains the whole walk. Costs are in metres.
 import * as z from 'zod/mini';
 import type { Projection } from './routeIndex';
 
@@ -33,7 +33,7 @@ export function getRemainingDistanceM({ distanceM, isReversed }: RoutePosition, 
   return isReversed ? distanceM : Math.max(0, lengthM - distanceM);
 }
 
-/** Returns both directions of each projection, cheapest first, with costs relative to the cheapest. */
+/** Returns both directions of each projection, in ascending order of cost, with the lowest cost as 0. */
 function rankCandidates(
   projections: readonly Projection[],
   getCostM: (position: RoutePosition) => number,

@@ -28,7 +28,7 @@ describe('distance left', () => {
     ['along a line in reverse', line, '0,3000 0,2500', 2500],
     ['on joining part-way in reverse', line, '500,2000 0,2000 0,1800', 1800],
     ['after going back 100 m', line, '0,0 0,1000 0,900', 2100],
-    ['after turning for home', line, '0,0 0,1000 0,700', 700],
+    ['after turning back', line, '0,0 0,1000 0,700', 700],
     ['on the way out of an out-and-back', outAndBack, '0,0 0,1000', 5000],
     ['on the way back of an out-and-back', outAndBack, '0,0 0,3000 0,1000', 1000],
     ['after turning early on an out-and-back', outAndBack, '0,0 0,2000 0,1700', 1700],
@@ -73,22 +73,24 @@ describe('status', () => {
     expect(followRoute(line, buildFixes(path)).progress.status).toBe(expected);
   });
 
-  test('one stray fix does not leave the route', () => {
+  test('one outlier fix does not leave the route', () => {
     const fixes = [...buildFixes('0,0 0,500'), ...buildFixes('300,500')];
 
     expect(followRoute(line, fixes).progress.status).toBe('onRoute');
   });
 
-  test('one stray fix does not rejoin the route', () => {
+  test('one outlier fix does not rejoin the route', () => {
     const fixes = [...buildFixes('0,0 0,500 200,500'), ...buildFixes('0,500')];
 
     expect(followRoute(line, fixes).progress.status).toBe('offRoute');
   });
 
   test('fixes with hAccM above 30 do not leave the route', () => {
-    const poorFixes = buildFixes('0,500 400,500').map((fix) => ({ ...fix, hAccM: 31 }));
+    const inaccurateFixes = buildFixes('0,500 400,500').map((fix) => ({ ...fix, hAccM: 31 }));
 
-    expect(followRoute(line, [...buildFixes('0,0 0,500'), ...poorFixes]).progress.status).toBe('onRoute');
+    expect(followRoute(line, [...buildFixes('0,0 0,500'), ...inaccurateFixes]).progress.status).toBe(
+      'onRoute',
+    );
   });
 });
 

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { coordinateSchema } from '../geo/coordinate';
 import { getDistanceM } from '../geo/distance';
 import { isFixUsable, type LocationFix } from '../track';
 import { type Projection, projectOntoRoute, type RouteIndex } from './routeIndex';
@@ -12,7 +13,7 @@ import {
 
 export const OFF_ROUTE_OFFSET_M = 100;
 const ON_ROUTE_OFFSET_M = 50;
-/** Leaving and rejoining must last this long, so that one stray fix changes nothing. */
+/** Leaving and rejoining must last this long, so that one outlier fix changes nothing. */
 const DEBOUNCE_MS = 10_000;
 /** A shorter step shows GPS scatter rather than a direction. */
 const MIN_STEP_M = 25;
@@ -23,12 +24,12 @@ export const routeProgressSchema = z.object({
   /** The time of the first of the consecutive fixes that contradict 'onRoute' or 'offRoute'. */
   pendingSinceMs: z.nullable(z.number()),
   /** The position that gave `candidates`. */
-  matchedCoordinate: z.nullable(z.object({ lat: z.number(), lon: z.number() })),
-  /** Cheapest first. */
+  matchedCoordinate: z.nullable(coordinateSchema),
+  /** In ascending order of cost. */
   candidates: z.array(candidateSchema),
 });
 
-/** All that matching keeps between fixes. Its size grows with neither the walk nor the route. */
+/** The state that matching carries between fixes. Its size grows with neither the walk nor the route. */
 export type RouteProgress = z.infer<typeof routeProgressSchema>;
 
 export const INITIAL_PROGRESS: RouteProgress = {

@@ -6,7 +6,7 @@ export type BandMeasure = keyof BandStat;
 
 export type BandAnalysis = Pick<TrackAnalysis, 'stats' | 'bandRiseM'>;
 
-/** Returns a band's share of `measure`, its pace, and its gradient and climb rate where they apply. */
+/** Returns a band's percentage of `measure`, its pace, and its gradient and climb rate where they apply. */
 export function formatBandDetails(
   { stats, bandRiseM }: BandAnalysis,
   band: GradientBand,

@@ -49,9 +49,13 @@ export function formatWalkPeriod(
     : `${start} to ${endTime} on ${formatDate(endedAtMs, 'dayAndMonth')}`;
 }
 
+/** Formats as "1,055 m of ascent" or "no heights". */
+export function describeAscent({ ascentM, maxAltM }: TrackStats, units: Units): string {
+  return maxAltM === null ? 'no heights' : `${formatHeight(ascentM, units)} of ascent`;
+}
+
 /** Returns the accessible name of a walk in a list. */
 export function describeWalk({ title, startedAtMs, stats }: Walk, units: Units): string {
-  const { distance, ascent } = formatWalkStats(stats, units);
-  const climb = stats.maxAltM === null ? 'no heights' : `${ascent} of ascent`;
-  return `${title}, ${formatDate(startedAtMs, 'long')}, ${distance}, ${climb}`;
+  const distance = formatDistance(stats.distanceM, units);
+  return `${title}, ${formatDate(startedAtMs, 'long')}, ${distance}, ${describeAscent(stats, units)}`;
 }

@@ -1,6 +1,6 @@
 import type { TrackVertex } from '../track/trackTypes';
 
-/** On a diagram of the whole walk, this share of its length is about a pixel. */
+/** On a diagram of the whole walk, this fraction of its length is about a pixel. */
 const REDRAW_DISTANCE_RATIO = 1 / 500;
 /** On a map that follows the walker, the position marker covers this much of the route. */
 const MAX_REDRAW_DISTANCE_M = 30;

@@ -1,5 +1,6 @@
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
+import { sumValues } from '../math';
 import type { TrackStats } from '../track/trackTypes';
 
 const MONTH_COUNT = 12;
@@ -21,8 +22,8 @@ export function groupWalksByMonth<Item extends DatedWalk>(walks: readonly Item[]
 function sumWalks(walks: readonly DatedWalk[]) {
   return {
     walkCount: walks.length,
-    distanceM: walks.reduce((sumM, { stats }) => sumM + stats.distanceM, 0),
-    ascentM: walks.reduce((sumM, { stats }) => sumM + stats.ascentM, 0),
+    distanceM: sumValues(walks.map(({ stats }) => stats.distanceM)),
+    ascentM: sumValues(walks.map(({ stats }) => stats.ascentM)),
   };
 }
 
