@@ -10,6 +10,7 @@ import { createDevBackend } from './standIns/devBackend';
 import { createDevPhotos } from './standIns/devPhotos';
 import { createDevStorage } from './standIns/devStorage';
 import { createDevTorch } from './standIns/devTorch';
+import { startNotificationToasts } from './standIns/startNotificationToasts';
 
 /** Returns the test fakes, with persistent storage and the adapters that work in both a browser and a phone. */
 export function createDevPlatform() {
@@ -17,7 +18,9 @@ export function createDevPlatform() {
   // The preview never reaches a real dialer: it copies the number or the message, and says so.
   fakes.links.canDial = false;
   fakes.sms.canText = false;
+  fakes.push.permission = 'granted';
   addLaunchToasts(fakes);
+  startNotificationToasts(fakes);
   return {
     ...fakes,
     ...createDevPhotos(),

@@ -1,9 +1,10 @@
-import { formatDistance, formatDuration, formatHeight, type Units } from '../src/domain/format';
+import { formatDistance, formatDuration, type Units } from '../src/domain/format';
 import { GpxError } from '../src/domain/gpx/gpxError';
 import { convertGpxToFixes } from '../src/domain/gpx/gpxFixes';
 import { parseGpx } from '../src/domain/gpx/parseGpx';
 import { validateRecording } from '../src/domain/gpx/validateRecording';
 import { analyzeRoute, analyzeTrack, GRADIENT_BANDS, type TrackStats } from '../src/domain/track';
+import { formatWalkStats } from '../src/domain/walks/formatWalk';
 
 const UNITS: Units = { distanceUnit: 'km', heightUnit: 'm', uses24HourClock: true };
 const LABEL_WIDTH = 16;
@@ -22,23 +23,24 @@ function analyzeGpx(xml: string): { stats: TrackStats; hasTimes: boolean } {
 }
 
 /**
- * Returns the figures of a recording or a planned route, one to a line.
- * @throws GpxError if `xml` holds neither.
+ * Returns the stats of a recording or a planned route, one to a line.
+ * @throws GpxError if `xml` contains neither.
  */
 export function formatGpxFigures(xml: string): string {
   const { stats, hasTimes } = analyzeGpx(xml);
   const formatRecordedDuration = (durationS: number) =>
     hasTimes ? formatDuration(durationS) : 'not recorded';
+  const { distance, ascent, descent, highestPoint } = formatWalkStats(stats, UNITS);
   const bandRows = GRADIENT_BANDS.map((band) => {
     const { metres, seconds } = stats.bands[band];
-    const distance = formatDistance(metres, UNITS);
-    return [band, hasTimes ? `${distance}, ${formatDuration(seconds)}` : distance] as const;
+    const bandDistance = formatDistance(metres, UNITS);
+    return [band, hasTimes ? `${bandDistance}, ${formatDuration(seconds)}` : bandDistance] as const;
   });
   const rows = [
-    ['distance', formatDistance(stats.distanceM, UNITS)],
-    ['ascent', formatHeight(stats.maxAltM === null ? null : stats.ascentM, UNITS)],
-    ['descent', formatHeight(stats.maxAltM === null ? null : stats.descentM, UNITS)],
-    ['highest point', formatHeight(stats.maxAltM, UNITS)],
+    ['distance', distance],
+    ['ascent', ascent],
+    ['descent', descent],
+    ['highest point', highestPoint],
     ['moving time', formatRecordedDuration(stats.movingS)],
     ['elapsed time', formatRecordedDuration(stats.totalS)],
     ['Naismith time', formatDuration(stats.naismithS)],

@@ -1,13 +1,12 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { DevContext, DevControl } from '../menu/devControl';
 
-const MINUTE_MS = 60_000;
-
 export function createDeviceControls({ platform }: DevContext): DevControl[] {
-  const { clock, lifecycle, network, secureStorage, storage } = platform;
+  const { clock, lifecycle, network, push, secureStorage, storage } = platform;
 
   function returnAfterFiveMinutes() {
     lifecycle.setState('background');
-    clock.shiftNowMs(5 * MINUTE_MS);
+    clock.shiftNowMs(5 * millisecondsInMinute);
     lifecycle.setState('active');
   }
 
@@ -27,10 +26,14 @@ export function createDeviceControls({ platform }: DevContext): DevControl[] {
     {
       label: 'Clock',
       actions: {
-        '+10 min': () => clock.shiftNowMs(10 * MINUTE_MS),
-        '+1 hour': () => clock.shiftNowMs(60 * MINUTE_MS),
-        '+1 day': () => clock.shiftNowMs(24 * 60 * MINUTE_MS),
+        '+10 min': () => clock.shiftNowMs(10 * millisecondsInMinute),
+        '+1 hour': () => clock.shiftNowMs(millisecondsInHour),
+        '+1 day': () => clock.shiftNowMs(millisecondsInDay),
       },
+    },
+    {
+      label: 'Notification permission',
+      actions: { Allowed: () => (push.permission = 'granted'), Denied: () => (push.permission = 'denied') },
     },
     {
       label: 'Storage',

@@ -26,7 +26,7 @@ export function createOfflineMapControls({ platform, services }: DevContext): De
   const { offlineMaps, plans } = services;
   const tileStore = platform.offlineMaps!;
 
-  /** Lists the maps afresh, as after a restart. */
+  /** Lists the maps again, as after a restart. */
   function reloadMaps(): void {
     offlineMaps.store.setState({ status: 'loading' });
     void offlineMaps.loadMaps();

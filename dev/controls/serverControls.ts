@@ -1,9 +1,7 @@
 import { showToast } from '../../src/components/ui';
 import type { DevContext, DevControl } from '../menu/devControl';
 
-export function createServerControls({ platform }: DevContext): DevControl[] {
-  const { backend, push } = platform;
-
+export function createServerControls({ platform: { backend } }: DevContext): DevControl[] {
   function selectFake(availability: typeof backend.fake.availability): Promise<void> {
     backend.fake.availability = availability;
     return backend.setMode('memory');
@@ -25,10 +23,6 @@ export function createServerControls({ platform }: DevContext): DevControl[] {
         Slow: () => selectFake('unresponsive'),
         'Show code': showSignInCodes,
       },
-    },
-    {
-      label: 'Notification permission',
-      actions: { Allowed: () => (push.permission = 'granted'), Denied: () => (push.permission = 'denied') },
     },
   ];
 }

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Touchable } from '../../src/components/ui';
 import { RADII } from '../../src/theme/layout';
 import { PALETTES } from '../../src/theme/palettes';
-import type { DevControl } from './devControl';
+import type { DevControl, DevSections } from './devControl';
 
 function ControlRow({ label, actions }: DevControl) {
   const [lastActionLabel, setLastActionLabel] = useState<string | null>(null);
@@ -34,12 +34,17 @@ function ControlRow({ label, actions }: DevControl) {
   );
 }
 
-export function DevMenu({ controls }: { controls: DevControl[] }) {
+export function DevMenu({ sections }: { sections: DevSections }) {
   return (
     <ScrollView contentContainerStyle={styles.menu}>
-      <AppText variant="headline">Dev menu</AppText>
-      {controls.map((control) => (
-        <ControlRow key={control.label} {...control} />
+      <AppText variant="title">Dev menu</AppText>
+      {Object.entries(sections).map(([title, controls]) => (
+        <View key={title} style={styles.section}>
+          <AppText variant="headline">{title}</AppText>
+          {controls.map((control) => (
+            <ControlRow key={control.label} {...control} />
+          ))}
+        </View>
       ))}
     </ScrollView>
   );
@@ -47,6 +52,7 @@ export function DevMenu({ controls }: { controls: DevControl[] }) {
 
 const styles = StyleSheet.create({
   menu: { gap: 16, padding: 20 },
+  section: { gap: 14, paddingTop: 12 },
   control: { gap: 6 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   action: {

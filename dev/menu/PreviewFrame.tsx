@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../../src/components/ui';
 import { PALETTES } from '../../src/theme/palettes';
 import { ThemeContext } from '../../src/theme/ThemeContext';
-import type { DevControl } from './devControl';
+import type { DevSections } from './devControl';
 import { DevMenu } from './DevMenu';
 
 const PHONE_SIZE = { width: 390, height: 844 };
@@ -14,7 +14,7 @@ const WINDOW_PADDING = 8;
  * In a wide window, shows the app at phone size beside the dev menu. In a narrow one, the app fills
  * the window and a handle in the left gutter opens the menu.
  */
-export function PreviewFrame({ controls, children }: { controls: DevControl[]; children: ReactNode }) {
+export function PreviewFrame({ sections, children }: { sections: DevSections; children: ReactNode }) {
   const { width, height } = useWindowDimensions();
   const isWide = width >= MIN_WIDE_WINDOW_WIDTH;
   // The sheet library measures the window, so its container extends above the panel to the window's height.
@@ -30,7 +30,7 @@ export function PreviewFrame({ controls, children }: { controls: DevControl[]; c
       </View>
       <ThemeContext value="dark">
         <View style={[styles.menu, isWide ? styles.panel : narrowMenuStyle]}>
-          <DevMenu controls={controls} />
+          <DevMenu sections={sections} />
         </View>
       </ThemeContext>
       {!isWide && (

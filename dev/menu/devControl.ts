@@ -4,10 +4,13 @@ import type { DevPlatform } from '../createDevPlatform';
 /** One row of the dev menu: a unique label, and a button for each action. */
 export type DevControl = { label: string; actions: Record<string, () => unknown> };
 
+/** The rows of the dev menu by section title, in display order. */
+export type DevSections = Record<string, DevControl[]>;
+
 export type DevContext = { platform: DevPlatform; services: Services };
 
 /** What browser tests reach as `globalThis.fellmarkDev`. */
-export type DevHandle = DevContext & {
+type DevHandle = DevContext & {
   runAction: (controlLabel: string, actionLabel: string) => Promise<void>;
 };
 

@@ -1,7 +1,7 @@
 import type { Coordinate } from '../../src/domain/geo/coordinate';
 import { getBearingDeg, getDistanceM } from '../../src/domain/geo/distance';
 import { fromGridPoint } from '../../src/domain/geo/nationalGrid';
-import type { LocationFix } from '../../src/domain/track';
+import { findMinItem, interpolateValue } from '../../src/domain/math';
 import type { Mark } from '../../src/domain/walks/walk';
 import { simulateWalk } from '../../test/support/simulateWalk';
 import type { Leg } from '../../test/support/simulator/scenarios';
@@ -24,9 +24,9 @@ function buildWindingLegs(from: GroundPoint, to: GroundPoint, phaseRad: number):
     const getWave = (wavelengthM: number) =>
       Math.sin(Math.PI * fraction) * Math.sin(phaseRad + (2 * Math.PI * fraction * distanceM) / wavelengthM);
     return {
-      lat: from.lat + (to.lat - from.lat) * fraction + 0.0002 * getWave(530),
-      lon: from.lon + (to.lon - from.lon) * fraction + 0.0007 * getWave(940) + 0.0002 * getWave(260),
-      altM: from.altM + (to.altM - from.altM) * fraction + (distanceM / 100) * getWave(780),
+      lat: interpolateValue(from.lat, to.lat, fraction) + 0.0002 * getWave(530),
+      lon: interpolateValue(from.lon, to.lon, fraction) + 0.0007 * getWave(940) + 0.0002 * getWave(260),
+      altM: interpolateValue(from.altM, to.altM, fraction) + (distanceM / 100) * getWave(780),
     };
   });
   return path.slice(1).map((end, stepIndex) => {
@@ -61,14 +61,10 @@ export function simulateSampleWalk(
 
   const marks = waypoints.flatMap(([, , , stop], index): Partial<Mark>[] => {
     if (!stop) return [];
-    const { timestampMs, lat, lon, altM } = findNearestFix(fixes, routePoints[index]!);
+    const { timestampMs, lat, lon, altM } = findMinItem(fixes, (fix) =>
+      getDistanceM(fix, routePoints[index]!),
+    );
     return [{ type: stop.type, text: stop.text ?? null, timestampMs, lat, lon, altM }];
   });
   return { fixes, marks };
-}
-
-function findNearestFix(fixes: LocationFix[], target: GroundPoint): LocationFix {
-  return fixes.reduce((nearest, fix) =>
-    getDistanceM(fix, target) < getDistanceM(nearest, target) ? fix : nearest,
-  );
 }

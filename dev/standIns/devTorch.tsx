@@ -6,14 +6,14 @@ import { createFakeTorch } from '../../test/fakes/fakeTorch';
 
 const CAMERA_START_DELAY_MS = 800;
 
-/** Returns the fake torch with a lamp at the top of the screen, so that the preview shows each flash. */
+/** Returns the fake torch with an indicator at the top of the screen, so that the preview shows each flash. */
 export function createDevTorch(clock: Clock) {
   const torch = createFakeTorch(clock);
   const FakeCamera = torch.Camera;
 
-  function CameraWithLamp(props: TorchCameraProps) {
+  function CameraWithIndicator(props: TorchCameraProps) {
     return (
-      <View aria-hidden style={[styles.lamp, props.isLit && styles.litLamp]}>
+      <View aria-hidden style={[styles.indicator, props.isLit && styles.litIndicator]}>
         <FakeCamera {...props} />
         <Text style={[styles.label, props.isLit && styles.litLabel]}>
           {props.isLit ? 'Torch on' : 'Torch off'}
@@ -23,12 +23,12 @@ export function createDevTorch(clock: Clock) {
   }
 
   torch.startDelayMs = CAMERA_START_DELAY_MS;
-  torch.Camera = CameraWithLamp;
+  torch.Camera = CameraWithIndicator;
   return torch;
 }
 
 const styles = StyleSheet.create({
-  lamp: {
+  indicator: {
     position: 'absolute',
     top: 0,
     zIndex: 1,
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     backgroundColor: '#5C120E',
     pointerEvents: 'none',
   },
-  litLamp: { backgroundColor: '#FFFFFF', boxShadow: '0 0 60px 36px #FFF6D6' },
+  litIndicator: { backgroundColor: '#FFFFFF', boxShadow: '0 0 60px 36px #FFF6D6' },
   label: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 18, textAlign: 'center', color: '#FFFFFF' },
   litLabel: { color: '#111113' },
 });

@@ -1,16 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { initializeApp } from 'firebase/app';
-import {
-  browserLocalPersistence,
-  connectAuthEmulator,
-  getReactNativePersistence,
-  initializeAuth,
-} from 'firebase/auth';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { browserLocalPersistence, getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { Platform } from 'react-native';
-import { FUNCTIONS_REGION } from '../../src/domain/server/callableContract';
-import { createFirebaseClient } from '../../src/platform/native/firebase/firebaseClient';
+import { connectToEmulators } from '../server/connectToEmulators';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../server/devServerSettings';
 
 // A dev client finds the emulators on the host that served its bundle. A browser has no hostUri.
@@ -19,13 +12,8 @@ const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
 const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'unused' });
 
 const persistence = Platform.OS === 'web' ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
-const auth = initializeAuth(app, { persistence });
-connectAuthEmulator(auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
 
-const functions = getFunctions(app, FUNCTIONS_REGION);
-connectFunctionsEmulator(functions, host, PORTS.functions);
-
-export const emulatorBackend = createFirebaseClient(auth, functions);
+export const emulatorBackend = connectToEmulators(initializeAuth(app, { persistence }), host);
 
 /** Any response counts, so an error in a function is not mistaken for a stopped emulator. */
 export const isEmulatorRunning = (): Promise<boolean> =>

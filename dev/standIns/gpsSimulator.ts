@@ -1,23 +1,24 @@
 import { Mutex } from 'async-mutex';
 import type { LocationFix, RoutePoint } from '../../src/domain/track';
 import type { DevContext } from '../menu/devControl';
+import { FAIRFIELD_HORSESHOE } from '../samples/sampleRoutes';
+import { convertWaypoint } from '../samples/simulateSampleWalk';
 
 const TICK_INTERVAL_MS = 1000;
 
 export const GOOD_ACCURACY_M = 6;
+/** The initial position, where the sample walk starts. */
+export const AMBLESIDE = convertWaypoint(FAIRFIELD_HORSESHOE.waypoints[0]!);
 
 type Replay = { remainingFixes: LocationFix[]; cursorMs: number; sectionIndex: number | undefined };
 
 /** Drives the fake location provider: one fix a second while standing still, or a recording at any speed. */
-export function createGpsSimulator(
-  { platform: { clock, location }, services: { recording } }: DevContext,
-  start: RoutePoint,
-) {
+export function startGpsSimulator({ platform: { clock, location }, services: { recording } }: DevContext) {
   const mutex = new Mutex();
   let replay: Replay | null = null;
 
   const gps = {
-    position: start,
+    position: AMBLESIDE as RoutePoint,
     /** Null when there is no signal. */
     accuracyM: GOOD_ACCURACY_M as number | null,
     /** Seconds of the replay for each real second. At 0 the walker stands still. */
@@ -43,10 +44,6 @@ export function createGpsSimulator(
       await location.deliverFixes([
         { lat, lon, altM, timestampMs, hAccM: gps.accuracyM, vAccM: 3, speedMps: 0 },
       ]);
-    },
-
-    startTicking(): void {
-      setInterval(() => void mutex.runExclusive(handleTick), TICK_INTERVAL_MS);
     },
   };
 
@@ -87,7 +84,17 @@ export function createGpsSimulator(
     }
   }
 
+  // A reload resets the simulated clock and position, so a recovered walk supplies both.
+  void recording.loadRecording().then(() => {
+    const lastFix = recording.store.getState().recording?.bestFix;
+    if (lastFix) {
+      gps.position = lastFix;
+      clock.setNowMs(Math.max(clock.getNowMs(), lastFix.timestampMs));
+    }
+    setInterval(() => void mutex.runExclusive(handleTick), TICK_INTERVAL_MS);
+  });
+
   return gps;
 }
 
-export type GpsSimulator = ReturnType<typeof createGpsSimulator>;
+export type GpsSimulator = ReturnType<typeof startGpsSimulator>;

@@ -19,10 +19,15 @@ describe('acceptance check 8: first-aid search in airplane mode', () => {
     expect(screen.queryByText('Choking')).toBeNull();
   });
 
-  test('shows the three sections and the disclaimer', async () => {
+  test('shows the three sections', async () => {
     await pressButton(/^Hypothermia/);
 
     expect(screen.getAllByRole('heading', { name: /^(Signs|Do|Don’t)$/ })).toHaveLength(3);
+  });
+
+  test('shows the disclaimer', async () => {
+    await pressButton(/^Hypothermia/);
+
     expect(screen.getByText('Guidance only. It does not replace the emergency services.')).toBeVisible();
   });
 });

@@ -76,7 +76,7 @@ const TIERS = [
 ];
 
 /** Launches with a walk that has a photo, a plan for today and four upcoming plans. */
-async function launchWithLogbook(expiresAtMs: number | null): Promise<FakePlatform> {
+async function renderWithStoredData(expiresAtMs: number | null): Promise<FakePlatform> {
   const platform = await storePlans(buildPlan(), ...[10, 11, 12, 13].map((day) => buildJanuaryPlan(day)));
   const fixes = simulateLegs([{ lengthM: 400, gradient: 0.15 }], {
     timestampMs: TEST_START_MS - millisecondsInDay,
@@ -96,7 +96,7 @@ describe.each(TIERS)('$tier', ({ isSubscriber, expiresAtMs }) => {
   }));
 
   test.each(cases)('can use $name: $isAvailable', async ({ probe, isAvailable }) => {
-    const platform = await launchWithLogbook(expiresAtMs);
+    const platform = await renderWithStoredData(expiresAtMs);
 
     expect(await probe(platform)).toBe(isAvailable);
   });

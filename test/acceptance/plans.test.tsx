@@ -10,7 +10,7 @@ async function createPlanForTomorrow(): Promise<void> {
   await pressButton('Save plan');
 }
 
-describe('9. Plan lifecycle', () => {
+describe('acceptance check 9: plan lifecycle', () => {
   test('a plan for tomorrow appears on the Dashboard', async () => {
     await createPlanForTomorrow();
 

@@ -5,8 +5,8 @@ import { pressButton, renderApp, runAndFlush } from '../support/renderApp';
 import { grantSubscription } from '../support/subscription';
 import { feedFixes, simulateLegs, storeWalk } from '../support/walks';
 
-const METRIC_FIGURE_PATTERN = /\d\s?(k?m|(kilo)?metres?)\b|\/km/;
-const IMPERIAL_FIGURE_PATTERN = /\d\s?(mi|ft|yd)\b/;
+const METRIC_VALUE_PATTERN = /\d\s?(k?m|(kilo)?metres?)\b|\/km/;
+const IMPERIAL_VALUE_PATTERN = /\d\s?(mi|ft|yd)\b/;
 
 async function renderInMilesAndFeet() {
   const platform = await storePlans(buildPlan());
@@ -27,12 +27,12 @@ test.each([
   ['Compass', ['Compass']],
   ['Plan detail', [/^Helvellyn/]],
   ['Settings', ['Settings']],
-])('%s has no metric figure in miles and feet', async (_screenName, buttonNames) => {
+])('%s has no metric value in miles and feet', async (_screenName, buttonNames) => {
   const platform = await renderInMilesAndFeet();
 
   for (const name of buttonNames) await pressButton(name);
   await runAndFlush(() => feedFixes(platform, simulateLegs([{ lengthM: 400, gradient: 0.15 }])));
 
-  expect(listRenderedTexts()).toContainEqual(expect.stringMatching(IMPERIAL_FIGURE_PATTERN));
-  expect(listRenderedTexts().filter((text) => METRIC_FIGURE_PATTERN.test(text))).toEqual([]);
+  expect(listRenderedTexts()).toContainEqual(expect.stringMatching(IMPERIAL_VALUE_PATTERN));
+  expect(listRenderedTexts().filter((text) => METRIC_VALUE_PATTERN.test(text))).toEqual([]);
 });

@@ -14,25 +14,29 @@ async function recordAsSubscriber(legs: Leg[]) {
   await receiveFixes(simulateLegs(legs));
 }
 
-test('check 3: 2 km level and 1 km rising 150 m gives 150 ± 5 m of ascent and both bands', async () => {
-  await recordAsSubscriber(SCENARIOS['acceptance-ascent'].legs);
+describe('acceptance check 3: ascent and bands', () => {
+  test('2 km level and 1 km rising 150 m gives 150 ± 5 m of ascent and both bands', async () => {
+    await recordAsSubscriber(SCENARIOS['acceptance-ascent'].legs);
 
-  await finishWalk();
+    await finishWalk();
 
-  expect(screen.getByLabelText(/^Ascent: (14[5-9]|15[0-5]) m$/)).toBeVisible();
-  expect(screen.getByRole('button', { name: /^Level, 2\.0 km/ })).toBeVisible();
-  expect(screen.getByRole('button', { name: /^Climbing, (0\.9[5-9]|1\.0) km/ })).toBeVisible();
+    expect(screen.getByLabelText(/^Ascent: (14[5-9]|15[0-5]) m$/)).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Level, 2\.0 km/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Climbing, (0\.9[5-9]|1\.0) km/ })).toBeVisible();
+  });
 });
 
-test('check 4: 10 km with 600 m of ascent has a Naismith estimate of 3 h 00 min', async () => {
-  await recordAsSubscriber(SCENARIOS['acceptance-naismith'].legs);
+describe('acceptance check 4: Naismith estimate', () => {
+  test('10 km with 600 m of ascent has a Naismith estimate of 3 h 00 min', async () => {
+    await recordAsSubscriber(SCENARIOS['acceptance-naismith'].legs);
 
-  await finishWalk();
+    await finishWalk();
 
-  expect(screen.getByLabelText('Estimate: 3 h 00 min')).toBeVisible();
+    expect(screen.getByLabelText('Estimate: 3 h 00 min')).toBeVisible();
+  });
 });
 
-describe('check 5: five minutes of walking, 60 s still, and five more', () => {
+describe('acceptance check 5: five minutes of walking, 60 s still, and five more', () => {
   const FIVE_MINUTE_LEG = { lengthM: 300, gradient: 0, speedMps: 1 };
   const FIXES = simulateLegs([FIVE_MINUTE_LEG, { stopS: 60 }, FIVE_MINUTE_LEG]);
   const FIRST_INDEX_AFTER_STOP = 361;
@@ -45,19 +49,26 @@ describe('check 5: five minutes of walking, 60 s still, and five more', () => {
     expect(screen.getByText('Auto-paused')).toBeVisible();
   });
 
-  test('records again on moving, and leaves the stop out of the moving time', async () => {
+  test('records again on moving', async () => {
     const { receiveFixes } = await renderTracking();
     await receiveFixes(FIXES.slice(0, FIRST_INDEX_AFTER_STOP));
 
     await receiveFixes(FIXES.slice(FIRST_INDEX_AFTER_STOP));
 
     expect(screen.getByLabelText('Recording, Level 0%')).toBeVisible();
+  });
+
+  test('excludes the stop from the moving time', async () => {
+    const { receiveFixes } = await renderTracking();
+
+    await receiveFixes(FIXES);
+
     expect(screen.getByText('0:11:00')).toBeVisible();
     expect(screen.getByText('Moving 10 min')).toBeVisible();
   });
 });
 
-describe('check 6: tapping Gate', () => {
+describe('acceptance check 6: tapping Gate', () => {
   const FIXES = simulateLevelWalk(600);
   const GATE_INDEX = 300;
 

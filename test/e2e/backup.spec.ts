@@ -11,7 +11,7 @@ async function reinstallApp(app: AppDriver): Promise<void> {
   await app.waitForText('No walks yet — start one or plan one.');
 }
 
-test('a backup brings walks, notes, photos and plans to a fresh install', async ({ app }) => {
+test('a backup restores walks, notes, photos and plans on a fresh install', async ({ app }) => {
   await loadSampleLogbook(app);
   const backup = await downloadBackup(app);
   await reinstallApp(app);

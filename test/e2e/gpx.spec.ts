@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { buildGpx, buildTrackElement } from '../support/gpxDocuments';
 import { test } from './support/appDriver';
+import { downloadFile } from './support/fileSteps';
 import { importGpxFile } from './support/gpxSteps';
 
 const TITLE = `Tom & Jo's <3 / "Pike"`;
@@ -10,10 +10,8 @@ const WAYPOINT = '<wpt lat="54.565" lon="-3.17"><name>Broken stile</name></wpt>'
 test('a deleted walk is restored by importing its export', async ({ app }) => {
   await importGpxFile(app, buildGpx(WAYPOINT + buildTrackElement({ name: `<![CDATA[${TITLE}]]>` })));
   await app.pressButton('Open walk');
-  const download = app.page.waitForEvent('download');
   await app.pressButton('More');
-  await app.pressButton(/^Export GPX/);
-  const exportedXml = await readFile(await (await download).path(), 'utf8');
+  const exportedXml = String(await downloadFile(app, /^Export GPX/));
   await app.pressButton('More');
   await app.pressButton('Delete walk');
   await app.waitForText('Delete this walk?');

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { type AppDriver, test } from './support/appDriver';
+import { chooseFiles } from './support/fileSteps';
 import { openSampleWalk } from './support/walkDetailSteps';
 import { finishWalk, walkForTwoHours } from './support/walkSteps';
 
@@ -24,10 +25,8 @@ test('a photo taken on Tracking is on the walk after a reload', async ({ app }) 
 test('photos chosen from the library can be swiped through', async ({ app }) => {
   await openSampleWalk(app);
   const file = { name: 'view.png', mimeType: 'image/png', buffer: await app.page.screenshot() };
-  const fileChooser = app.page.waitForEvent('filechooser');
   await app.pressButton(/^Add photos/);
-  await app.pressButton('Choose from library');
-  await (await fileChooser).setFiles([file, file]);
+  await chooseFiles(app, 'Choose from library', file, file);
   await app.pressButton('Photo 1 of 2');
 
   await getImage(app, 'Photo 1').hover();

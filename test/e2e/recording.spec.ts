@@ -21,7 +21,7 @@ test('records a walk from Start to History, and finds it again after a reload', 
   await expect(app.getLabelled(/^Gate, /)).toBeVisible();
 });
 
-test('brings a walk in progress back after a reload', async ({ app }) => {
+test('recovers a walk in progress after a reload', async ({ app }) => {
   await walkForTwoHours(app);
   await app.pressButton('Summit');
   await app.waitForText('Summit marked');

@@ -1,7 +1,7 @@
 import { test } from './support/appDriver';
 import { followSampleRoute } from './support/routeSteps';
 
-test('straying from a planned route raises the alert', async ({ app }) => {
+test('leaving a planned route shows the off-route alert', async ({ app }) => {
   await followSampleRoute(app);
 
   await app.runDevAction('Sample route', 'Stray east');

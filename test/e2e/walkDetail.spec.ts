@@ -18,7 +18,7 @@ test('a tap on the profile puts a cursor on the map', async ({ app }) => {
   await expect(app.getLabelled(MAP_CURSOR_LABEL)).toBeVisible();
 });
 
-test('a drag that starts vertically leaves the cursor alone', async ({ app }) => {
+test('a drag that starts vertically does not move the cursor', async ({ app }) => {
   await dragOnProfile(app, 20, -120);
 
   await expect(app.getText('Highest point')).toBeVisible();

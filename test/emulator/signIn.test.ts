@@ -1,13 +1,11 @@
 import { createHmac } from 'node:crypto';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { readMailedCode } from '../../dev/server/mailServer';
 import { setGrant } from '../../functions/src/account/grants';
 import { hasAccount } from '../../functions/src/account/users';
 import { getCodeDocument, getUid } from '../../functions/src/documents';
 import { generateEmail } from '../support/generateEmail';
 import { connectClient, postToFunction, requestCode, signIn } from './support/emulatorClient';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 const getWrongCode = (code: string) => String((Number(code) + 1) % 1_000_000).padStart(6, '0');
 const readCodeRecord = async (email: string) => (await getCodeDocument(email).get()).data()!;
@@ -49,13 +47,13 @@ describe('requestCode', () => {
     const { email } = await requestCode();
 
     const { expiresAtMs } = (await readCodeRecord(email)).code;
-    expect(expiresAtMs).toBeGreaterThanOrEqual(startMs + 10 * MINUTE_MS);
-    expect(expiresAtMs).toBeLessThanOrEqual(Date.now() + 10 * MINUTE_MS);
+    expect(expiresAtMs).toBeGreaterThanOrEqual(startMs + 10 * millisecondsInMinute);
+    expect(expiresAtMs).toBeLessThanOrEqual(Date.now() + 10 * millisecondsInMinute);
   });
 
   test('responds identically for an unknown address and for one with an account and a grant', async () => {
     const { email } = await signIn();
-    await setGrant(email, Date.now() + HOUR_MS);
+    await setGrant(email, Date.now() + millisecondsInHour);
 
     const knownResponse = await postToFunction('requestCode', { email });
     const unknownResponse = await postToFunction('requestCode', { email: generateEmail() });
@@ -78,7 +76,7 @@ describe('requestCode', () => {
     'has refusal reason $expectedReason after $sendCount codes $ageHours hours ago',
     async ({ sendCount, ageHours, expectedReason }) => {
       const email = generateEmail();
-      await storeEarlierSends(email, sendCount, ageHours * HOUR_MS);
+      await storeEarlierSends(email, sendCount, ageHours * millisecondsInHour);
 
       expect((await postToFunction('requestCode', { email })).reason).toBe(expectedReason);
     },

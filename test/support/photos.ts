@@ -1,14 +1,13 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { Platform } from '../../src/platform/platform';
 import { createServices } from '../../src/services/createServices';
 import { buildPickedImage } from '../fakes/fakeImagePicker';
 import { TEST_START_MS } from './testTime';
 
-const MINUTE_MS = 60_000;
-
 /** Stores `photoCount` photos, pinned to Scafell Pike and taken a minute apart from TEST_START_MS. */
 export async function storePhotos(platform: Platform, walkId: string, photoCount: number): Promise<void> {
   const images = Array.from({ length: photoCount }, (_, index) =>
-    buildPickedImage(`image-${index}`, TEST_START_MS + index * MINUTE_MS),
+    buildPickedImage(`image-${index}`, TEST_START_MS + index * millisecondsInMinute),
   );
   const request = { walkId, timestampMs: TEST_START_MS, lat: 54.45412, lon: -3.21167 };
   await createServices(platform).photos.saveImages(request, images);

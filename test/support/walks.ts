@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { analyzePoints, type LocationFix, processFixes } from '../../src/domain/track';
 import { summarizeWalk } from '../../src/domain/walks/summarizeWalk';
 import type { Mark, Walk } from '../../src/domain/walks/walk';
@@ -7,8 +8,6 @@ import type { FakePlatform } from '../fakes/createFakePlatform';
 import { simulateWalk, type SimulationOptions } from './simulateWalk';
 import type { Leg } from './simulator/scenarios';
 import { TEST_START_MS } from './testTime';
-
-const DAY_MS = 86_400_000;
 
 type WalkOptions = {
   /** Defaults to 2 km level and 1 km rising 150 m, on the day before TEST_START_MS. */
@@ -21,8 +20,10 @@ type WalkOptions = {
 /** Builds the arguments of `services.walks.addWalk`. */
 export function buildFinishedWalk({ cryptography }: Platform, options: WalkOptions = {}) {
   const {
-    fixes = simulateWalk({ scenario: 'acceptance-ascent', start: { timestampMs: TEST_START_MS - DAY_MS } })
-      .fixes,
+    fixes = simulateWalk({
+      scenario: 'acceptance-ascent',
+      start: { timestampMs: TEST_START_MS - millisecondsInDay },
+    }).fixes,
     title = 'Morning walk',
   } = options;
   const id = cryptography.createUuid();

@@ -12,7 +12,7 @@ function createAppDriver(page: Page) {
   const getLabelled = (label: string | RegExp) =>
     page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
 
-  /** Waits out finite CSS animations. A click would scroll a sheet that is still sliding in out of position. */
+  /** Waits for finite CSS animations. A click would scroll a sheet that is still sliding in out of position. */
   const waitForAnimations = () =>
     page.evaluate(async () => {
       const finiteAnimations = document

@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import type { AppDriver } from './appDriver';
+import { chooseFiles, downloadFile } from './fileSteps';
 
 export async function openBackupScreen(app: AppDriver): Promise<void> {
   await app.pressButton('Settings');
@@ -22,14 +22,11 @@ export async function makeBackup(app: AppDriver): Promise<void> {
 
 export async function downloadBackup(app: AppDriver): Promise<Buffer> {
   await makeBackup(app);
-  const download = app.page.waitForEvent('download');
-  await app.pressButton('Save or send');
+  const backup = await downloadFile(app, 'Save or send');
   await app.pressButton('Close');
-  return readFile(await (await download).path());
+  return backup;
 }
 
 export async function restoreBackup(app: AppDriver, buffer: Buffer): Promise<void> {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(/^Restore from a backup/);
-  await (await fileChooser).setFiles({ name: 'Fellmark backup.zip', mimeType: 'application/zip', buffer });
+  await chooseFiles(app, /^Restore from a backup/, { name: 'Fellmark backup.zip', buffer });
 }

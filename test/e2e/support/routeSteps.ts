@@ -1,13 +1,11 @@
 import type { AppDriver } from './appDriver';
+import { chooseFiles } from './fileSteps';
 import { walkForTwoHours } from './walkSteps';
 
-/** Opens a new plan and gives the browser's file chooser a file that holds `text`. */
+/** Opens a new plan and attaches a file that contains `text`. */
 export async function chooseRouteFile(app: AppDriver, text: string): Promise<void> {
   await app.pressButton('Plan a walk');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(/^Attach a GPX route/);
-  const file = { name: 'Lakes weekend.gpx', mimeType: 'application/octet-stream', buffer: Buffer.from(text) };
-  await (await fileChooser).setFiles(file);
+  await chooseFiles(app, /^Attach a GPX route/, { name: 'Lakes weekend.gpx', buffer: Buffer.from(text) });
 }
 
 /** Opens Tracking two hours into the sample route. */

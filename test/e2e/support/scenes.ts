@@ -17,7 +17,7 @@ export function loadScenes() {
   });
 }
 
-/** Waits out sheets, and also toasts and segmented controls, whose scripted animations signal no completion. */
+/** Waits for sheets, and also for toasts and segmented controls, whose scripted animations signal no completion. */
 export async function waitForTransitions(app: AppDriver): Promise<void> {
   await app.page.waitForTimeout(400);
   await app.waitForAnimations();

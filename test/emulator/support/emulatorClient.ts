@@ -1,26 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth } from 'firebase/auth';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { getAuth } from 'firebase/auth';
 import * as adminApp from 'firebase-admin/app';
+import { connectToEmulators } from '../../../dev/server/connectToEmulators';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../../dev/server/devServerSettings';
 import { readMailedCode } from '../../../dev/server/mailServer';
 import { FUNCTIONS_REGION } from '../../../src/domain/server/callableContract';
-import { createFirebaseClient } from '../../../src/platform/native/firebase/firebaseClient';
 import { generateEmail } from '../../support/generateEmail';
 
 const admin = adminApp.initializeApp({ projectId: PROJECT_ID });
 
 afterAll(() => Promise.all([adminApp.deleteApp(admin), ...getApps().map(deleteApp)]));
 
-/** Connects the app's own Firebase adapter to the emulators, as a newly installed app. */
+/** Connects as a newly installed app, with no session. */
 export function connectClient() {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'unused' }, randomUUID());
   const auth = getAuth(app);
-  connectAuthEmulator(auth, `http://${LOOPBACK_HOST}:${PORTS.auth}`, { disableWarnings: true });
-  const functions = getFunctions(app, FUNCTIONS_REGION);
-  connectFunctionsEmulator(functions, LOOPBACK_HOST, PORTS.functions);
-  return { auth, backend: createFirebaseClient(auth, functions) };
+  return { auth, backend: connectToEmulators(auth, LOOPBACK_HOST) };
 }
 
 export async function requestCode(email = generateEmail()) {

@@ -1,11 +1,12 @@
+import { roundToDecimals } from '../../../src/domain/math';
 import type { LocationFix } from '../../../src/domain/track/locationFix';
-import { offsetPosition, type PathState, roundValue } from './generatePath';
+import { offsetPosition, type PathState } from './generatePath';
 import { createGaussMarkov, type Random, sampleNormal } from './random';
 
 /**
  * Each error is a first-order Gauss-Markov process plus white noise; horizontal is per axis.
  * `barometric` matches the drift measured during stops in real exported tracks.
- * `gps` is an uncalibrated model of unfiltered GNSS, harsher than those tracks.
+ * `gps` is an uncalibrated model of unfiltered GNSS, noisier than those tracks.
  */
 const NOISE_MODELS = {
   gps: {
@@ -73,12 +74,12 @@ export function generateFixes(
     );
     return {
       timestampMs: startMs + index * 1000,
-      lat: roundValue(lat, 8),
-      lon: roundValue(lon, 8),
-      altM: roundValue(state.altM + sampleAltitudeErrorM() + spike.altM, 2),
-      hAccM: roundValue(model.hAccM + spike.accuracyM, 1),
+      lat: roundToDecimals(lat, 8),
+      lon: roundToDecimals(lon, 8),
+      altM: roundToDecimals(state.altM + sampleAltitudeErrorM() + spike.altM, 2),
+      hAccM: roundToDecimals(model.hAccM + spike.accuracyM, 1),
       vAccM: spike === NO_SPIKE ? model.vAccM : 3 * model.vAccM,
-      speedMps: roundValue(Math.abs(state.speedMps + model.speedSigmaMps * sampleNormal(random)), 2),
+      speedMps: roundToDecimals(Math.abs(state.speedMps + model.speedSigmaMps * sampleNormal(random)), 2),
     };
   });
 }

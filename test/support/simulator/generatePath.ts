@@ -1,5 +1,6 @@
 import { toRadians } from '../../../src/domain/geo/angles';
 import type { Coordinate } from '../../../src/domain/geo/coordinate';
+import { roundToDecimals } from '../../../src/domain/math';
 import { classifyGradient, mapBands } from '../../../src/domain/track/bands';
 import type { TrackStats } from '../../../src/domain/track/trackTypes';
 import { createGaussMarkov, type Random } from './random';
@@ -16,8 +17,6 @@ export type PathState = Coordinate & { altM: number; speedMps: number };
  * excludes the whole of each stop of 45 s or longer; it includes shorter stops and slow walking.
  */
 export type GroundTruth = Omit<TrackStats, 'maxAltM' | 'totalS' | 'naismithS'> & { maxAltM: number };
-
-export const roundValue = (value: number, decimalCount: number) => Number(value.toFixed(decimalCount));
 
 export function offsetPosition({ lat, lon }: Coordinate, eastM: number, northM: number): Coordinate {
   return {
@@ -94,9 +93,9 @@ export function generatePath(scenario: Scenario, origin: PathState, random: Rand
       band = bands[classifyGradient(leg.gradient)];
       band.metres += leg.lengthM;
       truth.distanceM += leg.lengthM;
-      truth.ascentM = roundValue(truth.ascentM + Math.max(0, riseM), 2);
-      truth.descentM = roundValue(truth.descentM + Math.max(0, -riseM), 2);
-      truth.maxAltM = roundValue(Math.max(truth.maxAltM, current.altM), 2);
+      truth.ascentM = roundToDecimals(truth.ascentM + Math.max(0, riseM), 2);
+      truth.descentM = roundToDecimals(truth.descentM + Math.max(0, -riseM), 2);
+      truth.maxAltM = roundToDecimals(Math.max(truth.maxAltM, current.altM), 2);
     }
     if (!isStop || leg.stopS < AUTO_PAUSE_S) {
       band.seconds += states.length;

@@ -1,7 +1,7 @@
 /** Returns uniform values in [0, 1). */
 export type Random = () => number;
 
-export type GaussMarkovModel = { sigma: number; correlationS: number; whiteSigma: number };
+type GaussMarkovModel = { sigma: number; correlationS: number; whiteSigma: number };
 
 /** Returns a Mulberry32 generator. */
 export function createRandom(seed: number): Random {

@@ -59,10 +59,6 @@ export const SCENARIOS = {
       { lengthM: 5000, gradient: -0.12 },
     ],
   },
-  'acceptance-pause': {
-    isUniform: true,
-    legs: [{ lengthM: 200, gradient: 0 }, { stopS: 60 }, { lengthM: 200, gradient: 0 }],
-  },
   mountain: { paceFactor: 0.9, legs: MOUNTAIN_LEGS },
   'signal-gaps': {
     paceFactor: 0.9,

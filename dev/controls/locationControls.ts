@@ -1,32 +1,13 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { RoutePoint } from '../../src/domain/track';
 import type { LocationAccess } from '../../src/platform/location';
 import type { DevContext, DevControl } from '../menu/devControl';
-import { addSampleWalks, deleteAllWalks } from '../samples/sampleHistory';
-import { FAIRFIELD_HORSESHOE } from '../samples/sampleRoutes';
-import { convertWaypoint } from '../samples/simulateSampleWalk';
-import { createGpsSimulator, GOOD_ACCURACY_M } from '../standIns/gpsSimulator';
-import { createReplayControls } from './replayControls';
-import { createRouteControl } from './routeControls';
+import { AMBLESIDE, GOOD_ACCURACY_M, type GpsSimulator } from '../standIns/gpsSimulator';
 
-const AMBLESIDE = convertWaypoint(FAIRFIELD_HORSESHOE.waypoints[0]!);
 const POOR_ACCURACY_M = 85;
-const OLD_FIX_AGE_MS = 10 * 60_000;
+const STALE_FIX_AGE_MS = 10 * millisecondsInMinute;
 
-/** Starts the simulated GPS, and returns the rows that control it and the sample history. */
-export function createWalkControls(context: DevContext): DevControl[] {
-  const { platform, services } = context;
-  const gps = createGpsSimulator(context, AMBLESIDE);
-
-  // A reload resets the simulated clock and position, so a recovered walk supplies both.
-  void services.recording.loadRecording().then(() => {
-    const lastFix = services.recording.store.getState().recording?.bestFix;
-    if (lastFix) {
-      gps.position = lastFix;
-      platform.clock.setNowMs(Math.max(platform.clock.getNowMs(), lastFix.timestampMs));
-    }
-    gps.startTicking();
-  });
-
+export function createLocationControls({ platform, services }: DevContext, gps: GpsSimulator): DevControl[] {
   function setSignal(accuracyM: number | null, ageMs = 0): Promise<void> {
     // The app would otherwise prefer its last good fix for another minute.
     services.position.store.setState({ bestFix: null });
@@ -47,16 +28,6 @@ export function createWalkControls(context: DevContext): DevControl[] {
   }
 
   return [
-    ...createReplayControls(context, gps),
-    createRouteControl(context, gps),
-    {
-      label: 'Sample history',
-      actions: {
-        'Load one walk': () => addSampleWalks(services, 1),
-        'Load a year': () => addSampleWalks(services),
-        Clear: () => deleteAllWalks(services),
-      },
-    },
     {
       label: 'Position',
       actions: {
@@ -71,7 +42,7 @@ export function createWalkControls(context: DevContext): DevControl[] {
       actions: {
         'Good fix': () => setSignal(GOOD_ACCURACY_M),
         'Poor fix': () => setSignal(POOR_ACCURACY_M),
-        'Old fix': () => setSignal(GOOD_ACCURACY_M, OLD_FIX_AGE_MS).then(() => (gps.accuracyM = null)),
+        'Old fix': () => setSignal(GOOD_ACCURACY_M, STALE_FIX_AGE_MS).then(() => (gps.accuracyM = null)),
         'No fix': () => setSignal(null),
       },
     },

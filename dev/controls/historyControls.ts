@@ -1,6 +1,7 @@
 import type { DevContext, DevControl } from '../menu/devControl';
+import { addSampleWalks, deleteAllWalks } from '../samples/sampleHistory';
 
-export function createPhotoControls({ platform, services }: DevContext): DevControl[] {
+export function createHistoryControls({ platform, services }: DevContext): DevControl[] {
   const { imagePicker, photoFiles } = platform;
   const getLatestWalk = async () => (await services.walks.listWalks())[0];
 
@@ -22,6 +23,14 @@ export function createPhotoControls({ platform, services }: DevContext): DevCont
   }
 
   return [
+    {
+      label: 'Sample history',
+      actions: {
+        'Load one walk': () => addSampleWalks(services, 1),
+        'Load a year': () => addSampleWalks(services),
+        Clear: () => deleteAllWalks(services),
+      },
+    },
     {
       label: 'Photos on the last walk',
       actions: {
