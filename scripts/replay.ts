@@ -1,6 +1,6 @@
 // Usage: npm run -s replay -- FILE... Prints the figures that the app gives each GPX file.
 import { readFileSync } from 'node:fs';
-import { describeGpxProblem } from '../src/components/shared/gpxProblemText';
+import { describeGpxProblem } from '../src/domain/gpx/describeGpxProblem';
 import { GpxError } from '../src/domain/gpx/gpxError';
 import { formatGpxFigures } from './formatGpxFigures';
 

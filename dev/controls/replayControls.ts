@@ -12,6 +12,8 @@ const HOUR_MS = 3_600_000;
 
 /** A replay that starts farther than this from the walker replaces the walk in progress. */
 const MAX_JOIN_DISTANCE_M = 200;
+/** A replay that passes this close to a walk recovered by a reload continues from there. */
+const MAX_RESUME_DISTANCE_M = 10;
 
 export function createReplayControls({ platform, services }: DevContext, gps: GpsSimulator): DevControl[] {
   let activeLabel: string | null = null;
@@ -34,7 +36,13 @@ export function createReplayControls({ platform, services }: DevContext, gps: Gp
     gps.loadReplay(fixes);
     const [firstFix] = fixes;
     if (!firstFix) return;
-    if (getDistanceM(gps.position, firstFix) > MAX_JOIN_DISTANCE_M) await services.recording.discardWalk();
+    if (getDistanceM(gps.position, firstFix) > MAX_JOIN_DISTANCE_M) {
+      const resumeIndex = fixes.findIndex((fix) => getDistanceM(gps.position, fix) <= MAX_RESUME_DISTANCE_M);
+      if (activeLabel === null && resumeIndex > 0 && services.recording.store.getState().recording) {
+        return gps.loadReplay(fixes.slice(resumeIndex));
+      }
+      await services.recording.discardWalk();
+    }
     gps.position = firstFix;
     await services.recording.startWalk();
   }

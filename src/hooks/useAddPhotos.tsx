@@ -10,26 +10,26 @@ import type { ImageSource } from '../platform/imagePicker';
 import { useEntitlement } from './useEntitlement';
 import { useServices } from './useServices';
 
-/** `coordinate` pins the new photos, and `message` says so. */
-type PhotoMenu = { coordinate?: Coordinate; message?: string };
+/** `coordinate` is stored with the new photos. `message` is shown under the menu's title. */
+type PhotoMenuOptions = { coordinate?: Coordinate; message?: string };
 
-function announcePhotos(photoCount: number): void {
+function showAddedToast(photoCount: number): void {
   if (photoCount > 0) showToast({ message: `${formatCount(photoCount, 'photo')} added` });
 }
 
-/** Takes a subscriber to the camera or the library, and a free walker to the offer. The caller renders `photoSheets`. */
+/** Opens the image source menu, or the upgrade sheet on the free tier. The caller renders `photoSheets`. */
 export function useAddPhotos(walkId: string) {
   const { photos, platform } = useServices();
   const { isSubscriber } = useEntitlement();
   const isFocused = useIsFocused();
   const isAdding = useStore(photos.store, (state) => state.isAdding);
   const problem = useStore(photos.store, (state) => state.problem);
-  const [menu, setMenu] = useState<PhotoMenu | null>(null);
+  const [menu, setMenu] = useState<PhotoMenuOptions | null>(null);
   const closeMenu = () => setMenu(null);
 
   async function addPhotos(source: ImageSource) {
     const { lat = null, lon = null } = menu?.coordinate ?? {};
-    announcePhotos(
+    showAddedToast(
       await photos.addPhotos({ walkId, timestampMs: platform.clock.getNowMs(), lat, lon }, source),
     );
   }
@@ -49,10 +49,10 @@ export function useAddPhotos(walkId: string) {
         />
       )}
       {isFocused && problem?.request.walkId === walkId && (
-        <PhotoProblemSheet problem={problem} onAdded={announcePhotos} />
+        <PhotoProblemSheet problem={problem} onAdded={showAddedToast} />
       )}
     </>
   );
 
-  return { openPhotoMenu: (newMenu: PhotoMenu = {}) => setMenu(newMenu), isAdding, photoSheets };
+  return { openPhotoMenu: (options: PhotoMenuOptions = {}) => setMenu(options), isAdding, photoSheets };
 }

@@ -2,7 +2,7 @@ import { useEffect, useReducer } from 'react';
 import { useLifecycleState } from './useLifecycleState';
 import { useServices } from './useServices';
 
-/** Returns the wall-clock time, and renders the calling component again every `intervalMs` in the foreground. */
+/** Returns the wall-clock time, and re-renders the calling component every `intervalMs` in the foreground. */
 export function useNowMs(intervalMs: number): number {
   const { clock } = useServices().platform;
   const isInBackground = useLifecycleState() === 'background';

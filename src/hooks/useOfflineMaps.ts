@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from './useServices';
 
-/** Loads and follows the saved maps. The calling component renders again with each download's progress. */
+/** Loads and subscribes to the saved maps. The calling component re-renders on download progress. */
 export function useOfflineMaps() {
   const { offlineMaps } = useServices();
 

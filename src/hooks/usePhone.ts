@@ -15,7 +15,7 @@ export function usePhone() {
       const message = (await copyText(phoneNumber))
         ? `This device couldn’t dial, so ${phoneNumber} has been copied.`
         : `This device couldn’t dial. Call ${phoneNumber} from another phone.`;
-      showToast({ tone: 'info', message });
+      showToast({ tone: 'info', message, isOverHeader: true });
     }
   }
 
@@ -27,7 +27,7 @@ export function usePhone() {
       const message = (await copyText(text))
         ? `This device couldn’t text, so the message for ${phoneNumber} has been copied.`
         : `This device couldn’t text. Text ${phoneNumber} from another phone.`;
-      showToast({ tone: 'info', message });
+      showToast({ tone: 'info', message, isOverHeader: true });
     }
   }
 

@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 
 const LOADING_ENTRY: RouteEntry = { status: 'loading', route: null };
 
-/** Loads and follows the stored route of a plan. */
+/** Loads and subscribes to the stored route of a plan. */
 export function usePlanRoute(planId: string): RouteEntry {
   const { routes } = useServices();
   const entry = useStore(routes.store, (state) => state.entries[planId]);

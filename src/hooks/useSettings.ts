@@ -3,7 +3,7 @@ import { showToast } from '../components/ui';
 import type { Settings } from '../domain/settings/settings';
 import { useServices } from './useServices';
 
-/** Returns the settings, and a setter that tells the walker when a change cannot be stored. */
+/** Returns the settings, and a setter that shows a toast when the write fails. */
 export function useSettings() {
   const { store, updateSettings } = useServices().settings;
   const settings = useStore(store, (state) => state.settings);

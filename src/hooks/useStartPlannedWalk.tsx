@@ -17,7 +17,7 @@ export function useStartPlannedWalk() {
 
   const startPlannedWalk = (plan?: Plan) => startWalk(plan && { planId: plan.id, title: plan.destination });
 
-  /** Links today's plan, if there is one, and asks which if there are several. */
+  /** Links today's plan, if any. With several, it opens a menu of them. */
   async function startTodaysWalk(): Promise<void> {
     const todaysPlans = plans.store
       .getState()
@@ -26,7 +26,7 @@ export function useStartPlannedWalk() {
     else await startPlannedWalk(todaysPlans[0]);
   }
 
-  const buildItem = (plan: Plan): MenuItem => ({
+  const buildMenuItem = (plan: Plan): MenuItem => ({
     title: plan.destination,
     subtitle: `${formatTime(plan.startAtMs, units)}–${formatTimeRelativeTo(plan.dueBackAtMs, plan.startAtMs, units)}`,
     icon: 'calendar-outline',
@@ -39,7 +39,7 @@ export function useStartPlannedWalk() {
         <MenuSheet
           title="Which walk is this?"
           items={[
-            ...candidatePlans.map(buildItem),
+            ...candidatePlans.map(buildMenuItem),
             { title: 'A different walk', icon: 'walk-outline', onSelect: startWalk },
           ]}
           onClose={() => setCandidatePlans(null)}

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
-import { useAccessProblem } from '../components/shared/LocationAccessMessage';
-import { LocationExplanationSheet } from '../components/shared/LocationExplanationSheet';
-import { ConfirmSheet, showToast } from '../components/ui';
+import { AccessProblemSheet } from '../components/shared/location/AccessProblemSheet';
+import { LocationExplanationSheet } from '../components/shared/location/LocationExplanationSheet';
+import { showToast } from '../components/ui';
 import type { CurrentWalk } from '../domain/walks/walk';
 import { hasPreciseAccess, type LocationAccess } from '../platform/location';
 import { useRootNavigation } from './useRootNavigation';
@@ -10,17 +10,17 @@ import { useServices } from './useServices';
 
 type PlanLink = Pick<CurrentWalk, 'planId' | 'title'>;
 
-/** Takes the walker from a Start button, through location access, to Tracking. The caller renders `startSheets`. */
+/** Obtains location access, starts recording and opens Tracking. The caller renders `startSheets`. */
 export function useStartWalk() {
   const { locationAccess, recording, walks } = useServices();
   const navigation = useRootNavigation();
   const isFirstWalk = useStore(walks.store, (state) => state.walks.length === 0);
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
-  const [refusedAccess, setRefusedAccess] = useState<LocationAccess | null>(null);
+  const [insufficientAccess, setInsufficientAccess] = useState<LocationAccess | null>(null);
   const planLinkRef = useRef<PlanLink>(undefined);
 
   async function startWithAccess(access: LocationAccess): Promise<void> {
-    if (!hasPreciseAccess(access)) return setRefusedAccess(access);
+    if (!hasPreciseAccess(access)) return setInsufficientAccess(access);
     try {
       await recording.startWalk(planLinkRef.current);
       navigation.navigate('Tracking');
@@ -39,7 +39,7 @@ export function useStartWalk() {
 
   async function requestAccessAndStart(): Promise<void> {
     const access = await locationAccess.requestAlwaysAccess();
-    // Android stays 'undetermined' after the first refusal.
+    // Android stays 'undetermined' after the first denial.
     await startWithAccess(access === 'undetermined' ? 'denied' : access);
   }
 
@@ -51,25 +51,11 @@ export function useStartWalk() {
           onClose={() => setIsExplanationOpen(false)}
         />
       )}
-      {refusedAccess && <AccessProblemSheet access={refusedAccess} onClose={() => setRefusedAccess(null)} />}
+      {insufficientAccess && (
+        <AccessProblemSheet access={insufficientAccess} onClose={() => setInsufficientAccess(null)} />
+      )}
     </>
   );
 
   return { startWalk, startSheets };
-}
-
-function AccessProblemSheet({ access, onClose }: { access: LocationAccess; onClose: () => void }) {
-  const problem = useAccessProblem(access);
-  return (
-    problem && (
-      <ConfirmSheet
-        title={problem.title}
-        message={problem.message}
-        confirmLabel={problem.action.label}
-        cancelLabel="Not now"
-        onConfirm={problem.action.onPress}
-        onClose={onClose}
-      />
-    )
-  );
 }

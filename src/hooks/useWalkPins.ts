@@ -10,7 +10,7 @@ function buildPhotoPins(photos: Photo[]): MapPin[] {
   );
 }
 
-/** Returns the map pins of a walk: its pinned photos, with `marks` above them. */
+/** Returns the map pins of a walk: its photos that have a position, then `marks`, which draw on top. */
 export function useWalkPins(walkId: string, marks: readonly Mark[]): MapPin[] {
   const { photos } = useWalkPhotos(walkId);
   return useMemo(() => [...buildPhotoPins(photos), ...marks], [photos, marks]);

@@ -7,7 +7,7 @@ export function ReadFailureCard({ title, onRetry }: { title: string; onRetry: ()
         icon="alert-circle-outline"
         tone="warning"
         title={title}
-        message="Nothing has been deleted. If this keeps happening, free some space and restart your phone."
+        message="Nothing has been deleted. If this keeps happening, restart your phone."
       >
         <Button label="Try again" onPress={onRetry} />
       </StateMessage>

@@ -3,21 +3,21 @@ import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
 import { launchServices } from '../../../test/support/launchServices';
 import { pressButton, renderApp } from '../../../test/support/renderApp';
 
-async function chooseDarkTheme() {
+async function selectDarkTheme() {
   const app = await renderApp();
   await pressButton('Settings');
   await pressButton('Dark');
   return app;
 }
 
-test('recolors the open screen at once', async () => {
-  await chooseDarkTheme();
+test('applies a theme change to the open screen', async () => {
+  await selectDarkTheme();
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#FFFFFF' });
 });
 
 test('passes the theme to native views', async () => {
-  const { platform } = await chooseDarkTheme();
+  const { platform } = await selectDarkTheme();
 
   expect(platform.systemUi.themePreference).toBe('dark');
 });
@@ -31,7 +31,7 @@ test('never applies the light background when launched in the dark theme', async
   expect(platform.systemUi.backgroundColors).toEqual(['#161618']);
 });
 
-test('keeps the splash screen up while the stored theme is loading', async () => {
+test('keeps the splash screen visible while the stored theme is loading', async () => {
   const platform = createFakePlatform();
   platform.storage.getItem = () => new Promise(() => undefined);
 

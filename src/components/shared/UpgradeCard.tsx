@@ -5,7 +5,7 @@ import { AppText, Button, Card, IconBadge, type IconName } from '../ui';
 
 type Props = { title: string; message: string; icon?: IconName };
 
-/** Tells a free walker what a subscriber feature adds. While the app is locked, the Paywall cannot open. */
+/** Describes a subscriber feature. It has no button while the app is locked, as the Paywall cannot open. */
 export function UpgradeCard({ title, message, icon = 'analytics-outline' }: Props) {
   const navigation = useRootNavigation();
   const isLocked = useIsLocked();

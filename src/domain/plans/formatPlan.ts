@@ -1,9 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { formatDate, formatDuration, formatTime, type Units } from '../format';
-import type { Coordinate } from '../geo/coordinate';
-import { getGridReference } from '../geo/gridReference';
-import { formatDegrees } from '../position/positionText';
 import type { Difficulty, Plan } from './plan';
 import { isPlanOpen, isPlanOverdue, type PlanContext } from './planStatus';
 
@@ -13,11 +10,6 @@ export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
   hard: 'Hard',
   severe: 'Severe',
 };
-
-/** Formats as "NY 342 151", or as degrees outside Great Britain. */
-export function formatCoordinate(coordinate: Coordinate): string {
-  return getGridReference(coordinate) ?? formatDegrees(coordinate);
-}
 
 /** Formats as "17:00" on the day of `referenceMs`, and otherwise as "17:00 on Sun 17 Jan". */
 export function formatTimeRelativeTo(timestampMs: number, referenceMs: number, units: Units): string {

@@ -4,7 +4,8 @@ import { formatDate, formatTime, type Units } from '../format';
 import { getEmergencyNumber } from '../position/emergencyNumber';
 import { formatPositionForSms } from '../position/emergencyText';
 import type { Position } from '../position/position';
-import { formatCoordinate, formatTimeRelativeTo } from './formatPlan';
+import { formatCoordinate } from '../position/positionText';
+import { formatTimeRelativeTo } from './formatPlan';
 import type { PlanDetails } from './plan';
 
 /** How long after the due-back time the contact is asked to wait before raising the alarm. */

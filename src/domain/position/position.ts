@@ -10,6 +10,8 @@ export type Position = {
   ageS: number;
   isOld: boolean;
   isPoor: boolean;
+  /** Neither old nor poor. */
+  isReliable: boolean;
 };
 
 /** In this time a walker can leave the 100 m square that a six-figure reference names. */
@@ -19,6 +21,7 @@ const OLD_FIX_AGE_S = 60;
 const getAgeS = (fix: LocationFix, nowMs: number) => Math.abs(nowMs - fix.timestampMs) / 1000;
 const isFixOld = (fix: LocationFix, nowMs: number) => getAgeS(fix, nowMs) >= OLD_FIX_AGE_S;
 const isFixPoor = (fix: LocationFix) => fix.hAccM > MAX_HORIZONTAL_ACCURACY_M;
+const isFixReliable = (fix: LocationFix, nowMs: number) => !isFixOld(fix, nowMs) && !isFixPoor(fix);
 
 export function assessFix(fix: LocationFix, nowMs: number): Position {
   return {
@@ -27,6 +30,7 @@ export function assessFix(fix: LocationFix, nowMs: number): Position {
     ageS: getAgeS(fix, nowMs),
     isOld: isFixOld(fix, nowMs),
     isPoor: isFixPoor(fix),
+    isReliable: isFixReliable(fix, nowMs),
   };
 }
 
@@ -36,6 +40,5 @@ export function selectBestFix(current: LocationFix | null, newFix: LocationFix, 
   const candidate = { ...newFix, timestampMs: Math.min(newFix.timestampMs, nowMs) };
   if (current === null) return candidate;
   if (getAgeS(candidate, nowMs) > getAgeS(current, nowMs)) return current;
-  const isCurrentReliable = !isFixPoor(current) && !isFixOld(current, nowMs);
-  return isCurrentReliable && isFixPoor(candidate) ? current : candidate;
+  return isFixReliable(current, nowMs) && isFixPoor(candidate) ? current : candidate;
 }

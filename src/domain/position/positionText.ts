@@ -1,5 +1,6 @@
 import { formatAccuracy, formatCount, formatDuration, formatHeight, type Units } from '../format';
 import type { Coordinate } from '../geo/coordinate';
+import { getGridReference } from '../geo/gridReference';
 import type { Position } from './position';
 
 const JUST_NOW_S = 10;
@@ -15,6 +16,11 @@ const PHONETIC_WORDS = (
 export function formatDegrees({ lat, lon }: Coordinate): string {
   // Parsing the rounded text turns "-0.00000" into negative zero, which prints without a sign.
   return [lat, lon].map((angleDeg) => Number(angleDeg.toFixed(5)).toFixed(5)).join(', ');
+}
+
+/** Formats as "NY 342 151", or as degrees outside Great Britain. */
+export function formatCoordinate(coordinate: Coordinate): string {
+  return getGridReference(coordinate) ?? formatDegrees(coordinate);
 }
 
 /** Spells the letters of "NY 215 072" as "November Yankee". */

@@ -29,7 +29,7 @@ describe('content', () => {
     expect(screen.getByText('NY 215 072')).toBeVisible();
   });
 
-  test('shows the last walk in place of the empty state', async () => {
+  test('shows the last walk instead of the empty state', async () => {
     const platform = createFakePlatform();
     await storeWalk(platform, { title: 'Catbells' });
 
@@ -49,7 +49,7 @@ describe('content', () => {
     expect(screen.getByRole('heading', { name: 'History' })).toBeVisible();
   });
 
-  test('shows the live walk when Tracking is minimised', async () => {
+  test('shows the live walk when Tracking is minimized', async () => {
     const { receiveFixes } = await renderTracking();
     await pressButton('Minimise');
 
@@ -59,7 +59,7 @@ describe('content', () => {
     expect(screen.getByRole('button', { name: 'Back to walk' })).toBeVisible();
   });
 
-  test('says when a walk that was recovered next day stopped recording', async () => {
+  test('shows the interruption time of a walk that is recovered a day later', async () => {
     const { platform } = await launchAndStartWalk();
     await feedFixes(platform, simulateLevelWalk(630));
     platform.clock.shiftNowMs(86_400_000);
@@ -104,7 +104,7 @@ describe('storage problems', () => {
     expect(screen.getByText('1 saved item couldn’t be read')).toBeVisible();
   });
 
-  test('says so when a walk cannot be started', async () => {
+  test('reports a failed write on Start walk', async () => {
     const { platform } = await renderApp();
     platform.storage.failures.isWriteFailing = true;
 
@@ -157,14 +157,14 @@ describe('location access', () => {
     ['denied', 'Location is off for Fellmark'],
     ['approximate', 'Precise location is off'],
     ['servicesOff', 'Location is switched off'],
-  ] as const)('with access %s, Start says "%s" and starts nothing', async (access, expectedTitle) => {
+  ] as const)('with access %s, Start shows "%s" and starts nothing', async (access, expectedTitle) => {
     const { platform } = await renderTracking(createPlatformWithAccess(access));
 
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
     expect(platform.location.areUpdatesRunning).toBe(false);
   });
 
-  test('a denial offers the app’s settings', async () => {
+  test('with access denied, Open Settings opens the app settings', async () => {
     const { platform } = await renderTracking(createPlatformWithAccess('denied'));
 
     await pressButton('Open Settings');
@@ -172,7 +172,7 @@ describe('location access', () => {
     expect(platform.links.appSettingsOpenCount).toBe(1);
   });
 
-  test('location that is switched off offers the phone’s location settings', async () => {
+  test('with access servicesOff, Open Settings opens the location settings', async () => {
     const { platform } = await renderTracking(createPlatformWithAccess('servicesOff'));
 
     await pressButton('Open Settings');

@@ -1,9 +1,10 @@
 import { IconButton, TabScreen } from '../../components/ui';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { InvalidRecordsNotice } from './components/InvalidRecordsNotice';
 import { LastWalkSection } from './components/LastWalkSection';
 import { PlannedSection } from './components/PlannedSection';
-import { InvalidRecordsNotice, LoadFailureCard } from './components/StorageProblems';
 import { WalkHero } from './components/WalkHero';
+import { WalkLoadFailureCard } from './components/WalkLoadFailureCard';
 
 export function DashboardScreen() {
   const navigation = useRootNavigation();
@@ -17,7 +18,7 @@ export function DashboardScreen() {
   return (
     <TabScreen title="Fellmark" action={settingsButton}>
       <WalkHero />
-      <LoadFailureCard />
+      <WalkLoadFailureCard />
       <InvalidRecordsNotice />
       <PlannedSection />
       <LastWalkSection />

@@ -14,15 +14,15 @@ const LEVEL_FIXES = simulateLevelWalk(400);
 /** 1.2 km and 180 m in 20 min. Naismith allows 14.4 + 18 = 32 min. */
 const CLIMB_FIXES = simulateLegs([{ lengthM: 1200, gradient: 0.15, speedMps: 1 }], { altM: 100 });
 
-async function renderAfterWalking(fixes = LEVEL_FIXES.slice(0, 101), platform = createFakePlatform()) {
+async function renderWithFixes(fixes = LEVEL_FIXES.slice(0, 101), platform = createFakePlatform()) {
   const app = await renderTracking(platform);
   await app.receiveFixes(fixes);
   return app;
 }
 
-describe('figures', () => {
+describe('stats', () => {
   test('shows a free walker the times, distance, ascent, altitude and current band', async () => {
-    await renderAfterWalking(CLIMB_FIXES);
+    await renderWithFixes(CLIMB_FIXES);
 
     expect(screen.getByText('0:20:00')).toBeVisible();
     expect(screen.getByText('Moving 20 min')).toBeVisible();
@@ -32,8 +32,8 @@ describe('figures', () => {
     expect(screen.getByLabelText('Recording, Climbing 15%')).toBeVisible();
   });
 
-  test('keeps the Naismith comparison from a free walker', async () => {
-    await renderAfterWalking(CLIMB_FIXES);
+  test('hides the Naismith comparison from a free walker', async () => {
+    await renderWithFixes(CLIMB_FIXES);
 
     expect(screen.queryByText(/Naismith/)).toBeNull();
   });
@@ -42,13 +42,13 @@ describe('figures', () => {
     const platform = createFakePlatform();
     await grantSubscription(platform);
 
-    await renderAfterWalking(CLIMB_FIXES, platform);
+    await renderWithFixes(CLIMB_FIXES, platform);
 
     expect(screen.getByText('12 min ahead of Naismith')).toBeVisible();
   });
 
   test('a tick of the clock renders only the clock', async () => {
-    await renderAfterWalking(CLIMB_FIXES);
+    await renderWithFixes(CLIMB_FIXES);
     // React gives a host element a new props object each time it renders.
     const getOtherProps = () =>
       ['Distance: 1.2 km', 'Map', 'Gate', 'Finish', 'SOS'].map((label) => screen.getByLabelText(label).props);
@@ -63,7 +63,7 @@ describe('figures', () => {
 
 describe('pausing', () => {
   test('movement does not end a manual pause', async () => {
-    const { receiveFixes } = await renderAfterWalking();
+    const { receiveFixes } = await renderWithFixes();
 
     await pressButton('Pause');
     await receiveFixes(LEVEL_FIXES.slice(101));
@@ -73,7 +73,7 @@ describe('pausing', () => {
   });
 
   test('Resume records from where it is tapped', async () => {
-    const { receiveFixes } = await renderAfterWalking();
+    const { receiveFixes } = await renderWithFixes();
     await pressButton('Pause');
 
     await pressButton('Resume');
@@ -87,7 +87,7 @@ describe('marks', () => {
   test.each(['Summit', 'Viewpoint', 'Hazard', 'Gate', 'Water', 'Rest'])(
     'one tap on %s pins it, with a haptic',
     async (name) => {
-      const { platform } = await renderAfterWalking();
+      const { platform } = await renderWithFixes();
 
       await pressButton(name);
 
@@ -97,7 +97,7 @@ describe('marks', () => {
   );
 
   test('Undo removes the pin', async () => {
-    await renderAfterWalking();
+    await renderWithFixes();
     await pressButton('Gate');
 
     await pressButton('Undo');
@@ -106,7 +106,7 @@ describe('marks', () => {
   });
 
   test('a note is pinned where Note was tapped, not where it was saved', async () => {
-    const { services, receiveFixes } = await renderAfterWalking();
+    const { services, receiveFixes } = await renderWithFixes();
 
     await pressButton('Note');
     await receiveFixes(LEVEL_FIXES.slice(101));
@@ -118,7 +118,7 @@ describe('marks', () => {
     ]);
   });
 
-  test('a mark before the first fix says so', async () => {
+  test('a mark before the first fix shows an error', async () => {
     await renderTracking();
 
     await pressButton('Gate');
@@ -126,8 +126,8 @@ describe('marks', () => {
     expect(screen.getByText('Gate not added: there’s no GPS fix yet.')).toBeOnTheScreen();
   });
 
-  test('a mark with an old fix gives its age and pins nothing', async () => {
-    const { platform } = await renderAfterWalking();
+  test('a mark with an old fix reports its age and adds no pin', async () => {
+    const { platform } = await renderWithFixes();
     platform.clock.shiftNowMs(TEN_MINUTES_MS);
 
     await pressButton('Gate');
@@ -136,8 +136,8 @@ describe('marks', () => {
     expect(screen.queryByRole('img', { name: 'Gate pin' })).toBeNull();
   });
 
-  test('the walker can choose to use the old fix', async () => {
-    const { platform } = await renderAfterWalking();
+  test('"Use that fix" adds the mark at the old fix', async () => {
+    const { platform } = await renderWithFixes();
     platform.clock.shiftNowMs(TEN_MINUTES_MS);
     await pressButton('Gate');
 
@@ -148,14 +148,14 @@ describe('marks', () => {
 });
 
 describe('problems', () => {
-  test('waits for a first fix', async () => {
+  test('shows a waiting state before the first fix', async () => {
     await renderTracking();
 
     expect(screen.getByText('Waiting for GPS…')).toBeVisible();
   });
 
-  test('says when fixes have stopped', async () => {
-    const { platform } = await renderAfterWalking();
+  test('reports the age of the last fix when fixes stop', async () => {
+    const { platform } = await renderWithFixes();
 
     platform.clock.shiftNowMs(TEN_MINUTES_MS);
     await advanceTime(REFRESH_INTERVAL_MS);
@@ -163,16 +163,29 @@ describe('problems', () => {
     expect(screen.getByText(/The last fix was 10 min ago/)).toBeVisible();
   });
 
-  test('says when fixes are too poor to use', async () => {
-    const { receiveFixes } = await renderAfterWalking();
+  test('reports inaccurate fixes', async () => {
+    const { receiveFixes } = await renderWithFixes();
 
     await receiveFixes(LEVEL_FIXES.slice(101).map((fix) => ({ ...fix, hAccM: 85 })));
 
     expect(screen.getByText('GPS is too weak to record')).toBeVisible();
   });
 
-  test('says when location is switched off mid-walk', async () => {
-    const { platform } = await renderAfterWalking();
+  test.each([
+    ['No GPS', { hAccM: 5, ageMs: TEN_MINUTES_MS }],
+    ['Weak GPS', { hAccM: 85, ageMs: 0 }],
+  ])('shows "%s" instead of the gradient for fixes with %j', async (expectedLabel, { hAccM, ageMs }) => {
+    const { platform, receiveFixes } = await renderWithFixes();
+
+    await receiveFixes(LEVEL_FIXES.slice(101).map((fix) => ({ ...fix, hAccM })));
+    platform.clock.shiftNowMs(ageMs);
+    await advanceTime(REFRESH_INTERVAL_MS);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+  });
+
+  test('reports that location services were disabled mid-walk', async () => {
+    const { platform } = await renderWithFixes();
 
     platform.location.access = 'servicesOff';
     await advanceTime(REFRESH_INTERVAL_MS);
@@ -180,36 +193,46 @@ describe('problems', () => {
     expect(screen.getByText('Location is switched off.')).toBeVisible();
   });
 
-  test('says when the system refuses to start updates', async () => {
+  test('reports a failure to start location updates', async () => {
     const platform = createFakePlatform();
-    jest.spyOn(platform.location, 'startBackgroundUpdates').mockRejectedValue(new Error('Start refused'));
+    jest
+      .spyOn(platform.location, 'startBackgroundUpdates')
+      .mockRejectedValue(new Error('startBackgroundUpdates failed'));
 
     await renderTracking(platform);
 
     expect(screen.getByText('GPS wouldn’t start')).toBeVisible();
   });
 
-  test('says when the walk is not being saved', async () => {
-    const { platform, receiveFixes } = await renderAfterWalking();
+  test('reports a failed write', async () => {
+    const { platform, receiveFixes } = await renderWithFixes();
 
     platform.storage.failures.isWriteFailing = true;
     await receiveFixes(LEVEL_FIXES.slice(101));
 
     expect(screen.getByText('Your walk isn’t being saved')).toBeVisible();
   });
+});
 
-  test('SOS opens Where am I', async () => {
-    await renderTracking();
+test('SOS opens Where am I', async () => {
+  await renderTracking();
 
-    await pressButton('SOS');
+  await pressButton('SOS');
 
-    expect(screen.getByRole('heading', { name: 'Where am I' })).toBeVisible();
-  });
+  expect(screen.getByRole('heading', { name: 'Where am I' })).toBeVisible();
 });
 
 describe('finishing', () => {
+  test('the confirmation shows the moving time', async () => {
+    await renderWithFixes(CLIMB_FIXES);
+
+    await pressButton('Finish');
+
+    expect(screen.getByLabelText('Moving: 20 min')).toBeVisible();
+  });
+
   test('Keep walking leaves the recording running', async () => {
-    const { platform } = await renderAfterWalking();
+    const { platform } = await renderWithFixes();
 
     await pressButton('Finish');
     await pressButton('Keep walking');
@@ -226,8 +249,8 @@ describe('finishing', () => {
     expect(screen.getByText(/^No walks yet/)).toBeVisible();
   });
 
-  test('a Finish that cannot be saved says so and offers Resume', async () => {
-    const { platform } = await renderAfterWalking();
+  test('a failed save on Finish shows an error and pauses the walk', async () => {
+    const { platform } = await renderWithFixes();
     platform.storage.failures.isWriteFailing = true;
 
     await finishWalk();
@@ -237,7 +260,7 @@ describe('finishing', () => {
   });
 
   test('a walk finished while locked opens after the PIN', async () => {
-    const { platform, services } = await renderAfterWalking();
+    const { platform, services } = await renderWithFixes();
     await runAndFlush(() => services.pin.setPin(TEST_PIN));
     await returnFromBackground(platform, TEN_MINUTES_MS);
 

@@ -18,10 +18,18 @@ async function openHistory(dates: string[]) {
   await pressButton('History');
 }
 
-test('says that walks will appear when there are none', async () => {
+test('shows the empty state when there are no walks', async () => {
   await openHistory([]);
 
   expect(screen.getByText('Your walks will appear here.')).toBeOnTheScreen();
+});
+
+test('starts a recording from the empty state', async () => {
+  await openHistory([]);
+
+  await pressButton('Record your first walk');
+
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
 });
 
 test('lists walks newest first under their months', async () => {
@@ -36,7 +44,7 @@ test('lists walks newest first under their months', async () => {
   ]);
 });
 
-test('gives the day, distance and ascent of a walk', async () => {
+test('shows the day, distance and ascent of a walk', async () => {
   await openHistory(['2027-01-02']);
 
   expect(screen.getByText('Sat 2 · 0.50 km · ↑0 m')).toBeOnTheScreen();
@@ -47,6 +55,12 @@ test('totals only the last twelve months', async () => {
 
   expect(screen.getByLabelText('Walks: 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Distance: 1.0 km')).toBeOnTheScreen();
+});
+
+test('omits the totals when every walk is older than twelve months', async () => {
+  await openHistory(['2025-06-01']);
+
+  expect(screen.queryByText('Last 12 months')).toBeNull();
 });
 
 test('renders only the first rows of a long history', async () => {

@@ -1,44 +1,16 @@
 import { useEffect, useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { IllustratedCard } from '../../components/shared/IllustratedCard';
 import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
-import {
-  Button,
-  Card,
-  IconButton,
-  LargeTitle,
-  LoadingMessage,
-  Page,
-  Section,
-  StateMessage,
-} from '../../components/ui';
+import { Card, IconButton, LargeTitle, LoadingMessage, Page, Section } from '../../components/ui';
 import { formatDate } from '../../domain/format';
 import { groupWalksByMonth } from '../../domain/walks/walkHistory';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/layout';
-import { WalkRow } from './components/WalkRow';
-import { YearTotalsCard } from './components/YearTotalsCard';
 import { GpxImportSheet } from './gpx/GpxImportSheet';
-
-function EmptyHistoryCard({ onImport }: { onImport: () => void }) {
-  const navigation = useRootNavigation();
-  return (
-    <IllustratedCard>
-      <StateMessage
-        title="Your walks will appear here."
-        message="Each one keeps its route, its climb and your notes, on this phone only."
-      >
-        <Button
-          label="Record your first walk"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Dashboard' })}
-        />
-        <Button label="Import a GPX file" variant="outline" icon="download-outline" onPress={onImport} />
-      </StateMessage>
-    </IllustratedCard>
-  );
-}
+import { EmptyHistoryCard } from './history/EmptyHistoryCard';
+import { WalkRow } from './history/WalkRow';
+import { YearTotalsCard } from './history/YearTotalsCard';
 
 export function HistoryScreen() {
   const { store, loadHistory } = useServices().walks;
@@ -74,12 +46,8 @@ export function HistoryScreen() {
             {historyStatus === 'failed' && (
               <ReadFailureCard title="Your walks couldn’t be loaded" onRetry={loadHistory} />
             )}
-            {isReady &&
-              (walks.length === 0 ? (
-                <EmptyHistoryCard onImport={importWalk} />
-              ) : (
-                <YearTotalsCard walksByMonth={walksByMonth} />
-              ))}
+            {isReady && walks.length === 0 && <EmptyHistoryCard onImport={importWalk} />}
+            <YearTotalsCard walksByMonth={walksByMonth} />
           </View>
         }
         renderSectionHeader={({ section }) => <Section title={formatDate(section.startMs, 'monthAndYear')} />}

@@ -41,7 +41,7 @@ describe('the grid', () => {
     expect(screen.getByText('+3')).toBeOnTheScreen();
   });
 
-  test('marks a photo whose file is missing', async () => {
+  test('labels a photo whose file is missing', async () => {
     const { platform } = await launchWithPhotos(1);
     platform.photoFiles.items.clear();
 
@@ -91,7 +91,7 @@ describe('the viewer', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  test('follows a swipe', async () => {
+  test('updates the index on a swipe', async () => {
     await openViewer(1, 3);
     const { width, height } = Dimensions.get('window');
 
@@ -107,7 +107,7 @@ describe('the viewer', () => {
     expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 
-  test('explains a photo that cannot be decoded', async () => {
+  test('shows an error for a photo that cannot be decoded', async () => {
     await openViewer(1, 1);
 
     fireEvent(screen.getByLabelText('Photo 1'), 'error', { nativeEvent: { error: 'Invalid JPEG' } });

@@ -25,7 +25,7 @@ describe('loading', () => {
     expect(screen.getByLabelText('Gate pin')).toBeOnTheScreen();
   });
 
-  test('says when some of the stored points are damaged', async () => {
+  test('reports a corrupt chunk of points', async () => {
     const { platform } = await launchWithWalk();
     const chunkKey = [...platform.storage.items.keys()].find((key) => key.includes('/points/'))!;
     platform.storage.items.set(chunkKey, '{');
@@ -35,7 +35,7 @@ describe('loading', () => {
     expect(screen.getByText('Part of this walk couldn’t be read')).toBeOnTheScreen();
   });
 
-  test('says when the walk no longer exists', async () => {
+  test('shows the missing state after the walk is deleted', async () => {
     const { services, walk } = await openWalkDetail();
 
     await runAndFlush(() => services.walks.deleteWalk(walk.id));
@@ -52,7 +52,7 @@ test('shows the stats in the chosen units', async () => {
   expect(screen.getByLabelText('Distance: 2.5 mi')).toBeOnTheScreen();
 });
 
-test('shows a free walker one upgrade card in place of the analysis', async () => {
+test('shows a free walker one upgrade card instead of the analysis', async () => {
   await openWalkDetail();
 
   expect(screen.getByRole('button', { name: 'See Fellmark Plus' })).toBeOnTheScreen();
@@ -83,7 +83,7 @@ describe('renaming', () => {
     expect(await walks.listWalks()).toMatchObject([{ title: 'Loughrigg Fell' }]);
   });
 
-  test('refuses a blank title', async () => {
+  test('rejects a blank title', async () => {
     await openWalkDetail();
 
     await renameWalk('   ');

@@ -2,8 +2,8 @@ import { IllustratedCard } from '../../components/shared/IllustratedCard';
 import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
 import { Button, Card, LoadingMessage, StackScreen, StateMessage } from '../../components/ui';
 import type { RootScreenProps } from '../../types/navigation';
-import { WalkDetail } from './components/WalkDetail';
-import { useWalkSummary } from './useWalkSummary';
+import { useWalkSummary } from './detail/useWalkSummary';
+import { WalkDetail } from './detail/WalkDetail';
 
 export function WalkDetailScreen({ navigation, route }: RootScreenProps<'WalkDetail'>) {
   const { walk, status, loadSummary } = useWalkSummary(route.params.walkId);

@@ -34,5 +34,4 @@ export const scenes: Scenes = {
   },
   'dashboard-location-explanation': (app) => pressStartWithAccess(app, 'Not asked'),
   'dashboard-location-denied': (app) => pressStartWithAccess(app, 'Denied'),
-  'dashboard-location-approximate': (app) => pressStartWithAccess(app, 'Approximate'),
 };

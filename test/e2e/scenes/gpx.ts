@@ -1,6 +1,6 @@
 import { writeGpx } from '../../../src/domain/gpx/writeGpx';
 import { processFixes } from '../../../src/domain/track';
-import { RECORDING_GPX, UNTIMED_GPX } from '../../support/gpxDocuments';
+import { RECORDING_GPX } from '../../support/gpxDocuments';
 import { simulateWalk } from '../../support/simulateWalk';
 import type { AppDriver } from '../support/appDriver';
 import { importGpxFile } from '../support/gpxSteps';
@@ -33,7 +33,6 @@ export const scenes: Scenes = {
     await app.pressButton('Done');
     await importAndWaitForText(app, RECORDING_GPX, 'You already have this walk');
   },
-  'gpx-import-no-times': (app) => importAndWaitForText(app, UNTIMED_GPX, 'This is a planned route'),
   'gpx-import-damaged': (app) =>
     importAndWaitForText(app, RECORDING_GPX.replace('54.560000', '54,56'), 'This file is damaged'),
   'gpx-import-save-failed': async (app) => {

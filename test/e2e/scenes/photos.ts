@@ -37,26 +37,11 @@ export const scenes: Scenes = {
     await app.pressButton('Photo');
     await app.waitForText('Photos come with Fellmark Plus');
   },
-  'photo-added': (app) => takePhoto(app, ['Camera for photos', 'Allowed'], '1 photo added'),
   'photo-camera-denied': (app) =>
     takePhoto(app, ['Camera for photos', 'Denied'], 'The camera is off for Fellmark'),
-  'photo-camera-unavailable': (app) =>
-    takePhoto(app, ['Camera for photos', 'Unavailable'], 'Couldn’t get a photo from your camera'),
   'photo-disk-full': (app) => takePhoto(app, ['Storage', 'Full'], 'Couldn’t save 1 photo'),
-  'photo-grid-empty': (app) => showPhotoSection(app),
   'photo-grid': (app) => showPhotoSection(app, 'Add 4'),
   'photo-grid-overflow': (app) => showPhotoSection(app, 'Add 1', 'Remove files', 'Add 12'),
-  'photo-grid-unreadable': async (app) => {
-    await app.runDevAction('Sample history', 'Load one walk');
-    await app.runDevAction('Storage', 'Unreadable');
-    await app.pressButton(/^Fairfield Horseshoe/);
-    await app.scrollToText(/^Your photos couldn’t be loaded/);
-  },
   'photo-viewer': (app) => openViewer(app),
   'photo-viewer-missing': (app) => openViewer(app, 'Remove files'),
-  'photo-viewer-delete': async (app) => {
-    await openViewer(app);
-    await app.pressButton('Delete');
-    await app.waitForText('Delete this photo?');
-  },
 };

@@ -36,6 +36,7 @@ export const scenes: Scenes = {
     await walkForTwoHours(app);
     await app.runDevAction('GPS', 'No fix');
     await app.runDevAction('Clock', '+10 min');
+    await app.runDevAction('GPS', 'Old fix');
     await app.page.clock.fastForward(5000);
     await app.waitForText('No GPS signal');
   },

@@ -6,7 +6,7 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useUnits } from '../../../hooks/useUnits';
 import { useTheme } from '../../../theme/ThemeContext';
 import { AppText, Figure, Icon, Touchable } from '../../ui';
-import { BAND_APPEARANCE } from '../bandAppearance';
+import { BAND_APPEARANCE } from './bandAppearance';
 
 type Props = { band: GradientBand; stat: BandStat; isExpanded: boolean; onPress: () => void };
 
@@ -25,7 +25,7 @@ export function BandRow({ band, stat, isExpanded, onPress }: Props) {
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.tile, { backgroundColor: colors.bands[band] }]}>
+      <View style={[styles.iconTile, { backgroundColor: colors.bands[band] }]}>
         <Icon name={icon} size={18} color="card" />
       </View>
       <View style={[styles.content, !isLargeText && styles.columns]}>
@@ -45,7 +45,7 @@ export function BandRow({ band, stat, isExpanded, onPress }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 54, paddingVertical: 8 },
-  tile: {
+  iconTile: {
     alignItems: 'center',
     justifyContent: 'center',
     width: 30,

@@ -4,7 +4,9 @@ import type { TrackVertex } from '../../../domain/track/trackTypes';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useUnits } from '../../../hooks/useUnits';
 import { AppText, Figure } from '../../ui';
-import { BAND_APPEARANCE } from '../bandAppearance';
+import { BAND_APPEARANCE } from '../bands/bandAppearance';
+
+type Props = { cursor: TrackVertex; isAtHighestPoint: boolean };
 
 function describeGradient({ band, gradient }: TrackVertex): string {
   if (gradient === null) return 'Gradient unknown';
@@ -12,13 +14,7 @@ function describeGradient({ band, gradient }: TrackVertex): string {
 }
 
 /** The chart's title, and the readout of its cursor. */
-export function ElevationHeader({
-  cursor,
-  isAtHighestPoint,
-}: {
-  cursor: TrackVertex;
-  isAtHighestPoint: boolean;
-}) {
+export function ElevationHeader({ cursor, isAtHighestPoint }: Props) {
   const units = useUnits();
   const isLargeText = useIsLargeText();
   const height = cursor.altM === null ? 'No height' : formatHeight(cursor.altM, units);

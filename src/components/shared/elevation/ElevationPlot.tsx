@@ -9,13 +9,13 @@ import type { GradientBand } from '../../../domain/track/bands';
 import type { TrackVertex } from '../../../domain/track/trackTypes';
 import type { Mark } from '../../../domain/walks/walk';
 import { useTheme } from '../../../theme/ThemeContext';
-import { CHART_CHARACTER_WIDTH, ChartLabel } from '../ChartLabel';
+import { CHART_CHARACTER_WIDTH, ChartLabel } from '../drawing/ChartLabel';
 import { PinSymbol, SymbolAnchor } from '../map/MapSymbols';
 import { MARK_APPEARANCE } from '../markAppearance';
-import { ProfileShape } from '../ProfileShape';
+import { ProfileShape } from './ProfileShape';
 
 const PIN_SIZE = 22;
-/** Pins sit above the line, so that they hide neither it nor the cursor. */
+/** Pins are drawn above the line, so that they hide neither it nor the cursor. */
 const PIN_OFFSET = 16;
 const LABEL_GAP = 8;
 const MARGINS = { top: 22, right: 6, bottom: 22 };
@@ -40,13 +40,8 @@ export type PlotContent = {
 type Props = PlotContent & { axes: ProfileAxes; size: Size };
 
 /** The parts of an ElevationChart that do not change while its cursor moves. */
-export const ElevationPlot = memo(function ElevationPlot({
-  profile,
-  marks,
-  highlightedBand,
-  axes,
-  size,
-}: Props) {
+export const ElevationPlot = memo(function ElevationPlot(props: Props) {
+  const { profile, marks, highlightedBand, axes, size } = props;
   const { colors } = useTheme();
   const frame = getPlotFrame(size, axes);
   const toPoint = createProfileScale(axes, frame);

@@ -8,7 +8,7 @@ import { useUnits } from '../../../hooks/useUnits';
 import type { MapInsets } from '../../../platform/maps';
 import { SPACING } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeContext';
-import { ChartLabel } from '../ChartLabel';
+import { ChartLabel } from '../drawing/ChartLabel';
 import { GridPath } from './GridPath';
 
 const LABEL_GAP = 4;

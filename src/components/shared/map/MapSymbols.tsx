@@ -12,19 +12,19 @@ const ANCHOR_SIZE = 48;
 /** Centers a symbol on a point of its parent. */
 export function SymbolAnchor({ x, y, children }: Point & { children: ReactNode }) {
   const styles = useThemedStyles(createStyles);
-  return <View style={[styles.disc, styles.anchor, { left: x, top: y }]}>{children}</View>;
+  return <View style={[styles.circle, styles.anchor, { left: x, top: y }]}>{children}</View>;
 }
 
-type DiscProps = { label: string; size: number; style?: StyleProp<ViewStyle>; children?: ReactNode };
+type CircleSymbolProps = { label: string; size: number; style?: StyleProp<ViewStyle>; children?: ReactNode };
 
-function Disc({ label, size, style, children }: DiscProps) {
+function CircleSymbol({ label, size, style, children }: CircleSymbolProps) {
   const styles = useThemedStyles(createStyles);
   return (
     <View
       accessible
       role="img"
       aria-label={label}
-      style={[styles.disc, { width: size, height: size }, style]}
+      style={[styles.circle, { width: size, height: size }, style]}
     >
       {children}
     </View>
@@ -34,23 +34,23 @@ function Disc({ label, size, style, children }: DiscProps) {
 export function PinSymbol({ name, icon, size = 26 }: { name: string; icon: IconName; size?: number }) {
   const styles = useThemedStyles(createStyles);
   return (
-    <Disc label={`${name} pin`} size={size} style={styles.pin}>
+    <CircleSymbol label={`${name} pin`} size={size} style={styles.pin}>
       <Icon name={icon} size={Math.round(size * 0.55)} color="onPrimaryButton" />
-    </Disc>
+    </CircleSymbol>
   );
 }
 
 export function StartSymbol() {
   const styles = useThemedStyles(createStyles);
-  return <Disc label="Start of the route" size={15} style={styles.start} />;
+  return <CircleSymbol label="Start of the route" size={15} style={styles.start} />;
 }
 
 export function FinishSymbol() {
   const styles = useThemedStyles(createStyles);
   return (
-    <Disc label="End of the route" size={22} style={styles.finish}>
+    <CircleSymbol label="End of the route" size={22} style={styles.finish}>
       <Icon name={{ material: 'flag-checkered' }} size={13} />
-    </Disc>
+    </CircleSymbol>
   );
 }
 
@@ -58,16 +58,16 @@ export function FinishSymbol() {
 export function PositionSymbol({ label }: { label: string }) {
   const styles = useThemedStyles(createStyles);
   return (
-    <Disc label={label} size={44}>
-      <View style={[StyleSheet.absoluteFill, styles.disc, styles.halo]} />
-      <View style={[styles.disc, styles.dot]} />
-    </Disc>
+    <CircleSymbol label={label} size={44}>
+      <View style={[StyleSheet.absoluteFill, styles.circle, styles.halo]} />
+      <View style={[styles.circle, styles.dot]} />
+    </CircleSymbol>
   );
 }
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.capsule },
+    circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.capsule },
     anchor: { position: 'absolute', width: ANCHOR_SIZE, height: ANCHOR_SIZE, margin: -ANCHOR_SIZE / 2 },
     pin: { borderWidth: 2, borderColor: colors.card, backgroundColor: colors.primaryButton },
     start: { borderWidth: 3, borderColor: colors.textPrimary, backgroundColor: colors.card },

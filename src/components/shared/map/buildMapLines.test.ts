@@ -5,7 +5,7 @@ import { buildMapLines } from './buildMapLines';
 const COLORS = PALETTES.light;
 const ROUTE = buildVertices({}, { band: 'climbing' }, { band: 'descending' }, { band: 'climbing' });
 
-test('draws all the stretches of a band as one line in its color', () => {
+test('draws all the polylines of a band as one line in its color', () => {
   const lines = buildMapLines({ route: ROUTE, isColoredByBand: true }, COLORS);
 
   expect(lines.map(({ color, paths }) => [color, paths.length])).toEqual([

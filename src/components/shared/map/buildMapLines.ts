@@ -3,7 +3,7 @@ import type { Coordinate } from '../../../domain/geo/coordinate';
 import type { GradientBand } from '../../../domain/track/bands';
 import type { MapLine } from '../../../platform/maps';
 import type { Palette } from '../../../theme/palettes';
-import { getBandOpacity } from '../bandAppearance';
+import { getBandOpacity } from '../bands/bandAppearance';
 
 const ROUTE_WIDTH = 4;
 const GAP_WIDTH = 3;
@@ -36,7 +36,7 @@ function buildRouteLines({ route = [], isColoredByBand, highlightedBand }: LineO
   return [...linesById.values()].sort((first, second) => first.opacity - second.opacity);
 }
 
-/** Returns one line for each stroke, bottom first, so the number of native views does not grow with a walk. */
+/** Returns one line for each stroke style, in z-order, so the number of native views does not grow with a walk. */
 export function buildMapLines(options: LineOptions, colors: Palette): MapLine[] {
   const paths = splitIntoPolylines(options.plannedRoute ?? []).map(({ vertices }) => vertices);
   const plannedLine = { id: 'planned', paths, color: colors.diagramGrid, ...PLANNED_STROKE };

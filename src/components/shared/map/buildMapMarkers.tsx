@@ -25,7 +25,7 @@ function buildMarker(id: string, coordinate: Coordinate | null | undefined, view
   return coordinate ? { id, coordinate, view } : null;
 }
 
-/** Returns the markers, bottom first. */
+/** Returns the markers in z-order. */
 export function buildMapMarkers(options: MarkerOptions): MapMarker[] {
   const { route = [], isRouteFinished, pins = [], walkerPosition, cursorPosition } = options;
   return [

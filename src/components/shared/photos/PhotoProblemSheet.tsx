@@ -10,7 +10,7 @@ export function PhotoProblemSheet({ problem, onAdded }: Props) {
   const sheet = useSheet(photos.clearProblem);
   const { request } = problem;
 
-  async function closeAndAdd(addPhotos: () => Promise<number>) {
+  async function closeAndAddPhotos(addPhotos: () => Promise<number>) {
     if (await sheet.close()) onAdded(await addPhotos());
   }
 
@@ -30,7 +30,7 @@ export function PhotoProblemSheet({ problem, onAdded }: Props) {
           <Button
             label="Choose from library"
             variant="outline"
-            onPress={() => closeAndAdd(() => photos.addPhotos(request, 'library'))}
+            onPress={() => closeAndAddPhotos(() => photos.addPhotos(request, 'library'))}
           />
           <Button label="Not now" variant="link" onPress={sheet.close} />
         </Sheet>
@@ -48,7 +48,7 @@ export function PhotoProblemSheet({ problem, onAdded }: Props) {
         >
           <Button
             label="Try again"
-            onPress={() => closeAndAdd(() => photos.addPhotos(request, problem.source))}
+            onPress={() => closeAndAddPhotos(() => photos.addPhotos(request, problem.source))}
           />
           <Button label="Not now" variant="outline" onPress={sheet.close} />
         </Sheet>
@@ -63,7 +63,7 @@ export function PhotoProblemSheet({ problem, onAdded }: Props) {
         >
           <Button
             label="Try again"
-            onPress={() => closeAndAdd(() => photos.saveImages(request, problem.unsavedImages))}
+            onPress={() => closeAndAddPhotos(() => photos.saveImages(request, problem.unsavedImages))}
           />
           <Button label="Don’t save" variant="dangerOutline" onPress={sheet.close} />
         </Sheet>

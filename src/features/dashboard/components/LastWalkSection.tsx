@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { IllustratedCard } from '../../../components/shared/IllustratedCard';
-import { WalkCard } from '../../../components/shared/WalkCard';
+import { WalkLink } from '../../../components/shared/walks/WalkLink';
+import { WalkSummaryCard } from '../../../components/shared/walks/WalkSummaryCard';
 import { Button, Section, StateMessage } from '../../../components/ui';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useServices } from '../../../hooks/useServices';
@@ -20,7 +21,9 @@ export function LastWalkSection() {
     };
     return (
       <Section title="Last walk" action={historyAction}>
-        <WalkCard walk={lastWalk} />
+        <WalkLink walk={lastWalk}>
+          <WalkSummaryCard walk={lastWalk} />
+        </WalkLink>
       </Section>
     );
   }

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { ElapsedClock } from '../../../components/shared/ElapsedClock';
-import { PositionReadout } from '../../../components/shared/PositionReadout';
-import { AppText, Button, HeroCard, Icon, StatGrid } from '../../../components/ui';
-import { formatWalkStats } from '../../../domain/walks/formatWalk';
+import { PositionReadout } from '../../../components/shared/location/PositionReadout';
+import { ElapsedClock } from '../../../components/shared/recording/ElapsedClock';
+import { WalkStatGrid } from '../../../components/shared/walks/WalkStatGrid';
+import { AppText, Button, HeroCard, Icon } from '../../../components/ui';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
-import { useUnits } from '../../../hooks/useUnits';
 import type { Recording } from '../../../store/recordingStore';
 
 function getStatusLabel({ walk, track }: Recording): string {
@@ -14,7 +13,6 @@ function getStatusLabel({ walk, track }: Recording): string {
 
 export function LiveWalkCard({ recording }: { recording: Recording }) {
   const navigation = useRootNavigation();
-  const figures = formatWalkStats(recording.track.stats, useUnits());
   const isPaused = recording.walk.status === 'paused';
   return (
     <HeroCard>
@@ -28,13 +26,7 @@ export function LiveWalkCard({ recording }: { recording: Recording }) {
         </View>
         <ElapsedClock recording={recording} />
       </View>
-      <StatGrid
-        stats={[
-          { label: 'Distance', value: figures.distance },
-          { label: 'Ascent', value: figures.ascent },
-          { label: 'Moving', value: figures.movingTime },
-        ]}
-      />
+      <WalkStatGrid stats={recording.track.stats} />
       <Button label="Back to walk" icon="chevron-up" onPress={() => navigation.navigate('Tracking')} />
     </HeroCard>
   );

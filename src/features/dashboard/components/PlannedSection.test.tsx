@@ -21,7 +21,7 @@ test('marks an overdue plan', async () => {
   expect(screen.getByText('Overdue · due back 17:00 on Fri 8 Jan')).toBeOnTheScreen();
 });
 
-test('a plan becomes today’s when midnight passes on screen', async () => {
+test('updates a plan’s status at midnight', async () => {
   const { platform } = await renderApp(await storePlans(buildJanuaryPlan(10)));
 
   platform.clock.setNowMs(Date.parse('2027-01-09T23:59:50Z'));

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useAccessProblem } from '../../../components/shared/LocationAccessMessage';
-import { PositionReadout } from '../../../components/shared/PositionReadout';
+import { PositionReadout } from '../../../components/shared/location/PositionReadout';
 import { AppText, Button, HeroCard } from '../../../components/ui';
+import { useAccessProblem } from '../../../hooks/useAccessProblem';
 import { useLocationAccess } from '../../../hooks/useLocationAccess';
 
 export function StartWalkCard({ onStart }: { onStart: () => void }) {

@@ -1,10 +1,10 @@
-import { RecordingNotice } from '../../../components/shared/RecordingNotice';
+import { RecordingNotice } from '../../../components/shared/recording/RecordingNotice';
 import { useRecording } from '../../../hooks/useRecording';
 import { useStartPlannedWalk } from '../../../hooks/useStartPlannedWalk';
 import { LiveWalkCard } from './LiveWalkCard';
 import { StartWalkCard } from './StartWalkCard';
 
-/** The walk in progress, or the way to start one. */
+/** The Dashboard's hero card: the walk in progress, or else the Start button. */
 export function WalkHero() {
   const recording = useRecording();
   const { startTodaysWalk, startSheets } = useStartPlannedWalk();

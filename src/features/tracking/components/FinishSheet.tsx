@@ -1,6 +1,6 @@
-import { Button, Sheet, useSheet } from '../../../components/ui';
-import { formatCounts, formatDistance, formatDuration, type Units } from '../../../domain/format';
-import { useUnits } from '../../../hooks/useUnits';
+import { WalkStatGrid } from '../../../components/shared/walks/WalkStatGrid';
+import { Button, Card, Sheet, useSheet } from '../../../components/ui';
+import { formatCounts } from '../../../domain/format';
 import { useWalkPhotos } from '../../../hooks/useWalkPhotos';
 import type { Recording } from '../../../store/recordingStore';
 
@@ -15,10 +15,6 @@ type Props = {
   onClose: () => void;
 };
 
-function describeWalk({ track: { stats } }: Recording, units: Units): string {
-  return `You’ve walked ${formatDistance(stats.distanceM, units)} in ${formatDuration(stats.movingS)}. Recording stops, and the walk is saved to your history.`;
-}
-
 function describeEmptyWalk({ marks }: Recording, photoCount: number): string {
   const contents = formatCounts({ mark: marks.length, photo: photoCount });
   const warning = contents && ` Discarding it also deletes your ${contents}.`;
@@ -27,11 +23,10 @@ function describeEmptyWalk({ marks }: Recording, photoCount: number): string {
 
 export function FinishSheet({ recording, onSave, onDiscard, onClose }: Props) {
   const sheet = useSheet(onClose);
-  const units = useUnits();
   const { photos } = useWalkPhotos(recording.walk.id);
   const hasDistance = recording.track.stats.distanceM >= MIN_WALK_DISTANCE_M;
 
-  async function closeAndRun(action: () => void) {
+  async function runAfterClosing(action: () => void) {
     if (await sheet.close()) action();
   }
 
@@ -39,14 +34,21 @@ export function FinishSheet({ recording, onSave, onDiscard, onClose }: Props) {
     <Sheet
       controller={sheet}
       title={hasDistance ? 'Finish this walk?' : 'Discard this walk?'}
-      message={hasDistance ? describeWalk(recording, units) : describeEmptyWalk(recording, photos.length)}
+      message={
+        hasDistance ? 'It will be saved to your history.' : describeEmptyWalk(recording, photos.length)
+      }
     >
       {hasDistance ? (
-        <Button label="Finish and save" icon="flag" onPress={() => closeAndRun(onSave)} />
+        <>
+          <Card>
+            <WalkStatGrid stats={recording.track.stats} />
+          </Card>
+          <Button label="Finish and save" icon="flag" onPress={() => runAfterClosing(onSave)} />
+        </>
       ) : (
         <>
-          <Button label="Discard walk" variant="danger" onPress={() => closeAndRun(onDiscard)} />
-          <Button label="Save anyway" variant="outline" onPress={() => closeAndRun(onSave)} />
+          <Button label="Discard walk" variant="danger" onPress={() => runAfterClosing(onDiscard)} />
+          <Button label="Save anyway" variant="outline" onPress={() => runAfterClosing(onSave)} />
         </>
       )}
       <Button label="Keep walking" variant="outline" onPress={sheet.close} />

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ElapsedClock } from '../../../components/shared/ElapsedClock';
+import { ElapsedClock } from '../../../components/shared/recording/ElapsedClock';
 import { AppText, StatGrid } from '../../../components/ui';
 import { formatDuration, formatHeight, formatShortDuration } from '../../../domain/format';
 import { compareWithNaismith, type TrackStats } from '../../../domain/track';
@@ -7,15 +7,15 @@ import { formatWalkStats } from '../../../domain/walks/formatWalk';
 import { useEntitlement } from '../../../hooks/useEntitlement';
 import { useUnits } from '../../../hooks/useUnits';
 import type { Recording } from '../../../store/recordingStore';
-import { useIsShortScreen } from '../useIsShortScreen';
+import { useIsPanelCompact } from '../useIsPanelCompact';
 import { StatusChip } from './StatusChip';
 
 export function LiveStats({ recording }: { recording: Recording }) {
   const { stats, altM } = recording.track;
   const { isSubscriber } = useEntitlement();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsPanelCompact();
   const units = useUnits();
-  const figures = formatWalkStats(stats, units);
+  const { distance, ascent } = formatWalkStats(stats, units);
   return (
     <>
       <View style={styles.times}>
@@ -29,10 +29,10 @@ export function LiveStats({ recording }: { recording: Recording }) {
         </View>
       </View>
       <StatGrid
-        size={isShortScreen ? 'small' : 'medium'}
+        size={isCompact ? 'small' : 'medium'}
         stats={[
-          { label: 'Distance', value: figures.distance },
-          { label: 'Ascent', value: figures.ascent },
+          { label: 'Distance', value: distance },
+          { label: 'Ascent', value: ascent },
           { label: 'Altitude', value: formatHeight(altM, units) },
         ]}
       />
@@ -43,16 +43,16 @@ export function LiveStats({ recording }: { recording: Recording }) {
 function LiveNaismith({ stats }: { stats: TrackStats }) {
   const { estimateS, differenceS } = compareWithNaismith(stats);
   if (estimateS === 0) return null;
-  const difference = `${formatShortDuration(Math.abs(differenceS))} ${differenceS < 0 ? 'ahead of' : 'behind'} Naismith`;
+  const differenceText = `${formatShortDuration(Math.abs(differenceS))} ${differenceS < 0 ? 'ahead of' : 'behind'} Naismith`;
   return (
     <AppText variant="secondaryBold" color={differenceS > 0 ? 'textSecondary' : 'accent'}>
-      {differenceS === 0 ? 'On Naismith’s pace' : difference}
+      {differenceS === 0 ? 'On Naismith’s pace' : differenceText}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  times: { gap: 4, paddingTop: 2 },
+  times: { gap: 2, paddingTop: 2 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PositionReadout } from '../../../components/shared/PositionReadout';
+import { PositionReadout } from '../../../components/shared/location/PositionReadout';
 import { AppText, ICON_BUTTON_SIZE, IconButton, Touchable } from '../../../components/ui';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RouteMap } from '../../../components/shared/RouteMap';
+import { RouteMap } from '../../../components/shared/map/RouteMap';
 import { ICON_BUTTON_SIZE } from '../../../components/ui';
 import { useEntitlement } from '../../../hooks/useEntitlement';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
@@ -52,8 +52,8 @@ export function TrackingMap({ recording }: { recording: Recording }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: '25%', paddingBottom: 8 },
+  container: { flexGrow: 1, minHeight: '25%' },
   // The map continues behind the panel's rounded corners.
   map: { position: 'absolute', top: 0, right: 0, bottom: -PANEL_CORNER_RADIUS, left: 0 },
-  overlay: { gap: 8, paddingHorizontal: SPACING.gutter, pointerEvents: 'box-none' },
+  overlay: { gap: 8, paddingHorizontal: SPACING.gutter, paddingBottom: 8, pointerEvents: 'box-none' },
 });

@@ -1,4 +1,4 @@
-import { RecordingNotice } from '../../../components/shared/RecordingNotice';
+import { RecordingNotice } from '../../../components/shared/recording/RecordingNotice';
 import { Notice } from '../../../components/ui';
 import { useLocationAccess } from '../../../hooks/useLocationAccess';
 import { useServices } from '../../../hooks/useServices';

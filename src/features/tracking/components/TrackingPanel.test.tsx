@@ -5,16 +5,16 @@ import { pressButton } from '../../../../test/support/renderApp';
 import { renderTracking } from '../../../../test/support/tracking';
 import { simulateLevelWalk } from '../../../../test/support/walks';
 
-const listScrollViewsAround = (text: string) =>
+const findAncestorScrollViews = (text: string) =>
   screen.UNSAFE_getAllByType(ScrollView).filter((scrollView) => within(scrollView).queryByText(text));
 
-test('no scroll view takes the tap on a note’s Save to close the keyboard', async () => {
+test('every ancestor scroll view passes a tap to a note’s Save while the keyboard is open', async () => {
   const { receiveFixes } = await renderTracking();
   await receiveFixes(simulateLevelWalk(10));
 
   await pressButton('Note');
 
-  const tapModes = listScrollViewsAround('Save').map(({ props }) => props.keyboardShouldPersistTaps);
+  const tapModes = findAncestorScrollViews('Save').map(({ props }) => props.keyboardShouldPersistTaps);
   expect(new Set(tapModes)).toEqual(new Set(['handled']));
 });
 
@@ -28,11 +28,11 @@ test('text that shrinks to fit has no fixed line height', async () => {
   expect(new Set(lineHeights)).toEqual(new Set([undefined]));
 });
 
-test('with large text, a notice scrolls', async () => {
+test('with large text, a notice renders inside the scroll view', async () => {
   setFontScale(2);
   await renderTracking();
 
   await pressButton('Pause');
 
-  expect(listScrollViewsAround('Nothing is recorded until you resume.')).toHaveLength(1);
+  expect(findAncestorScrollViews('Nothing is recorded until you resume.')).toHaveLength(1);
 });

@@ -7,21 +7,21 @@ import type { Recording } from '../../../store/recordingStore';
 import { SPACING } from '../../../theme/layout';
 import type { Palette } from '../../../theme/palettes';
 import { useThemedStyles } from '../../../theme/ThemeContext';
+import { MarkGrid } from '../marks/MarkGrid';
 import { RouteStatus } from '../route/RouteStatus';
-import { useIsShortScreen } from '../useIsShortScreen';
+import { useIsPanelCompact } from '../useIsPanelCompact';
 import { LiveStats } from './LiveStats';
-import { MarkGrid } from './MarkGrid';
 import { TrackingNotices } from './TrackingNotices';
 
 export const PANEL_CORNER_RADIUS = 24;
 
-/** The figures and controls. With large text the figures and marks scroll, and Pause and Finish stay put. */
+/** The stats and controls. Pause and Finish are fixed, and the content above them scrolls on overflow. */
 export function TrackingPanel({ recording, onFinish }: { recording: Recording; onFinish: () => void }) {
   const { platform, recording: recordingService } = useServices();
   const styles = useThemedStyles(createStyles);
   const safeAreaInsets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
-  const gap = useIsShortScreen() ? 10 : 14;
+  const gap = useIsPanelCompact() ? 10 : 14;
   const isPaused = recording.walk.status === 'paused';
 
   function togglePause(): Promise<void> {

@@ -22,10 +22,8 @@ export function RemainingRoute({ guidance: { route, progress }, recording: { wal
   const units = useUnits();
   const usualPace = usePace();
   const isLocked = useIsLocked();
-  const {
-    plans,
-    context: { nowMs },
-  } = usePlans();
+  const { plans, context } = usePlans();
+  const { nowMs } = context;
   const plan = plans.find(({ id }) => id === walk.planId);
   const analysis = getRouteAnalysis(route);
   const remaining = useMemo(
@@ -39,9 +37,9 @@ export function RemainingRoute({ guidance: { route, progress }, recording: { wal
   const sunsetMs = start ? findRelevantSunsetMs(nowMs, finishAtMs, start) : null;
 
   const formatTime = (timestampMs: number) => formatTimeRelativeTo(timestampMs, nowMs, units);
-  const compareFinish = (name: string, timestampMs: number) => ({
-    text: `${finishAtMs > timestampMs ? 'After' : 'Before'} ${name} ${formatTime(timestampMs)}`,
-    isWarning: finishAtMs > timestampMs,
+  const compareFinish = (deadlineName: string, deadlineMs: number) => ({
+    text: `${finishAtMs > deadlineMs ? 'After' : 'Before'} ${deadlineName} ${formatTime(deadlineMs)}`,
+    isWarning: finishAtMs > deadlineMs,
   });
 
   return (
@@ -63,9 +61,7 @@ export function RemainingRoute({ guidance: { route, progress }, recording: { wal
       />
       <View style={styles.row}>
         {sunsetMs !== null && <IconCaption icon="moon-outline" {...compareFinish('sunset', sunsetMs)} />}
-        {isLocked && (
-          <IconCaption icon="lock-closed-outline" text="Unlock to see the route" isWarning={false} />
-        )}
+        {isLocked && <IconCaption icon="lock-closed-outline" text="Unlock to see the route" />}
         {!isLocked && plan && (
           <IconCaption icon="alarm-outline" {...compareFinish('due back', plan.dueBackAtMs)} />
         )}
@@ -86,7 +82,7 @@ function InlineStat({ label, value, prefix, suffix }: InlineStatProps) {
   );
 }
 
-function IconCaption({ icon, text, isWarning }: { icon: IconName; text: string; isWarning: boolean }) {
+function IconCaption({ icon, text, isWarning }: { icon: IconName; text: string; isWarning?: boolean }) {
   const color = isWarning ? 'warning' : 'textSecondary';
   return (
     <View style={styles.caption}>

@@ -4,18 +4,18 @@ import { runAndFlush } from '../../../../test/support/renderApp';
 import { storePlanWithRoute, walkPath } from '../../../../test/support/routes';
 import { parsePoints, SUMMIT_AND_BACK } from '../../../../test/support/routeShapes';
 import { renderTracking } from '../../../../test/support/tracking';
-import { RouteMap } from '../../../components/shared/RouteMap';
+import { RouteMap } from '../../../components/shared/map/RouteMap';
 
 const HOUR_MS = 3_600_000;
 
-async function renderAfterWalking(path: string, routePoints = SUMMIT_AND_BACK) {
+async function renderWithPath(path: string, routePoints = SUMMIT_AND_BACK) {
   const app = await renderTracking(await storePlanWithRoute(routePoints));
   await runAndFlush(() => walkPath(app.platform, path));
   return app;
 }
 
 async function renderLocked() {
-  const { platform, services } = await renderAfterWalking('0,0 0,1500');
+  const { platform, services } = await renderWithPath('0,0 0,1500');
   await runAndFlush(() => services.pin.setPin(TEST_PIN));
   await returnFromBackground(platform, HOUR_MS);
 }
@@ -24,20 +24,20 @@ async function renderLocked() {
 const getPlannedLine = (): unknown => screen.UNSAFE_getByType(RouteMap).props.plannedRoute;
 
 test('draws the planned route', async () => {
-  await renderAfterWalking('0,0 0,100');
+  await renderWithPath('0,0 0,100');
 
   expect(getPlannedLine()).toHaveLength(SUMMIT_AND_BACK.length);
 });
 
-test('shows the distance and ascent left', async () => {
-  await renderAfterWalking('0,0 0,1500');
+test('shows the remaining distance and ascent', async () => {
+  await renderWithPath('0,0 0,1500');
 
   expect(screen.getByLabelText('Distance left: 8.5 km')).toBeVisible();
   expect(screen.getByLabelText('Ascent left: 420 m')).toBeVisible();
 });
 
-test('sets the expected finish against sunset and due back', async () => {
-  await renderAfterWalking('0,0 0,1500');
+test('compares the expected finish with sunset and due back', async () => {
+  await renderWithPath('0,0 0,1500');
 
   // 09:25, 144 min by Naismith's rule and 24 min of stops.
   expect(screen.getByLabelText('Expected finish: 12:13')).toBeVisible();
@@ -48,14 +48,14 @@ test('sets the expected finish against sunset and due back', async () => {
 test('counts the whole of a circuit that is joined half-way round', async () => {
   const circuit = parsePoints('0,0,100 0,2500,700 2500,2500,100 2500,0,100 0,0,100');
 
-  await renderAfterWalking('2500,2500', circuit);
+  await renderWithPath('2500,2500', circuit);
 
   expect(screen.getByLabelText('Distance left: 10.0 km')).toBeVisible();
   expect(screen.getByLabelText('Ascent left: 600 m')).toBeVisible();
 });
 
 test('warns when a long stop puts the finish after sunset and due back', async () => {
-  const { platform } = await renderAfterWalking('0,0 0,1500');
+  const { platform } = await renderWithPath('0,0 0,1500');
 
   await returnFromBackground(platform, 5 * HOUR_MS);
 
@@ -63,39 +63,39 @@ test('warns when a long stop puts the finish after sunset and due back', async (
   expect(screen.getByText('After due back 17:00')).toBeVisible();
 });
 
-test('says that the climb is not counted on a route with no heights', async () => {
-  await renderAfterWalking('0,0 0,100', parsePoints('0,0 0,3000'));
+test('warns that ascent is not counted on a route with no altitudes', async () => {
+  await renderWithPath('0,0 0,100', parsePoints('0,0 0,3000'));
 
   expect(screen.getByText('Climb not counted')).toBeVisible();
 });
 
-test('off the route, says where it is', async () => {
-  await renderAfterWalking('0,0 0,500 -180,500');
+test('off the route, shows its distance and direction', async () => {
+  await renderWithPath('0,0 0,500 -180,500');
 
   expect(screen.getByText('The route is 180 m to the east.')).toBeVisible();
 });
 
-test('off the route, shows no distance left or expected finish', async () => {
-  await renderAfterWalking('0,0 0,500 -180,500');
+test('off the route, shows no remaining stats or expected finish', async () => {
+  await renderWithPath('0,0 0,500 -180,500');
 
   expect(screen.queryAllByLabelText(/^(Distance left|Ascent left|Expected finish)/)).toHaveLength(0);
 });
 
-test('off the route, gives no direction from an old fix', async () => {
-  const { platform } = await renderAfterWalking('0,0 0,500 -180,500');
+test('off the route, shows no direction from an old fix', async () => {
+  const { platform } = await renderWithPath('0,0 0,500 -180,500');
 
   await returnFromBackground(platform, HOUR_MS);
 
   expect(screen.getByText('Waiting for GPS to show the way back.')).toBeVisible();
 });
 
-test('says when the route is complete', async () => {
-  await renderAfterWalking('0,0 0,1000', parsePoints('0,0 0,1000'));
+test('reports that the route is complete', async () => {
+  await renderWithPath('0,0 0,1000', parsePoints('0,0 0,1000'));
 
   expect(screen.getByText('You’ve reached the end of your route.')).toBeVisible();
 });
 
-test('while locked, still shows the distance left', async () => {
+test('while locked, still shows the remaining distance', async () => {
   await renderLocked();
 
   expect(screen.getByLabelText('Distance left: 8.5 km')).toBeVisible();

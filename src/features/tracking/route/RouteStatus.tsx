@@ -6,7 +6,7 @@ import type { Recording } from '../../../store/recordingStore';
 import { OffRouteNotice } from './OffRouteNotice';
 import { RemainingRoute } from './RemainingRoute';
 
-/** Where the walker stands against the plan's route. Renders nothing for a walk without one. */
+/** The progress along the plan's route. Renders nothing for a walk without one. */
 export function RouteStatus({ recording }: { recording: Recording }) {
   const guidance = useStore(useServices().guidance.store, (state) => state.guidance);
   const { walk, bestFix } = recording;
@@ -24,7 +24,7 @@ export function RouteStatus({ recording }: { recording: Recording }) {
     );
   }
 
-  // What is left is known only from where the walker was last on the route, so it is not shown off it.
+  // The remaining stats are measured from the last on-route position, so they are stale when off route.
   if (status === 'offRoute') return <OffRouteNotice index={guidance.index} fix={bestFix} />;
   return <RemainingRoute guidance={guidance} recording={recording} />;
 }

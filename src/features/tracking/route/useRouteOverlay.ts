@@ -7,8 +7,8 @@ import { useIsLocked } from '../../../hooks/useIsLocked';
 import { useServices } from '../../../hooks/useServices';
 
 /**
- * Returns the planned line to draw under `liveRoute` and, off the route, the two ends of the way back.
- * The line shows the destination, so there is neither while the app is locked.
+ * Returns the planned line to draw under `liveRoute` and, when off route, the points to keep in view.
+ * The line reveals the destination, so both are undefined while the app is locked.
  */
 export function useRouteOverlay(liveRoute: readonly Coordinate[]) {
   const isLocked = useIsLocked();
@@ -17,7 +17,7 @@ export function useRouteOverlay(liveRoute: readonly Coordinate[]) {
   const position = liveRoute.at(-1);
 
   const plannedRoute = useMemo(
-    // Bands would split the translucent line into pieces whose ends overlap.
+    // Bands would split the translucent line into polylines whose ends overlap.
     () =>
       route &&
       getRouteAnalysis(route).route.map(({ lat, lon, isSectionStart }) => ({ lat, lon, isSectionStart })),

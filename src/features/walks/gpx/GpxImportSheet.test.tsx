@@ -68,7 +68,7 @@ describe('a recording', () => {
     expect(screen.getByText(/^[1-9]\d%$/)).toBeVisible();
   });
 
-  test('is not stored if the walker cancels', async () => {
+  test('is not stored after Cancel', async () => {
     const { services } = await openHistory(LONG_GPX);
     await pressButton('Import GPX');
 
@@ -93,9 +93,9 @@ describe('a recording', () => {
 describe('a second import', () => {
   test.each([
     ['the same file', 0, 'You already have this walk'],
-    ['the same outing from another device', 90_000, 'You already have this walk'],
+    ['the same walk from another device', 90_000, 'You already have this walk'],
     ['the same route later that day', 3_600_000, 'Added to your history'],
-  ])('of %s, starting %i ms later, says "%s"', async (_, offsetMs, expectedTitle) => {
+  ])('of %s, starting %i ms later, shows "%s"', async (_, offsetMs, expectedTitle) => {
     const { platform } = await openHistory(RECORDING_GPX);
     await importPickedFile();
     const xml = buildGpx(buildTrackElement({ startMs: GPX_START_MS + offsetMs }));
@@ -141,7 +141,7 @@ describe('a file that cannot be imported', () => {
     expect(screen.getByText(expectedMessage)).toBeVisible();
   });
 
-  test('is refused unread when it is over 25 MB', async () => {
+  test('is rejected without a read when it exceeds 25 MB', async () => {
     const { platform } = await openHistory('');
     const readText = jest.fn();
     platform.files.pickedFile = { ...buildPickedFile('all.gpx', ''), sizeBytes: 25_000_001, readText };

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { FileProgressCard } from '../../../components/shared/FileProgressCard';
-import { describeGpxProblem } from '../../../components/shared/gpxProblemText';
-import { WalkSummaryCard } from '../../../components/shared/WalkCard';
+import { WalkSummaryCard } from '../../../components/shared/walks/WalkSummaryCard';
 import { Button, Sheet, useSheet } from '../../../components/ui';
+import { describeGpxProblem } from '../../../domain/gpx/describeGpxProblem';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useServices } from '../../../hooks/useServices';
 import type { GpxImportStep } from '../../../store/gpxImportStore';
@@ -25,12 +25,12 @@ function StepSheet({ step }: { step: GpxImportStep }) {
     if (await sheet.close()) navigation.navigate('WalkDetail', { walkId });
   }
 
-  async function chooseAnotherFile() {
+  async function pickAnotherFile() {
     if (await sheet.close()) await gpx.importWalk();
   }
 
   async function cancelReading() {
-    // Closing takes the length of an animation, in which the import could otherwise finish.
+    // The import could otherwise complete during the closing animation.
     gpx.abortReading();
     await sheet.close();
   }
@@ -55,7 +55,7 @@ function StepSheet({ step }: { step: GpxImportStep }) {
         <Sheet controller={sheet} title="Added to your history">
           <WalkSummaryCard walk={step.walk} />
           <Button label="Open walk" onPress={() => openWalk(step.walk.id)} />
-          <Button label="Import another" variant="outline" onPress={chooseAnotherFile} />
+          <Button label="Import another" variant="outline" onPress={pickAnotherFile} />
           <Button label="Done" variant="link" onPress={sheet.close} />
         </Sheet>
       );
@@ -79,7 +79,7 @@ function StepSheet({ step }: { step: GpxImportStep }) {
     case 'rejected':
       return (
         <Sheet controller={sheet} {...describeGpxProblem(step.problem)}>
-          <Button label="Choose another file" onPress={chooseAnotherFile} />
+          <Button label="Choose another file" onPress={pickAnotherFile} />
           <Button label="Close" variant="outline" onPress={sheet.close} />
         </Sheet>
       );

@@ -27,7 +27,7 @@ test('shares a GPX file named after the walk', async () => {
   ]);
 });
 
-test('puts the title and the notes in the file', async () => {
+test('writes the title and the notes to the file', async () => {
   const { files } = await openWalkMenu();
 
   await pressButton(/^Export GPX/);
@@ -38,7 +38,7 @@ test('puts the title and the notes in the file', async () => {
   });
 });
 
-test('says so when the file cannot be written', async () => {
+test('reports a failed share', async () => {
   const { files } = await openWalkMenu();
   files.isShareFailing = true;
 
@@ -47,7 +47,7 @@ test('says so when the file cannot be written', async () => {
   expect(screen.getByText(/^Couldn’t export this walk/)).toBeOnTheScreen();
 });
 
-test('says so when the file omits a damaged record', async () => {
+test('reports a corrupt record that the file omits', async () => {
   const { storage } = await openWalkMenu();
   const markKey = (await storage.getAllKeys()).find((key) => key.endsWith('stile'));
   await storage.setItem(markKey!, '{');

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Figure, Icon } from '../../../components/ui';
 import { formatDate, formatTime } from '../../../domain/format';
-import { getGridReference } from '../../../domain/geo/gridReference';
 import type { Photo } from '../../../domain/photos/photo';
-import { formatDegrees } from '../../../domain/position/positionText';
+import { formatCoordinate } from '../../../domain/position/positionText';
 import { useUnits } from '../../../hooks/useUnits';
 
 export function PhotoCaption({ photo: { timestampMs, lat, lon } }: { photo: Photo }) {
@@ -19,7 +18,7 @@ export function PhotoCaption({ photo: { timestampMs, lat, lon } }: { photo: Phot
           <Figure
             size="secondary"
             color="textSecondary"
-            value={getGridReference({ lat, lon }) ?? formatDegrees({ lat, lon })}
+            value={formatCoordinate({ lat, lon })}
             style={styles.positionText}
           />
         </View>

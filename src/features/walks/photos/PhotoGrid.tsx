@@ -10,7 +10,7 @@ import { useThemedStyles } from '../../../theme/ThemeContext';
 import { PhotoImage } from './PhotoImage';
 
 const COLUMN_COUNT = 3;
-/** Bounds the decoded images of a screen. The last tile leads on to the others in the viewer. */
+/** Limits the number of decoded images. The viewer shows the remaining photos. */
 const MAX_TILE_COUNT = 9;
 const TILE_GAP = 3;
 

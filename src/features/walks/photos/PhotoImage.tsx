@@ -15,7 +15,7 @@ type Props = {
 /** Fills its parent with `photo`. */
 export function PhotoImage({ photo, accessibilityLabel, contentFit, fallback }: Props) {
   const { photoFiles } = useServices().platform;
-  // Undefined until resolved; null when there is nothing to show.
+  // Undefined until resolved; null when the file is missing or invalid.
   const [uri, setUri] = useState<string | null>();
 
   useEffect(() => {

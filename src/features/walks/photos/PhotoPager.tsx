@@ -27,7 +27,7 @@ function MissingPhotoMessage() {
   );
 }
 
-/** Shows one photo at a time, and keeps only its neighbours decoded. */
+/** Shows one photo at a time, and keeps only the adjacent ones decoded. */
 export function PhotoPager({ ref, photos, initialIndex, onIndexChange }: Props) {
   const { width, height } = useWindowDimensions();
   const { size, onLayout } = useLayoutSize({ width, height });

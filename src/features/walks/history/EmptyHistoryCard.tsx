@@ -1,0 +1,19 @@
+import { IllustratedCard } from '../../../components/shared/IllustratedCard';
+import { Button, StateMessage } from '../../../components/ui';
+import { useStartPlannedWalk } from '../../../hooks/useStartPlannedWalk';
+
+export function EmptyHistoryCard({ onImport }: { onImport: () => void }) {
+  const { startTodaysWalk, startSheets } = useStartPlannedWalk();
+  return (
+    <IllustratedCard>
+      <StateMessage
+        title="Your walks will appear here."
+        message="Each one keeps its route, its climb and your notes, on this phone only."
+      >
+        <Button label="Record your first walk" icon="play" onPress={startTodaysWalk} />
+        <Button label="Import a GPX file" variant="outline" icon="download-outline" onPress={onImport} />
+      </StateMessage>
+      {startSheets}
+    </IllustratedCard>
+  );
+}
