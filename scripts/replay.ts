@@ -1,8 +1,8 @@
-// Usage: npm run -s replay -- FILE... Prints the figures that the app gives each GPX file.
+// Usage: npm run -s replay -- FILE... Prints the stats of each GPX file.
 import { readFileSync } from 'node:fs';
 import { describeGpxProblem } from '../src/domain/gpx/describeGpxProblem';
 import { GpxError } from '../src/domain/gpx/gpxError';
-import { formatGpxFigures } from './formatGpxFigures';
+import { formatGpxStats } from './formatGpxStats';
 
 function describeError(error: unknown): string {
   if (!(error instanceof GpxError)) return String(error);
@@ -18,7 +18,7 @@ if (filePaths.length === 0) {
 
 for (const filePath of filePaths) {
   try {
-    console.log(`${filePath}\n${formatGpxFigures(readFileSync(filePath, 'utf8'))}`);
+    console.log(`${filePath}\n${formatGpxStats(readFileSync(filePath, 'utf8'))}`);
   } catch (error) {
     console.error(`${filePath}: ${describeError(error)}`);
     process.exitCode = 1;

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { showToast } from '../../src/components/ui';
 import { getDistanceM } from '../../src/domain/geo/distance';
 import { convertGpxToFixes } from '../../src/domain/gpx/gpxFixes';
@@ -7,8 +8,6 @@ import type { DevContext, DevControl } from '../menu/devControl';
 import { FAIRFIELD_HORSESHOE } from '../samples/sampleRoutes';
 import { simulateSampleWalk } from '../samples/simulateSampleWalk';
 import type { GpsSimulator } from '../standIns/gpsSimulator';
-
-const HOUR_MS = 3_600_000;
 
 /** A replay that starts farther than this from the walker replaces the walk in progress. */
 const MAX_JOIN_DISTANCE_M = 200;
@@ -47,7 +46,7 @@ export function createReplayControls({ platform, services }: DevContext, gps: Gp
     await services.recording.startWalk();
   }
 
-  /** Each button starts the row's replay, and a walk, unless that replay is already under way. */
+  /** Each button starts the row's replay, and a walk, unless that replay is already running. */
   function createReplayControl(label: string, loadFixes: () => Promise<LocationFix[]>): DevControl {
     const createAction = (speed: number, skipMs: number) => async () => {
       if (activeLabel !== label || !gps.hasReplay()) await startReplay(await loadFixes());
@@ -61,7 +60,7 @@ export function createReplayControls({ platform, services }: DevContext, gps: Gp
         '1×': createAction(1, 0),
         '10×': createAction(10, 0),
         '60×': createAction(60, 0),
-        'First 2 hours': createAction(1, 2 * HOUR_MS),
+        'First 2 hours': createAction(1, 2 * millisecondsInHour),
         'At once': createAction(0, Infinity),
         'Stand still': () => (gps.replaySpeed = 0),
       },

@@ -3,9 +3,9 @@ import type { MarkType } from '../../src/domain/walks/walk';
 type Stop = { type: MarkType; text?: string; durationMin: number };
 
 /** A National Grid position in hundreds of metres, a height, and what the walker marks there. */
-export type Waypoint = [eastingHm: number, northingHm: number, altM: number, stop?: Stop];
+export type SampleWaypoint = [eastingHm: number, northingHm: number, altM: number, stop?: Stop];
 
-export type SampleRoute = { title: string; waypoints: Waypoint[] };
+export type SampleRoute = { title: string; waypoints: SampleWaypoint[] };
 
 // Sketches of well-known circuits. They are not accurate enough to navigate by.
 

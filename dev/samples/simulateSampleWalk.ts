@@ -5,13 +5,13 @@ import { findMinItem, interpolateValue } from '../../src/domain/math';
 import type { Mark } from '../../src/domain/walks/walk';
 import { simulateWalk } from '../../test/support/simulateWalk';
 import type { Leg } from '../../test/support/simulator/scenarios';
-import type { SampleRoute, Waypoint } from './sampleRoutes';
+import type { SampleRoute, SampleWaypoint } from './sampleRoutes';
 
 type GroundPoint = Coordinate & { altM: number };
 
 const STEP_LENGTH_M = 50;
 
-export function convertWaypoint([eastingHm, northingHm, altM]: Waypoint): GroundPoint {
+export function convertWaypoint([eastingHm, northingHm, altM]: SampleWaypoint): GroundPoint {
   return { ...fromGridPoint({ eastingM: eastingHm * 100, northingM: northingHm * 100 }), altM };
 }
 

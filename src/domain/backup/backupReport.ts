@@ -4,7 +4,7 @@ export const createItemCounts = (): ItemCounts => ({ walkCount: 0, photoCount: 0
 
 export type BackupReport = {
   included: ItemCounts;
-  /** Left out, because they could not be read. */
+  /** Omitted, because they could not be read. */
   unreadable: ItemCounts;
   /** The walks and plans that were included without some of their route or marks. */
   incompleteTitles: string[];
@@ -12,7 +12,7 @@ export type BackupReport = {
 
 export type RestoreReport = {
   added: ItemCounts;
-  /** Already on the phone, and left as they were. */
+  /** Already on the phone, and unchanged. */
   existing: ItemCounts;
   /** Not restored, because that would overwrite a record that the phone has but cannot read. */
   blocked: ItemCounts;

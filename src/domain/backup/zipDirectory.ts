@@ -27,7 +27,7 @@ const ZIP64_FIELD_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
 
 /** @throws BackupError when `sizeBytes` is over the limit. */
-export function checkPartSize(partName: string, sizeBytes: number): void {
+export function assertPartSize(partName: string, sizeBytes: number): void {
   if (sizeBytes > MAX_PART_SIZE_BYTES) {
     throw new BackupError(
       'tooLarge',
@@ -89,7 +89,7 @@ function parseDirectory(directory: Bytes): ZipEntry[] {
 /** Rejects with a BackupError unless `source` is a whole zip file, or with the error of a failed read. */
 export async function readZipDirectory(source: ZipSource): Promise<ZipEntry[]> {
   const { offset, sizeBytes } = await locateDirectory(source);
-  checkPartSize('The central directory', sizeBytes);
+  assertPartSize('The central directory', sizeBytes);
   const directory = await source.readBytes(offset, sizeBytes);
   return decodePart('the central directory', () => parseDirectory(directory));
 }

@@ -1,7 +1,7 @@
 import { Inflate, ZipPassThrough } from 'fflate';
 import type { IncrementalTask } from '../incrementalTask';
 import { BackupError, decodePart } from './backupError';
-import { checkPartSize, type ZipEntry } from './zipDirectory';
+import { assertPartSize, type ZipEntry } from './zipDirectory';
 import { type Bytes, DEFLATE_METHOD, pushSlices, readInteger, type ZipSource } from './zipFormat';
 
 const LOCAL_HEADER_LENGTH = 30;
@@ -27,7 +27,7 @@ function inflateBytes(compressedBytes: Bytes, sizeBytes: number): Bytes {
 /** Resolves to the content of `entry`, unverified. A method other than deflate is read as stored. */
 export async function readZipEntry(source: ZipSource, entry: ZipEntry): Promise<Bytes> {
   const { name, method, sizeBytes, compressedSizeBytes, headerOffset } = entry;
-  checkPartSize(name, Math.max(sizeBytes, compressedSizeBytes));
+  assertPartSize(name, Math.max(sizeBytes, compressedSizeBytes));
   const header = await source.readBytes(headerOffset, LOCAL_HEADER_LENGTH);
   const nameAndExtraLength = decodePart(name, () => readInteger(header, 26, 2) + readInteger(header, 28, 2));
   const bytes = await source.readBytes(

@@ -8,7 +8,7 @@ export type ProfileExtent = { distanceM: number; altitudesM: Range };
 
 export type ProfileScale = (vertex: { distanceM: number; altM: number }) => Point;
 
-/** Keeps the undulations of a flat walk from being stretched into hills. */
+/** Limits the vertical exaggeration of a flat walk. */
 const MIN_ALTITUDE_SPAN_M = 60;
 
 /** Returns the drawable parts of `profile`: the edges with an altitude at both ends. */

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isSameDay } from 'date-fns/isSameDay';
-import { formatDate, formatDuration, formatTime, type Units } from '../format';
+import { formatDuration } from '../format';
 import type { Difficulty, Plan } from './plan';
 import { isPlanOpen, isPlanOverdue, type PlanContext } from './planStatus';
 
@@ -10,12 +9,6 @@ export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
   hard: 'Hard',
   severe: 'Severe',
 };
-
-/** Formats as "17:00" on the day of `referenceMs`, and otherwise as "17:00 on Sun 17 Jan". */
-export function formatTimeRelativeTo(timestampMs: number, referenceMs: number, units: Units): string {
-  const time = formatTime(timestampMs, units);
-  return isSameDay(timestampMs, referenceMs) ? time : `${time} on ${formatDate(timestampMs, 'short')}`;
-}
 
 /** Formats as "in 6 h 49 min", "now" or "20 min overdue". */
 export function formatTimeLeft(dueBackAtMs: number, nowMs: number): string {

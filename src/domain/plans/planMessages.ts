@@ -1,11 +1,10 @@
 // The texts that the walker sends. One may be read days later, so none says "today" or "tomorrow".
 import { millisecondsInHour } from 'date-fns/constants';
-import { formatDate, formatTime, type Units } from '../format';
+import { formatDate, formatTime, formatTimeRelativeTo, type Units } from '../format';
 import { getEmergencyNumber } from '../position/emergencyNumber';
 import { formatPositionForSms } from '../position/emergencyText';
 import type { Position } from '../position/position';
 import { formatCoordinate } from '../position/positionText';
-import { formatTimeRelativeTo } from './formatPlan';
 import type { PlanDetails } from './plan';
 
 /** How long after the due-back time the contact is asked to wait before raising the alarm. */

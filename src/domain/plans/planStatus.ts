@@ -8,7 +8,7 @@ export const FREE_UPCOMING_PLAN_LIMIT = 3;
 /** How long an overdue plan stays open if the walker does not close it. */
 const OVERDUE_RETENTION_MS = 2 * millisecondsInDay;
 
-export type PlanStatus = 'upcoming' | 'active' | 'done' | 'cancelled';
+type PlanStatus = 'upcoming' | 'active' | 'done' | 'cancelled';
 
 /** `recordingPlanId` is the `planId` of the walk in progress. */
 export type PlanContext = { nowMs: number; recordingPlanId: string | null };
@@ -25,7 +25,7 @@ export function isPlanOpen(plan: Plan, { nowMs, recordingPlanId }: PlanContext):
   return plan.id === recordingPlanId || nowMs < plan.dueBackAtMs + OVERDUE_RETENTION_MS;
 }
 
-/** A current plan is open and its day has come, so the walker may be out on it. */
+/** A current plan is open and its start date is today or earlier. */
 export function isPlanCurrent(plan: Plan, context: PlanContext): boolean {
   return isPlanOpen(plan, context) && getPlanStatus(plan, context.nowMs) !== 'upcoming';
 }
@@ -40,7 +40,7 @@ export function isPlanForToday(plan: Plan, nowMs: number): boolean {
   return coversToday && getPlanStatus(plan, nowMs) === 'active';
 }
 
-/** Returns the plan that the walker is most likely to be out on. `plans` must be sorted by start. */
+/** Returns the plan that the walker is most likely to be following. `plans` must be sorted by start. */
 export function selectSafetyPlan(plans: Plan[], context: PlanContext): Plan | null {
   const currentPlans = plans.filter((plan) => isPlanCurrent(plan, context));
   const recordingPlan = currentPlans.find(({ id }) => id === context.recordingPlanId);

@@ -8,6 +8,6 @@ test.each([
   ['999', 'with no position', null],
   ['112', 'on Carrauntoohil', { lat: 51.999, lon: -9.743 }],
   ['112', 'on Mont Blanc', { lat: 45.833, lon: 6.865 }],
-])('leads with %s %s', (expected, _, coordinate) => {
+])('returns %s %s', (expected, _, coordinate) => {
   expect(getEmergencyNumber(coordinate)).toBe(expected);
 });

@@ -17,7 +17,7 @@ describe('buildEmergencyMessage', () => {
     );
   });
 
-  test('leaves out the grid reference outside Great Britain', () => {
+  test('omits the grid reference outside Great Britain', () => {
     expect(buildEmergencyMessage(buildSummitPosition(PARIS), METRIC_UNITS)).toContain(
       'rescue. GPS 48.85660, 2.35220',
     );
@@ -33,7 +33,7 @@ describe('buildEmergencyMessage', () => {
 });
 
 describe('buildSpokenPosition', () => {
-  test('spells the grid reference figure by figure', () => {
+  test('spells the grid reference digit by digit', () => {
     expect(buildSpokenPosition(buildSummitPosition(), METRIC_UNITS)).toBe(
       'My grid reference is November Yankee, two one five, zero seven two.\nIt’s accurate to 8 m.',
     );

@@ -13,7 +13,7 @@ export function formatPositionForSms(position: Position, units: Units): string {
   return sentences.filter((sentence) => sentence !== null).join('. ');
 }
 
-/** Returns the draft of a text to 999, which ends where the walker carries on typing. */
+/** Returns the draft of an SMS to 999, which ends with a prompt for the walker to complete. */
 export function buildEmergencyMessage(position: Position | null, units: Units): string {
   if (position === null) return 'Police, mountain rescue. No GPS position. Where we are and what happened: ';
   return `Police, mountain rescue. ${formatPositionForSms(position, units)}. What happened and how many of us: `;

@@ -21,29 +21,29 @@ describe('assessFix', () => {
     expect(assessFix(buildAgedFix(0, hAccM), NOW_MS).isPoor).toBe(expected);
   });
 
-  test('treats a fix as old after the clock is set back an hour', () => {
+  test('treats a fix as stale after the clock is set back an hour', () => {
     expect(assessFix(buildAgedFix(0), NOW_MS - 3_600_000).isOld).toBe(true);
   });
 });
 
 describe('selectBestFix', () => {
   test.each([
-    ['a poor fix when there is no other', null, buildAgedFix(0, 2000)],
-    ['a newer fix that is good enough', buildAgedFix(1, 4), buildAgedFix(0, 30)],
-    ['a poor fix once the good one is old', buildAgedFix(60), buildAgedFix(0, 100)],
+    ['an inaccurate fix when there is no other', null, buildAgedFix(0, 2000)],
+    ['a newer fix with hAccM 30', buildAgedFix(1, 4), buildAgedFix(0, 30)],
+    ['an inaccurate fix once the accurate one is stale', buildAgedFix(60), buildAgedFix(0, 100)],
     ['a current fix after the clock is set back', buildAgedFix(-3600), buildAgedFix(0)],
-  ])('takes %s', (_, current, newFix) => {
+  ])('selects %s', (_, current, newFix) => {
     expect(selectBestFix(current, newFix, NOW_MS)).toEqual(newFix);
   });
 
   test.each([
     ['a cached fix that is older', buildAgedFix(5), buildAgedFix(600, 3)],
-    ['a poor fix while the good one is recent', buildAgedFix(59), buildAgedFix(0, 100)],
+    ['an inaccurate fix while the accurate one is recent', buildAgedFix(59), buildAgedFix(0, 100)],
   ])('ignores %s', (_, current, newFix) => {
     expect(selectBestFix(current, newFix, NOW_MS)).toEqual(current);
   });
 
-  test('dates a fix from the future to its arrival', () => {
+  test('clamps a future timestampMs to nowMs', () => {
     expect(selectBestFix(null, buildAgedFix(-300), NOW_MS).timestampMs).toBe(NOW_MS);
   });
 });

@@ -10,14 +10,14 @@ export type Position = {
   ageS: number;
   isOld: boolean;
   isPoor: boolean;
-  /** Neither old nor poor. */
+  /** Neither stale nor inaccurate. */
   isReliable: boolean;
 };
 
 /** In this time a walker can leave the 100 m square that a six-figure reference names. */
 const OLD_FIX_AGE_S = 60;
 
-// The absolute value makes a fix old, not permanently fresh, after the clock is set back.
+// The absolute value makes a fix stale after the clock is set back.
 const getAgeS = (fix: LocationFix, nowMs: number) => Math.abs(nowMs - fix.timestampMs) / 1000;
 const isFixOld = (fix: LocationFix, nowMs: number) => getAgeS(fix, nowMs) >= OLD_FIX_AGE_S;
 const isFixPoor = (fix: LocationFix) => fix.hAccM > MAX_HORIZONTAL_ACCURACY_M;
@@ -34,7 +34,7 @@ export function assessFix(fix: LocationFix, nowMs: number): Position {
   };
 }
 
-/** Prefers the more recent fix, except that a poor one does not replace a good one that is not yet old. */
+/** Prefers the more recent fix, except that an inaccurate one does not replace a reliable one. */
 export function selectBestFix(current: LocationFix | null, newFix: LocationFix, nowMs: number): LocationFix {
   // GPS time can be ahead of the phone's clock. Such a fix ages from its arrival.
   const candidate = { ...newFix, timestampMs: Math.min(newFix.timestampMs, nowMs) };

@@ -1,10 +1,10 @@
+import { secondsInDay } from 'date-fns/constants';
 import { formatAccuracy, formatCount, formatDuration, formatHeight, type Units } from '../format';
 import type { Coordinate } from '../geo/coordinate';
 import { getGridReference } from '../geo/gridReference';
 import type { Position } from './position';
 
 const JUST_NOW_S = 10;
-const DAY_S = 86_400;
 
 /** The NATO alphabet. The National Grid does not use the letter I. */
 const PHONETIC_WORDS = (
@@ -34,7 +34,7 @@ export function spellSquareLetters(gridReference: string): string {
 export function formatFixAge(ageS: number): string {
   if (ageS < JUST_NOW_S) return 'just now';
   if (ageS < 60) return `${Math.floor(ageS)} sec ago`;
-  return `${ageS < DAY_S ? formatDuration(ageS) : formatCount(Math.floor(ageS / DAY_S), 'day')} ago`;
+  return `${ageS < secondsInDay ? formatDuration(ageS) : formatCount(Math.floor(ageS / secondsInDay), 'day')} ago`;
 }
 
 /** Returns text such as "Old fix, 10 min ago" or "Poor fix", or null for a fix that can be relied on. */

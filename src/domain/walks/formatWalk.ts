@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { isSameYear } from 'date-fns/isSameYear';
 import {
   formatDate,
+  formatDateRelativeTo,
   formatDistance,
   formatDuration,
   formatHeight,
@@ -30,18 +30,13 @@ export function formatNaismithParts({ distanceS, ascentS }: NaismithEstimate): s
   return `${formatDuration(distanceS)} for distance + ${formatDuration(ascentS)} for ascent`;
 }
 
-/** Formats in `style`, or with the year when it is not the year of `nowMs`. */
-export function formatWalkDate(startedAtMs: number, nowMs: number, style: 'short' | 'long'): string {
-  return formatDate(startedAtMs, isSameYear(startedAtMs, nowMs) ? style : 'dayMonthAndYear');
-}
-
 /** Formats as "Saturday 2 January · 09:05–15:48", naming the year or the last day where they are not implied. */
 export function formatWalkPeriod(
   { startedAtMs, endedAtMs }: Pick<Walk, 'startedAtMs' | 'endedAtMs'>,
   nowMs: number,
   units: Units,
 ): string {
-  const startDate = formatWalkDate(startedAtMs, nowMs, 'long');
+  const startDate = formatDateRelativeTo(startedAtMs, nowMs, 'long');
   const start = `${startDate} · ${formatTime(startedAtMs, units)}`;
   const endTime = formatTime(endedAtMs, units);
   return isSameDay(startedAtMs, endedAtMs)

@@ -26,7 +26,7 @@ function analyzeGpx(xml: string): { stats: TrackStats; hasTimes: boolean } {
  * Returns the stats of a recording or a planned route, one to a line.
  * @throws GpxError if `xml` contains neither.
  */
-export function formatGpxFigures(xml: string): string {
+export function formatGpxStats(xml: string): string {
   const { stats, hasTimes } = analyzeGpx(xml);
   const formatRecordedDuration = (durationS: number) =>
     hasTimes ? formatDuration(durationS) : 'not recorded';
