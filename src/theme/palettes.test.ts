@@ -1,36 +1,37 @@
-import { type ColorToken, PALETTES } from './palettes';
+import { type ColorScheme, PALETTES } from './palettes';
 
-const SURFACES: ColorToken[] = ['page', 'card', 'inset'];
-const TINTS: ColorToken[] = ['accentTint', 'dangerTint', 'warningTint'];
+const getColors = (scheme: ColorScheme) => ({ ...PALETTES[scheme], ...PALETTES[scheme].bands });
 
-const listPairs = (foregrounds: ColorToken[], backgrounds: ColorToken[]) =>
-  foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background] as const));
+type Token = Exclude<keyof ReturnType<typeof getColors>, 'bands'>;
 
-const TEXT_TOKENS: ColorToken[] = [
-  'textPrimary',
-  'textSecondary',
-  'textTertiary',
-  'accent',
-  'danger',
-  'warning',
+const TEXTS: Token[] = ['textPrimary', 'textSecondary', 'textTertiary', 'accent', 'danger', 'warning'];
+const SURFACES: Token[] = ['page', 'card', 'inset'];
+const BANDS: Token[] = ['level', 'rising', 'climbing', 'descending'];
+
+const listPairs = (minRatio: number, foregrounds: Token[], backgrounds: Token[]) =>
+  foregrounds.flatMap((foreground) =>
+    backgrounds.map((background) => ({ foreground, background, minRatio })),
+  );
+
+/** WCAG 2.2 requires 4.5:1 for text, and 3:1 for icons, lines and borders. */
+const PAIRS = [
+  ...listPairs(4.5, TEXTS, [...SURFACES, 'accentTint', 'dangerTint', 'warningTint', 'diagramBackground']),
+  ...listPairs(4.5, ['onFill'], ['accentFill', 'dangerFill', 'infoFill', 'earthFill', 'hero']),
+  ...listPairs(4.5, ['dangerFill'], ['onFill']),
+  ...listPairs(4.5, ['page'], ['warning']),
+  ...listPairs(4.5, ['onPrimaryButton'], ['primaryButton']),
+  ...listPairs(4.5, ['diagramGrid'], ['diagramBackground']),
+  ...listPairs(3, ['outline'], SURFACES),
+  ...listPairs(3, ['card'], ['accent', 'warning', 'textTertiary', ...BANDS]),
+  ...listPairs(3, BANDS, ['card', 'page', 'diagramBackground']),
 ];
 
-const TEXT_PAIRS = [
-  ...listPairs(TEXT_TOKENS, [...SURFACES, ...TINTS, 'diagramBackground']),
-  ...listPairs(['onFill'], ['accentFill', 'dangerFill', 'infoFill', 'earthFill', 'hero']),
-  ...listPairs(['dangerFill'], ['onFill']),
-  ...listPairs(['page'], ['warning']),
-  ...listPairs(['onPrimaryButton'], ['primaryButton']),
-  ...listPairs(['diagramGrid'], ['diagramBackground']),
+/** Hero cards and the distress screen take their foregrounds from the dark palette in both themes. */
+const DARK_FOREGROUND_PAIRS = [
+  ...listPairs(4.5, TEXTS, ['hero']),
+  ...listPairs(4.5, ['textPrimary'], ['dangerFill']),
+  ...listPairs(3, ['outline', ...BANDS], ['hero']),
 ];
-
-/** Icons and borders whose pair is not also used for text. */
-const GRAPHIC_PAIRS = [
-  ...listPairs(['outline'], SURFACES),
-  ...listPairs(['card'], ['accent', 'warning', 'textTertiary']),
-];
-
-const BANDS = ['level', 'rising', 'climbing', 'descending'] as const;
 
 /** Relative luminance as WCAG 2.2 defines it. */
 function getLuminance(hexColor: string): number {
@@ -50,35 +51,20 @@ test('calculates the published contrast of #767676 on white', () => {
 });
 
 describe.each(['light', 'dark'] as const)('the %s palette', (scheme) => {
-  const palette = PALETTES[scheme];
+  const colors = getColors(scheme);
+  const darkColors = getColors('dark');
 
-  test.each(TEXT_PAIRS)('has %s text at 4.5:1 on %s', (foreground, background) => {
-    expect(getContrastRatio(palette[foreground], palette[background])).toBeGreaterThanOrEqual(4.5);
-  });
+  test.each(PAIRS)(
+    'has $foreground at $minRatio:1 on $background',
+    ({ foreground, background, minRatio }) => {
+      expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(minRatio);
+    },
+  );
 
-  test.each(TEXT_TOKENS)("has the dark palette's %s text at 4.5:1 on the hero card", (foreground) => {
-    expect(getContrastRatio(PALETTES.dark[foreground], palette.hero)).toBeGreaterThanOrEqual(4.5);
-  });
-
-  test.each(BANDS)("has the dark palette's %s band at 3:1 on the hero card", (band) => {
-    expect(getContrastRatio(PALETTES.dark.bands[band], palette.hero)).toBeGreaterThanOrEqual(3);
-  });
-
-  test("has the dark palette's outline at 3:1 on the hero card", () => {
-    expect(getContrastRatio(PALETTES.dark.outline, palette.hero)).toBeGreaterThanOrEqual(3);
-  });
-
-  test("has the dark palette's textPrimary at 4.5:1 on the distress screen's dangerFill", () => {
-    expect(getContrastRatio(PALETTES.dark.textPrimary, palette.dangerFill)).toBeGreaterThanOrEqual(4.5);
-  });
-
-  test.each(GRAPHIC_PAIRS)('has %s graphics at 3:1 on %s', (foreground, background) => {
-    expect(getContrastRatio(palette[foreground], palette[background])).toBeGreaterThanOrEqual(3);
-  });
-
-  describe.each(['card', 'page', 'diagramBackground'] as const)('on %s', (background) => {
-    test.each(BANDS)('has the %s band at 3:1', (band) => {
-      expect(getContrastRatio(palette.bands[band], palette[background])).toBeGreaterThanOrEqual(3);
-    });
-  });
+  test.each(DARK_FOREGROUND_PAIRS)(
+    'has the dark $foreground at $minRatio:1 on $background',
+    ({ foreground, background, minRatio }) => {
+      expect(getContrastRatio(darkColors[foreground], colors[background])).toBeGreaterThanOrEqual(minRatio);
+    },
+  );
 });

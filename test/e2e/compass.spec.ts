@@ -19,3 +19,11 @@ test('shows the distance to go and its reminder on a 360 × 640 screen without s
 
   await expect(app.getLabelled(/3.0 km to go/)).toBeInViewport({ ratio: 1 });
 });
+
+test('gives each segment of the target picker a touch height of 44', async ({ app }) => {
+  await app.pressButton('Compass');
+
+  await app.pressButton('Set a target');
+
+  await expect(app.page.getByRole('button', { name: 'Grid ref' })).toHaveCSS('height', '44px');
+});

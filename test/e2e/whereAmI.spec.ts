@@ -14,3 +14,16 @@ test('shows Call 999 and Distress signal with a plan on a 360 × 640 screen with
   await expect(app.getLabelled('Call 999')).toBeInViewport({ ratio: 1 });
   await expect(app.getLabelled('Distress signal')).toBeInViewport({ ratio: 1 });
 });
+
+test('shows the whole emergency card with a plan on a 390 × 844 screen without scrolling', async ({
+  app,
+}) => {
+  const safeAreaInsetsHeight = 47 + 34;
+  await app.page.setViewportSize({ width: 390, height: 844 - safeAreaInsetsHeight });
+  await app.runDevAction('Sample plans', 'Today');
+
+  await app.pressButton('Where am I');
+  await app.waitForText(/^You told/);
+
+  await expect(app.page.getByLabel('How to register')).toBeInViewport({ ratio: 1 });
+});

@@ -12,6 +12,7 @@ export function ChipGroup({ labels, selectedIndex, onSelect }: Props) {
 
   function renderChip(label: string, index: number) {
     const isSelected = index === selectedIndex;
+    const labelColor = isSelected ? 'onPrimaryButton' : 'textPrimary';
     return (
       <Touchable
         key={label}
@@ -21,11 +22,7 @@ export function ChipGroup({ labels, selectedIndex, onSelect }: Props) {
         onPress={() => onSelect(index)}
         style={[styles.chip, { backgroundColor: isSelected ? colors.primaryButton : colors.inset }]}
       >
-        <AppText
-          variant="secondaryBold"
-          color={isSelected ? 'onPrimaryButton' : 'textPrimary'}
-          align="center"
-        >
+        <AppText variant="secondaryBold" color={labelColor} align="center">
           {label}
         </AppText>
       </Touchable>

@@ -19,11 +19,10 @@ export function Page({ children }: { children: ReactNode }) {
   );
 }
 
+type ScrollProps = ScrollViewProps & { ref?: Ref<ScrollView> };
+
 /** A scrolling column of cards, with the page's gutter and gaps. */
-export function PageScrollView({
-  contentContainerStyle,
-  ...scrollProps
-}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+export function PageScrollView({ contentContainerStyle, ...scrollProps }: ScrollProps) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -69,6 +69,7 @@ export function SegmentedPicker<Value>(props: Props<Value>) {
         fontStyle={{ ...styles.label, color: colors.textPrimary }}
         activeFontStyle={{ ...styles.label, color: colors.onPrimaryButton }}
         sliderStyle={styles.slider}
+        tabStyle={styles.segment}
         style={styles.control}
       />
     </View>
@@ -77,6 +78,7 @@ export function SegmentedPicker<Value>(props: Props<Value>) {
 
 const styles = StyleSheet.create({
   control: { height: TOUCH_HEIGHT },
+  segment: { height: TOUCH_HEIGHT },
   track: { ...StyleSheet.absoluteFill, marginVertical: TRACK_INSET, borderRadius: RADII.control - 2 },
   slider: { top: SLIDER_INSET, bottom: SLIDER_INSET, borderRadius: RADII.control - 4 },
   label: { fontFamily: FONTS.medium, fontSize: 14, fontWeight: 'normal' },

@@ -15,13 +15,8 @@ type Props = {
   children: ReactNode;
 };
 
-export function Sheet({
-  controller: { attachSheet, handleDismiss },
-  title,
-  message,
-  isDismissible = true,
-  children,
-}: Props) {
+export function Sheet({ controller, title, message, isDismissible = true, children }: Props) {
+  const { attachSheet, handleDismiss } = controller;
   const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   return (

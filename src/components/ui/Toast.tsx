@@ -17,14 +17,19 @@ const TONE_ICONS = {
 } as const;
 
 type ToastContent = { message: string; tone?: keyof typeof TONE_ICONS; action?: LinkAction };
+/** `isOverHeader` covers the header instead of the content below it, such as the grid reference. */
+type ToastOptions = ToastContent & { isOverHeader?: boolean };
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
+/** Below the header, a toast covers neither Back nor SOS. */
+const TOP_OFFSETS = { belowHeader: 66, overHeader: 2 };
 
 /** Shows a transient message. A native sheet covers toasts, so an open sheet shows its errors inline. */
-export function showToast({ message, tone = 'success', action }: ToastContent): void {
+export function showToast({ message, tone = 'success', action, isOverHeader }: ToastOptions): void {
   const visibilityTime = tone === 'success' && !action ? SHORT_DURATION_MS : LONG_DURATION_MS;
-  Toast.show({ type: 'message', visibilityTime, props: { message, tone, action } });
+  const topOffset = isOverHeader ? TOP_OFFSETS.overHeader : TOP_OFFSETS.belowHeader;
+  Toast.show({ type: 'message', topOffset, visibilityTime, props: { message, tone, action } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -56,21 +61,11 @@ const TOAST_CONFIG: ToastConfig = {
   message: ({ isVisible, props }: ToastConfigParams<ToastContent>) => isVisible && <ToastCard {...props} />,
 };
 
-/** Below a screen's header, so that a toast never covers Back or SOS. */
-const TOP_OFFSET = 66;
-
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost() {
-  const isMotionReduced = useReducedMotion();
-  return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="message"
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      topOffset={TOP_OFFSET}
-    />
-  );
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return <Toast config={TOAST_CONFIG} type="message" animationConfig={animationConfig} />;
 }
 
 const createStyles = (colors: Palette) =>

@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Card';
 export * from './ConfirmSheet';
 export * from './ContourBackdrop';
+export * from './EmphasizedText';
 export * from './Figure';
 export * from './FixedBar';
 export * from './HeroCard';

@@ -2,7 +2,7 @@ import { MARK_APPEARANCE } from '../../components/shared/markAppearance';
 import type { IconName } from '../../components/ui';
 import type { Waypoint } from '../../domain/compass/waypoints';
 import { formatTime, type Units } from '../../domain/format';
-import { formatCoordinate } from '../../domain/plans/formatPlan';
+import { formatCoordinate } from '../../domain/position/positionText';
 
 type WaypointAppearance = { icon: IconName; title: string; subtitle: string };
 

@@ -22,7 +22,7 @@ export function PinGateScreen({ navigation }: RootScreenProps<'PinGate'>) {
         {hasLoadFailed ? (
           <StateMessage
             title="Fellmark is still locked"
-            message="The phone wouldn’t let us check for a PIN. Nothing has been lost."
+            message="The PIN couldn’t be checked. Nothing is lost."
           >
             <Button label="Try again" onPress={pin.loadPin} />
           </StateMessage>

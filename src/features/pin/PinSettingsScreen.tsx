@@ -21,18 +21,15 @@ const PIN_FACTS: Fact[] = [
 
 export function PinSettingsScreen({ navigation }: RootScreenProps<'PinSettings'>) {
   const hasPin = useStore(useServices().pin.store, (state) => state.hasPin);
+  const openEditor = (action: 'set' | 'change' | 'clear') => navigation.navigate('PinEditor', { action });
 
   const buttons = hasPin ? (
     <>
-      <Button label="Change PIN" onPress={() => navigation.navigate('PinEditor', { action: 'change' })} />
-      <Button
-        label="Turn off PIN"
-        variant="outline"
-        onPress={() => navigation.navigate('PinEditor', { action: 'clear' })}
-      />
+      <Button label="Change PIN" onPress={() => openEditor('change')} />
+      <Button label="Turn off PIN" variant="outline" onPress={() => openEditor('clear')} />
     </>
   ) : (
-    <Button label="Set a PIN" onPress={() => navigation.navigate('PinEditor', { action: 'set' })} />
+    <Button label="Set a PIN" onPress={() => openEditor('set')} />
   );
 
   return (

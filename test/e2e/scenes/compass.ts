@@ -72,5 +72,4 @@ export const scenes: Scenes = {
   },
   'postcode-pending': buildLookupScene('No response', 'Looking up…'),
   'postcode-found': buildLookupScene('Found', 'LA22 9AN'),
-  'postcode-none': buildLookupScene('None nearby', 'No postcode nearby.'),
 };

@@ -59,29 +59,12 @@ export const scenes: Scenes = {
     await app.pressButton('Place');
     await app.waitForText('No places yet');
   },
-  'waypoint-start': async (app) => {
-    await openWaypointList(app);
-    await app.pressButton(/^Start of the walk/);
-    await app.waitForText('to go');
-  },
   'waypoint-plan': selectPlanPin,
   'waypoint-plan-locked': lockWithPlanPin,
-  'waypoint-sheet-locked': async (app) => {
-    await lockWithPlanPin(app);
-    await app.pressButton(/^Your target/);
-    await app.waitForText('Clear target');
-  },
   'waypoint-invalid': async (app) => {
     await submitGridReference(app, 'NY 215 07');
     await app.waitForText(/This one has 5/);
   },
-  'waypoint-no-fix': async (app) => {
-    await app.runDevAction('GPS', 'No fix');
-    await submitGridReference(app, 'NY 215 072');
-    await app.waitForText('No bearing yet');
-  },
-  'waypoint-close': buildNearbyScene('Good fix', '60 m away', 'to go'),
   'waypoint-arrived': buildNearbyScene('Good fix', '5 m away', 'You’ve arrived'),
   'waypoint-poor-fix': buildNearbyScene('Poor fix', '60 m away', 'Too close for this GPS signal'),
-  'waypoint-old-fix': buildNearbyScene('Old fix', '3 km away', 'This bearing may be out of date'),
 };

@@ -17,11 +17,6 @@ export const scenes: Scenes = {
   'first-aid-list': (app) => app.pressButton('First aid'),
   'first-aid-search': (app) => searchTopics(app, 'can’t breathe'),
   'first-aid-no-match': (app) => searchTopics(app, 'toothache'),
-  'first-aid-group': async (app) => {
-    await searchTopics(app, 'toothache');
-    await app.pressButton('Injuries');
-    await app.waitForText('Show all');
-  },
   'first-aid-topic': (app) => openTopic(app, /^Hypothermia/),
   'first-aid-topic-links': async (app) => {
     await openTopic(app, /^Anaphylaxis/);

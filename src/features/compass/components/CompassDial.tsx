@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
+import { clampValue } from '../../../domain/math';
 import { SPACING } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeContext';
 import { CARD_RADIUS, DIAL_SIZE, DIAL_VIEW_BOX } from '../dialGeometry';
@@ -27,7 +28,7 @@ function useDialSize(): number {
   const insets = useSafeAreaInsets();
   const waypointHeight = useCompass((state) => (state.waypoint ? WAYPOINT_RESERVED_HEIGHT : 0));
   const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT - waypointHeight;
-  return Math.max(MIN_DIAL_SIZE, Math.min(DIAL_SIZE, width - 2 * SPACING.gutter, availableHeight));
+  return clampValue(Math.min(width - 2 * SPACING.gutter, availableHeight), MIN_DIAL_SIZE, DIAL_SIZE);
 }
 
 export const CompassDial = memo(function CompassDial() {

@@ -46,7 +46,7 @@ function selectProblem(state: CompassState, isFixOld: boolean): keyof typeof PRO
   return leg.status === 'uncertain' ? 'uncertain' : null;
 }
 
-/** Says which way to turn, or what stands in the way of saying so. */
+/** Shows the turn to the target, or the problem that prevents calculating it. */
 export function TurnPrompt({ isFixOld, onSetTarget }: { isFixOld: boolean; onSetTarget: () => void }) {
   const problem = useCompass((state) => selectProblem(state, isFixOld));
   const hasTarget = useCompass(selectHasTarget);
@@ -54,7 +54,7 @@ export function TurnPrompt({ isFixOld, onSetTarget }: { isFixOld: boolean; onSet
 
   if (problem) return <Notice {...PROBLEM_NOTICES[problem]} />;
   if (!hasTarget) return <Button label="Set a target" icon="navigate" onPress={onSetTarget} />;
-  return hasArrived ? <Banner isFilled icon="flag" text="You’ve arrived" /> : <TurnBanner />;
+  return hasArrived ? <PromptBanner isFilled icon="flag" text="You’ve arrived" /> : <TurnBanner />;
 }
 
 function getTurnIcon(turnDeg: number): IconName {
@@ -67,10 +67,12 @@ function TurnBanner() {
   const turnDeg = useCompass(selectTurnDeg);
   // The empty banner keeps the layout steady until the first sample.
   if (turnDeg === null) return <View style={styles.banner} />;
-  return <Banner isFilled={isOnBearing(turnDeg)} icon={getTurnIcon(turnDeg)} text={formatTurn(turnDeg)} />;
+  return (
+    <PromptBanner isFilled={isOnBearing(turnDeg)} icon={getTurnIcon(turnDeg)} text={formatTurn(turnDeg)} />
+  );
 }
 
-function Banner({ icon, text, isFilled }: { icon: IconName; text: string; isFilled: boolean }) {
+function PromptBanner({ icon, text, isFilled }: { icon: IconName; text: string; isFilled: boolean }) {
   const styles = useThemedStyles(createStyles);
   const color = isFilled ? 'onFill' : 'accent';
   return (

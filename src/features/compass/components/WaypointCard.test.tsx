@@ -10,13 +10,13 @@ import { deliverSummitFix } from '../../../../test/support/safetyScreens';
 import { feedFixes, simulateLevelWalk } from '../../../../test/support/walks';
 import { fromGridPoint } from '../../../domain/geo/nationalGrid';
 
-/** Returns a position on the grid relative to the centre of the square NY 215 072. */
+/** Returns a position on the grid relative to the center of the square NY 215 072. */
 const offsetFromSquare = (eastM: number, northM: number) =>
   fromGridPoint({ eastingM: 321_550 + eastM, northingM: 507_250 + northM });
 
 const PLAN = buildPlan({ destinationCoordinate: offsetFromSquare(0, 0) });
 
-async function moveWalker(platform: FakePlatform, eastM: number, northM: number, hAccM = 8) {
+async function deliverOffsetFix(platform: FakePlatform, eastM: number, northM: number, hAccM = 8) {
   await deliverSummitFix(platform, { ...offsetFromSquare(eastM, northM), hAccM });
   await waitForSample();
 }
@@ -50,7 +50,7 @@ describe('a typed grid reference', () => {
   async function targetSquareFrom(eastM: number, northM: number, hAccM?: number) {
     const app = await openCompass();
     await submitGridReference();
-    await moveWalker(app.platform, eastM, northM, hAccM);
+    await deliverOffsetFix(app.platform, eastM, northM, hAccM);
     return app;
   }
 
@@ -69,7 +69,7 @@ describe('a typed grid reference', () => {
   test('follows the position', async () => {
     const { platform } = await targetSquareFrom(3000, 0);
 
-    await moveWalker(platform, 500, 500);
+    await deliverOffsetFix(platform, 500, 500);
 
     expect(screen.getByLabelText('Target: 225°')).toBeVisible();
   });
@@ -124,15 +124,15 @@ describe('a typed grid reference', () => {
     const { platform, services } = await targetSquareFrom(3000, 0);
     await runAndFlush(() => services.compass.setTarget(10));
 
-    await moveWalker(platform, 500, 500);
+    await deliverOffsetFix(platform, 500, 500);
 
     expect(screen.getByLabelText('Target: 010°')).toBeVisible();
   });
 });
 
 describe('the walk in progress', () => {
-  /** Walks 2 km north, marking a gate after 500 m. */
-  async function walkPastGate() {
+  /** Records 2 km due north, with a gate mark at 500 m. */
+  async function recordWalkWithGate() {
     const app = await openCompass();
     const { platform, services } = app;
     const fixes = simulateLevelWalk(2000);
@@ -149,7 +149,7 @@ describe('the walk in progress', () => {
     [/^Start of the walk/, /^Start of the walk: 2.0 km to go/],
     [/^Gate/, /^Gate, 09:08: 1.5 km to go/],
   ])('offers %s', async (name, expectedLabel) => {
-    await walkPastGate();
+    await recordWalkWithGate();
 
     await selectWaypoint(name);
 
@@ -157,7 +157,7 @@ describe('the walk in progress', () => {
   });
 
   test('is not offered while locked', async () => {
-    await openLockedCompass(await walkPastGate());
+    await openLockedCompass(await recordWalkWithGate());
 
     await pressButton(/^Target:/);
 
@@ -165,7 +165,7 @@ describe('the walk in progress', () => {
   });
 
   test('keeps guiding to a mark while locked, without its name', async () => {
-    const app = await walkPastGate();
+    const app = await recordWalkWithGate();
     await selectWaypoint(/^Gate/);
 
     await openLockedCompass(app);
@@ -175,7 +175,7 @@ describe('the walk in progress', () => {
   });
 
   test('clears its target when it finishes', async () => {
-    const { recording } = (await walkPastGate()).services;
+    const { recording } = (await recordWalkWithGate()).services;
     await selectWaypoint(/^Start of the walk/);
 
     await runAndFlush(() => recording.finishWalk());
@@ -187,7 +187,7 @@ describe('the walk in progress', () => {
 describe('the pin of a plan', () => {
   async function targetPinFromEast() {
     const app = await openCompass(await storePlans(PLAN));
-    await moveWalker(app.platform, 3000, 0);
+    await deliverOffsetFix(app.platform, 3000, 0);
     await selectWaypoint(/Plan’s pin/);
     return app;
   }
@@ -227,7 +227,7 @@ describe('the pin of a plan', () => {
     expect(screen.queryAllByText(/^(Place|Helvellyn)/)).toHaveLength(0);
   });
 
-  test('has its name again after unlocking', async () => {
+  test('shows its name again after unlocking', async () => {
     await lockApp(await targetPinFromEast());
 
     await enterPin(TEST_PIN);

@@ -2,11 +2,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Icon } from '../../../components/ui';
 import { FLASHES_PER_MINUTE, type FlashFrame } from '../../../domain/distress/flashPattern';
+import { clampValue } from '../../../domain/math';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { FONTS } from '../../../theme/typography';
 import { FlashRing } from './FlashRing';
 
-const MIN_RING_SIZE = 190;
+const MIN_RING_SIZE = 182;
 const MAX_RING_SIZE = 284;
 /** The height that the screen's text and buttons need. */
 const RESERVED_HEIGHT = 456;
@@ -16,7 +17,7 @@ function useRingSize(): number {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
-  return useIsLargeText() ? MAX_RING_SIZE : Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, availableHeight));
+  return useIsLargeText() ? MAX_RING_SIZE : clampValue(availableHeight, MIN_RING_SIZE, MAX_RING_SIZE);
 }
 
 type Props = { frame: FlashFrame | null; isPaused: boolean };

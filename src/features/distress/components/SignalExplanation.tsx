@@ -13,7 +13,7 @@ const EXPLANATIONS: Record<SignalMode, string> = {
   paused: 'The signal stops in the background. It carries on when you return.',
   screenChosen: 'Six flashes a minute. Turn the brightness up and face the screen outwards.',
   accessNotRequested: 'The screen is flashing. For more light, press Use torch and allow the camera.',
-  awaitingAccess: 'Allow the camera so that Fellmark can use the torch. The screen flashes until you do.',
+  awaitingAccess: 'Allow the camera to use the torch. The screen flashes until you do.',
   accessDenied: 'The torch needs camera access, which is off, so the screen flashes instead.',
   noTorch: `This phone has no torch, ${SCREEN_ADVICE}`,
   cameraError: `The torch couldn’t start, ${SCREEN_ADVICE}`,
@@ -33,4 +33,4 @@ export function SignalExplanation({ mode }: { mode: SignalMode }) {
   );
 }
 
-const styles = StyleSheet.create({ explanation: { gap: 2, maxWidth: 328 } });
+const styles = StyleSheet.create({ explanation: { gap: 2, maxWidth: 312 } });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card } from '../../../components/ui';
+import { AppText, Card, EmphasizedText } from '../../../components/ui';
 import type { ColorToken } from '../../../theme/palettes';
 
 const EMERGENCY_CALL_PATTERN = /(call 999)/i;
@@ -27,30 +27,13 @@ export function AdviceCard({ title, color, items, bullet, renderItemFooter }: Pr
               {bullet ?? index + 1}
             </AppText>
             <View style={styles.content}>
-              <AdviceText text={item} />
+              <EmphasizedText text={item} pattern={EMERGENCY_CALL_PATTERN} />
               {renderItemFooter?.(item)}
             </View>
           </View>
         ))}
       </View>
     </Card>
-  );
-}
-
-/** Renders each "call 999" in bold, so that it can be found without reading every step. */
-function AdviceText({ text }: { text: string }) {
-  return (
-    <AppText>
-      {text.split(EMERGENCY_CALL_PATTERN).map((part, index) =>
-        EMERGENCY_CALL_PATTERN.test(part) ? (
-          <AppText key={index} variant="bodyBold">
-            {part}
-          </AppText>
-        ) : (
-          part
-        ),
-      )}
-    </AppText>
   );
 }
 

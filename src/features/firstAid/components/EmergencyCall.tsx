@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useAccessProblem } from '../../../hooks/useAccessProblem';
 import { AppText, Button, TextLink } from '../../../components/ui';
 import type { Position } from '../../../domain/position/position';
 import { formatDegrees, formatFixWarning } from '../../../domain/position/positionText';
+import { useAccessProblem } from '../../../hooks/useAccessProblem';
 import { usePhone } from '../../../hooks/usePhone';
 import { usePosition } from '../../../hooks/usePosition';
 import type { LocationAccess } from '../../../platform/location';

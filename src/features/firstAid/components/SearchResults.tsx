@@ -15,16 +15,9 @@ type Props = {
 export function SearchResults({ query, onBrowse }: Props) {
   const topics = searchFirstAidTopics(query);
   const clearAction = { label: 'Clear search', onPress: () => onBrowse(null) };
+  const title = formatCount(topics.length, 'match', 'matches');
 
-  if (topics.length > 0) {
-    return (
-      <TopicSection
-        title={formatCount(topics.length, 'match', 'matches')}
-        topics={topics}
-        action={clearAction}
-      />
-    );
-  }
+  if (topics.length > 0) return <TopicSection title={title} topics={topics} action={clearAction} />;
   return (
     <>
       <Card>

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Figure, Icon, Touchable } from '../../../components/ui';
+import { clampValue } from '../../../domain/math';
 import { isValidPin, PIN_LENGTH } from '../../../domain/pin/pinRules';
 import { useServices } from '../../../hooks/useServices';
 import { RADII, TOUCH_TARGETS } from '../../../theme/layout';
@@ -15,7 +16,7 @@ export function Keypad({ pin, isDisabled, onChange, onSubmit }: Props) {
   const styles = useThemedStyles(createStyles);
   const { haptics } = useServices().platform;
   const scaledSize = Math.round(useWindowDimensions().height * KEY_TO_WINDOW_HEIGHT_RATIO);
-  const keySize = Math.min(MAX_KEY_SIZE, Math.max(TOUCH_TARGETS.gloved, scaledSize));
+  const keySize = clampValue(scaledSize, TOUCH_TARGETS.gloved, MAX_KEY_SIZE);
   const keyStyle = [styles.key, { width: keySize, height: keySize }];
 
   function changePin(nextPin: string) {

@@ -25,7 +25,7 @@ export function NewPinEntry({ onConfirmed }: { onConfirmed: (pin: string) => voi
   return firstPin === null ? (
     <PinEntry
       title="Choose a PIN"
-      hint="4 to 6 digits. A forgotten PIN cannot be recovered."
+      hint={'4 to 6 digits.\nA forgotten PIN cannot be recovered.'}
       error={hasMismatched ? MISMATCH_MESSAGE : null}
       onSubmit={setFirstPin}
     />

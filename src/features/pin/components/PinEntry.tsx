@@ -20,6 +20,7 @@ type Props = {
 export function PinEntry({ title, hint, error, isDisabled = false, onSubmit }: Props) {
   const styles = useThemedStyles(createStyles);
   const [pin, setPin] = useState('');
+  const dotsLabel = `${formatCount(pin.length, 'digit')} entered`;
 
   function submitPin() {
     setPin('');
@@ -31,12 +32,7 @@ export function PinEntry({ title, hint, error, isDisabled = false, onSubmit }: P
       <AppText role="heading" variant="headline" align="center">
         {title}
       </AppText>
-      <View
-        accessible
-        role="img"
-        aria-label={`${formatCount(pin.length, 'digit')} entered`}
-        style={styles.dots}
-      >
+      <View accessible role="img" aria-label={dotsLabel} style={styles.dots}>
         {Array.from({ length: Math.max(PIN_LENGTH.minimum, pin.length) }, (_, index) => (
           <View key={index} style={[styles.dot, index < pin.length && styles.filledDot]} />
         ))}

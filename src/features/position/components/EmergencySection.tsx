@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Section, TextLink } from '../../../components/ui';
+import { AppText, Card, EmphasizedText, Section, TextLink } from '../../../components/ui';
 import type { EmergencyNumber } from '../../../domain/position/emergencyNumber';
 import { buildEmergencyMessage } from '../../../domain/position/emergencyText';
 import type { Position } from '../../../domain/position/position';
@@ -58,24 +58,15 @@ export function EmergencySection({ position, emergencyNumber }: Props) {
 }
 
 function ServiceAdvice({ isAbroad }: { isAbroad: boolean }) {
-  if (isAbroad) {
-    return (
-      <View>
-        <AppText>
-          Call <AppText variant="bodyBold">112</AppText> and ask for{' '}
-          <AppText variant="bodyBold">mountain rescue</AppText>.
-        </AppText>
-        <AppText variant="secondary">Don’t rely on 999 outside the UK.</AppText>
-      </View>
-    );
-  }
   return (
     <View>
-      <AppText>
-        Ask for <AppText variant="bodyBold">Police</AppText>, then{' '}
-        <AppText variant="bodyBold">Mountain Rescue</AppText>.
+      <EmphasizedText
+        pattern={/(112|Police|Mountain Rescue)/i}
+        text={isAbroad ? 'Call 112 and ask for mountain rescue.' : 'Ask for Police, then Mountain Rescue.'}
+      />
+      <AppText variant="secondary">
+        {isAbroad ? 'Don’t rely on 999 outside the UK.' : 'On sea cliffs and shores: the Coastguard.'}
       </AppText>
-      <AppText variant="secondary">On sea cliffs and shores: the Coastguard.</AppText>
     </View>
   );
 }

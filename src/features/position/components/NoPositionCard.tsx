@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useAccessProblem } from '../../../hooks/useAccessProblem';
 import { PositionReadout } from '../../../components/shared/location/PositionReadout';
 import { AppText, Button, HeroCard } from '../../../components/ui';
+import { useAccessProblem } from '../../../hooks/useAccessProblem';
 import type { LocationAccess } from '../../../platform/location';
 import { PALETTES } from '../../../theme/palettes';
 

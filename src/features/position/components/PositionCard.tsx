@@ -20,11 +20,10 @@ export function PositionCard({ position }: { position: Position }) {
 
   async function copyPosition() {
     const isCopied = await copyText(formatPosition(position, units));
-    showToast(
-      isCopied
-        ? { message: 'Position copied' }
-        : { tone: 'error', message: 'Your position couldn’t be copied. Read it from the screen.' },
-    );
+    const message = isCopied
+      ? 'Position copied'
+      : 'Your position couldn’t be copied. Read it from the screen.';
+    showToast({ tone: isCopied ? 'success' : 'error', message, isOverHeader: true });
   }
 
   return (

@@ -20,9 +20,9 @@ export function SafetyPanel() {
   if (!plan) return <AddPlanRow />;
 
   const { nowMs } = context;
-  const isStartToday = isSameDay(plan.startAtMs, nowMs);
-  const hasPlanForToday = isStartToday || plans.some((candidate) => isPlanForToday(candidate, nowMs));
-  const title = isStartToday ? 'Today’s plan' : `Plan from ${formatDate(plan.startAtMs, 'short')}`;
+  const startsToday = isSameDay(plan.startAtMs, nowMs);
+  const hasPlanForToday = startsToday || plans.some((candidate) => isPlanForToday(candidate, nowMs));
+  const title = startsToday ? 'Today’s plan' : `Plan from ${formatDate(plan.startAtMs, 'short')}`;
   const openPlan = () => navigation.navigate('PlanDetail', { planId: plan.id });
   return (
     <Section title={title} action={{ label: 'View plan', onPress: openPlan }}>

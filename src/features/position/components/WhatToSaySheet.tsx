@@ -10,10 +10,7 @@ import { useUnits } from '../../../hooks/useUnits';
 import { type Step, StepList } from './StepList';
 
 const SERVICE_STEPS: Record<EmergencyNumber, Step> = {
-  999: {
-    title: '“Police, then Mountain Rescue.”',
-    detail: 'On sea cliffs and shores: “Coastguard.”',
-  },
+  999: { title: '“Police, then Mountain Rescue.”', detail: 'On sea cliffs and shores: “Coastguard.”' },
   112: { title: '“I need mountain rescue.”', detail: 'Ask for someone who speaks English if you need to.' },
 };
 
