@@ -3,7 +3,7 @@ import type { Unsubscribe } from './unsubscribe';
 /** On Android the walker can silence each channel separately. */
 export type NotificationChannel = 'dueBack' | 'drink' | 'offRoute';
 
-export type NotificationTrigger =
+type NotificationTrigger =
   | { type: 'immediate' }
   /** `timestampMs` must be in the future. */
   | { type: 'date'; timestampMs: number }

@@ -6,18 +6,15 @@ import {
   type Subscription,
 } from '../domain/entitlement/entitlement';
 import { subscribeToActivation } from '../platform/appLifecycle';
-import type { Platform } from '../platform/platform';
-import type { RecordStorage } from '../storage/recordStorage';
 import { createGrantStorage, createSubscriptionStorage } from '../storage/singleRecordStorage';
 import { createEntitlementStore } from '../store/entitlementStore';
-
-type Dependencies = { platform: Platform; records: RecordStorage };
+import type { BaseDependencies } from './baseDependencies';
 
 /** Expiry is polled: one long timer would miss wall-clock changes, and overflows after 24 days. */
 const EXPIRY_POLL_INTERVAL_MS = 60_000;
 
 /** Holds the last verified entitlements, and derives `isSubscriber` from them as time passes. */
-export function createEntitlementService({ platform, records }: Dependencies) {
+export function createEntitlementService({ platform, records }: BaseDependencies) {
   const store = createEntitlementStore();
   const subscriptionStorage = createSubscriptionStorage(records);
   const grantStorage = createGrantStorage(records);

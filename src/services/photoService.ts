@@ -1,15 +1,12 @@
 import type { Photo, PhotoRequest } from '../domain/photos/photo';
 import type { ImageSource, PickedImage } from '../platform/imagePicker';
-import type { Platform } from '../platform/platform';
 import { createPhotoStorage } from '../storage/photoStorage';
-import type { RecordStorage } from '../storage/recordStorage';
 import { createPhotoRequestStorage } from '../storage/singleRecordStorage';
 import { createPhotoStore, type PhotoProblem, type WalkPhotos } from '../store/photoStore';
-
-type Dependencies = { platform: Platform; records: RecordStorage };
+import type { BaseDependencies } from './baseDependencies';
 
 /** Keeps the photos of walks, finished or not. docs/storage.md gives the write order. */
-export function createPhotoService({ platform, records }: Dependencies) {
+export function createPhotoService({ platform, records }: BaseDependencies) {
   const { cryptography, imagePicker, photoFiles } = platform;
   const store = createPhotoStore();
   const storage = createPhotoStorage(records);

@@ -1,14 +1,11 @@
 import { Mutex } from 'async-mutex';
 import type { Units } from '../domain/format';
 import { getDefaultSettings, type Settings } from '../domain/settings/settings';
-import type { Platform } from '../platform/platform';
-import type { RecordStorage } from '../storage/recordStorage';
 import { createSettingsStorage } from '../storage/singleRecordStorage';
 import { createSettingsStore } from '../store/settingsStore';
+import type { BaseDependencies } from './baseDependencies';
 
-type Dependencies = { platform: Platform; records: RecordStorage };
-
-export function createSettingsService({ platform, records }: Dependencies) {
+export function createSettingsService({ platform, records }: BaseDependencies) {
   const store = createSettingsStore(getDefaultSettings(platform.device.measurementSystem));
   const storage = createSettingsStorage(records);
   const mutex = new Mutex();

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { AccessSource, Entitlements } from '../domain/entitlement/entitlement';
 import type { LoadStatus } from '../domain/loadStatus';
 
-export type EntitlementState = Entitlements & {
+type EntitlementState = Entitlements & {
   status: LoadStatus;
   accessSource: AccessSource | null;
   isSubscriber: boolean;

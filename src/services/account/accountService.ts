@@ -1,21 +1,15 @@
 import { Mutex } from 'async-mutex';
 import { subscribeToActivation } from '../../platform/appLifecycle';
 import { type Account, isSignedOutRefusal } from '../../platform/backend';
-import type { Platform } from '../../platform/platform';
-import type { RecordStorage } from '../../storage/recordStorage';
 import { createAccountEmailStorage } from '../../storage/singleRecordStorage';
 import { createAccountStore } from '../../store/accountStore';
 import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
+import type { BaseDependencies } from '../baseDependencies';
 import type { EntitlementService } from '../entitlementService';
 import type { SettingsService } from '../settingsService';
 import { createPushRegistrationService } from './pushRegistrationService';
 
-type Dependencies = {
-  platform: Platform;
-  records: RecordStorage;
-  settings: SettingsService;
-  entitlement: EntitlementService;
-};
+type Dependencies = BaseDependencies & { settings: SettingsService; entitlement: EntitlementService };
 
 export class AccountStorageError extends Error {
   constructor(cause: unknown) {

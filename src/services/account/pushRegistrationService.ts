@@ -1,18 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { isSignedOutRefusal } from '../../platform/backend';
-import type { Platform } from '../../platform/platform';
-import type { RecordStorage } from '../../storage/recordStorage';
 import { createDeviceRegistrationStorage } from '../../storage/singleRecordStorage';
 import { createPushRegistrationStore, type PushRegistrationStatus } from '../../store/pushRegistrationStore';
 import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
+import type { BaseDependencies } from '../baseDependencies';
 import type { SettingsService } from '../settingsService';
 
-type Dependencies = {
-  platform: Platform;
-  records: RecordStorage;
-  settings: SettingsService;
-  isSignedIn: () => boolean;
-};
+type Dependencies = BaseDependencies & { settings: SettingsService; isSignedIn: () => boolean };
 
 /** Keeps a device record on the server exactly while the walker is signed in with notifications on and allowed. */
 export function createPushRegistrationService({ platform, records, settings, isSignedIn }: Dependencies) {

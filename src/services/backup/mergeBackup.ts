@@ -3,24 +3,22 @@ import type { RestoreReport } from '../../domain/backup/backupReport';
 import { findDuplicateWalk } from '../../domain/gpx/findDuplicateWalk';
 import type { Photo } from '../../domain/photos/photo';
 import type { Walk } from '../../domain/walks/walk';
-import type { Platform } from '../../platform/platform';
 import type { Manifest, PlanEntry, WalkEntry } from '../../storage/backupFormat';
 import { createPhotoStorage } from '../../storage/photoStorage';
 import { createPlanStorage } from '../../storage/planStorage';
-import { InvalidRecordError, type RecordStorage } from '../../storage/recordStorage';
+import { InvalidRecordError } from '../../storage/recordStorage';
 import { createSettingsStorage } from '../../storage/singleRecordStorage';
 import { decodePoint } from '../../storage/walkContentStorage';
 import { createWalkSummaryStorage, decodeSummary } from '../../storage/walkSummaryStorage';
 import type { TaskOptions } from '../async/runTaskAsync';
+import type { BaseDependencies } from '../baseDependencies';
 import type { PlanService } from '../plans/planService';
 import type { SettingsService } from '../settingsService';
 import type { WalkService } from '../walkService';
 import { forEachWithProgress } from './forEachWithProgress';
 import type { Backup } from './openBackup';
 
-export type BackupDependencies = {
-  platform: Platform;
-  records: RecordStorage;
+export type BackupDependencies = BaseDependencies & {
   plans: PlanService;
   settings: SettingsService;
   walks: WalkService;

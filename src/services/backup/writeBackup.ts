@@ -4,7 +4,6 @@ import { MAX_PART_SIZE_BYTES } from '../../domain/backup/zipFormat';
 import type { ZipWriter } from '../../domain/backup/zipWriter';
 import type { Photo } from '../../domain/photos/photo';
 import { displaySettingsSchema } from '../../domain/settings/settings';
-import type { Platform } from '../../platform/platform';
 import {
   BACKUP_VERSION,
   getPhotoEntryName,
@@ -21,10 +20,11 @@ import type { RecordStorage } from '../../storage/recordStorage';
 import { createWalkContentStorage, encodePoint } from '../../storage/walkContentStorage';
 import { createWalkSummaryStorage, encodeSummary } from '../../storage/walkSummaryStorage';
 import { runTaskAsync, type TaskOptions } from '../async/runTaskAsync';
+import type { BaseDependencies } from '../baseDependencies';
 import type { SettingsService } from '../settingsService';
 import { forEachWithProgress } from './forEachWithProgress';
 
-type Dependencies = { platform: Platform; records: RecordStorage; settings: SettingsService };
+type Dependencies = BaseDependencies & { settings: SettingsService };
 type Context = Dependencies & { zip: ZipWriter; report: BackupReport };
 
 /** Returns `records` with its keys listed once. Storage can only list all keys, which is too slow for each walk. */

@@ -9,18 +9,16 @@ import {
   type PinAttempts,
   startLockout,
 } from '../../domain/pin/pinRules';
-import type { Platform } from '../../platform/platform';
 import { createPinStorage } from '../../storage/pinStorage';
-import { InvalidRecordError, type RecordStorage } from '../../storage/recordStorage';
+import { InvalidRecordError } from '../../storage/recordStorage';
 import { createPinStore } from '../../store/pinStore';
+import type { BaseDependencies } from '../baseDependencies';
 import { watchBackgroundTime } from './watchBackgroundTime';
 
 const BACKGROUND_LOCK_DELAY_MS = 5 * millisecondsInMinute;
 
-type Dependencies = { platform: Platform; records: RecordStorage };
-
 /** Manages the PIN, its attempt limit and the lock state. */
-export function createPinService({ platform, records }: Dependencies) {
+export function createPinService({ platform, records }: BaseDependencies) {
   const { clock, cryptography, secureStorage } = platform;
   const storage = createPinStorage(secureStorage, records);
   const store = createPinStore();

@@ -2,17 +2,14 @@ import type { Plan, PlanDetails } from '../../domain/plans/plan';
 import type { PlanDraft } from '../../domain/plans/planDraft';
 import { exceedsFreeLimit, type PlanContext } from '../../domain/plans/planStatus';
 import type { Walk } from '../../domain/walks/walk';
-import type { Platform } from '../../platform/platform';
-import type { RecordStorage } from '../../storage/recordStorage';
+import type { BaseDependencies } from '../baseDependencies';
 import type { EntitlementService } from '../entitlementService';
 import type { RecordingService } from '../recording/recordingService';
 import type { WalkService } from '../walkService';
 import { createPlanCollection } from './planCollection';
 import { linkFinishedWalks, unlinkCurrentWalk, unlinkDeletedWalks, updateCurrentWalkLink } from './walkLinks';
 
-type Dependencies = {
-  platform: Platform;
-  records: RecordStorage;
+type Dependencies = BaseDependencies & {
   entitlement: EntitlementService;
   recording: RecordingService;
   walks: WalkService;

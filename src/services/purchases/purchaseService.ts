@@ -3,13 +3,12 @@ import { isVerificationDue, isVerified, selectSubscription } from '../../domain/
 import type { ProductId } from '../../domain/server/purchaseContract';
 import { subscribeToActivation } from '../../platform/appLifecycle';
 import type { StoreProduct, StorePurchase } from '../../platform/billing';
-import type { Platform } from '../../platform/platform';
-import type { RecordStorage } from '../../storage/recordStorage';
 import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
+import type { BaseDependencies } from '../baseDependencies';
 import type { EntitlementService } from '../entitlementService';
 import { createReceiptVerifier } from './receiptVerifier';
 
-type Dependencies = { platform: Platform; records: RecordStorage; entitlement: EntitlementService };
+type Dependencies = BaseDependencies & { entitlement: EntitlementService };
 
 /** 'unverified' means that a receipt exists and the server is unreachable. */
 type VerificationOutcome = 'active' | 'inactive' | 'unverified';

@@ -1,15 +1,12 @@
 import type { VerificationResult } from '../../domain/entitlement/verification';
 import type { Receipt } from '../../domain/server/purchaseContract';
 import { BackendRefusalError } from '../../platform/backend';
-import type { Platform } from '../../platform/platform';
-import type { RecordStorage } from '../../storage/recordStorage';
 import { createInstallIdStorage } from '../../storage/singleRecordStorage';
 import { rejectAfterTimeout } from '../async/rejectAfterTimeout';
-
-type Dependencies = { platform: Platform; records: RecordStorage };
+import type { BaseDependencies } from '../baseDependencies';
 
 /** Sends store receipts to the server under this install's ID. */
-export function createReceiptVerifier({ platform, records }: Dependencies) {
+export function createReceiptVerifier({ platform, records }: BaseDependencies) {
   const storage = createInstallIdStorage(records);
   let installIdPromise: Promise<string> | undefined;
 

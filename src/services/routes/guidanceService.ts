@@ -3,17 +3,14 @@ import { advanceFollowedRoute, createFollowedRoute } from '../../domain/routes/f
 import { describeRouteOffset, OFF_ROUTE_TITLE } from '../../domain/routes/formatRoute';
 import type { PlannedRoute } from '../../domain/routes/plannedRoute';
 import { isFixUsable, type LocationFix } from '../../domain/track';
-import type { Platform } from '../../platform/platform';
-import type { RecordStorage } from '../../storage/recordStorage';
 import { createRouteProgressStorage } from '../../storage/singleRecordStorage';
 import { createGuidanceStore, type Guidance } from '../../store/guidanceStore';
+import type { BaseDependencies } from '../baseDependencies';
 import type { RecordingService } from '../recording/recordingService';
 import type { SettingsService } from '../settingsService';
 import type { RouteService } from './routeService';
 
-type Dependencies = {
-  platform: Platform;
-  records: RecordStorage;
+type Dependencies = BaseDependencies & {
   recording: RecordingService;
   routes: RouteService;
   settings: SettingsService;
