@@ -5,7 +5,7 @@ import { exportBackup, storeLogbook } from '../../../test/support/backup';
 import { launchServices } from '../../../test/support/launchServices';
 import { advanceTime, pressButton, renderApp, runAndFlush } from '../../../test/support/renderApp';
 
-/** Each slice of the work waits for a timer of 1 ms. */
+/** The operation yields to a 1 ms timer after each chunk. */
 const waitForCompletion = () => advanceTime(100);
 
 async function openBackupScreen(platform: FakePlatform) {
@@ -32,14 +32,19 @@ describe('backing up', () => {
 
   const makeBackup = () => startBackup().then(waitForCompletion);
 
-  test('shows progress and keeps the screen awake', async () => {
+  test('shows progress', async () => {
     await startBackup();
 
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  test('enables keep-awake while the file is written', async () => {
+    await startBackup();
+
     expect(platform.keepAwake.isEnabled).toBe(true);
   });
 
-  test('lets the screen sleep once the file is written', async () => {
+  test('disables keep-awake once the file is written', async () => {
     await makeBackup();
 
     expect(platform.keepAwake.isEnabled).toBe(false);
@@ -62,7 +67,7 @@ describe('backing up', () => {
     expect(screen.getByText('Couldn’t open the share sheet. Try again.')).toBeOnTheScreen();
   });
 
-  test('says what could not be read', async () => {
+  test('lists the unreadable items', async () => {
     platform.photoFiles.items.clear();
     platform.storage.items.set('plan/plan-1', '{');
     platform.storage.items.set(`walk/${walkId}/points/0`, '{');
@@ -103,7 +108,7 @@ describe('backing up', () => {
     expect(platform.files.hasExportFile).toBe(false);
   });
 
-  test('says that a walk in progress is left out', async () => {
+  test('warns that a walk in progress is excluded', async () => {
     const { services } = await openBackupScreen(platform);
 
     await runAndFlush(() => services.recording.startWalk());
@@ -133,7 +138,7 @@ describe('restoring on a fresh install', () => {
     expect(screen.getByRole('button', { name: /^Catbells/ })).toBeOnTheScreen();
   });
 
-  test('asks for notifications, so that a restored plan gets its reminder', async () => {
+  test('schedules the reminder of a restored plan once notifications are allowed', async () => {
     await restoreBackup();
 
     await pressButton('Allow');
@@ -141,7 +146,7 @@ describe('restoring on a fresh install', () => {
     expect([...platform.notifications.scheduled.keys()]).toEqual(['dueBack/plan-1']);
   });
 
-  test('says that a repeat has nothing to add', async () => {
+  test('reports that a repeated restore adds nothing', async () => {
     await restoreBackup();
     await pressButton('Close');
 
@@ -177,7 +182,7 @@ describe('restoring on a fresh install', () => {
     expect(screen.getByText('Couldn’t open this file')).toBeOnTheScreen();
   });
 
-  test('takes another file after refusing one', async () => {
+  test('accepts another file after rejecting one', async () => {
     const backupFile = platform.files.pickedFile;
     platform.files.pickedFile = buildPickedFile('walk.gpx', '<gpx/>');
     await restoreBackup();

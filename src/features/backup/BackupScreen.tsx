@@ -16,7 +16,7 @@ export function BackupScreen() {
       <HeroMessage
         label="Backup"
         title="Your logbook in one file"
-        message="Your walks, photos and plans are only on this phone. Keep a copy somewhere safe."
+        message="Your walks, photos and plans are only on this phone. Keep a safe copy."
       >
         <Button label="Make a backup" icon="archive-outline" onPress={backup.createBackup} />
       </HeroMessage>

@@ -65,7 +65,7 @@ function SavedMapList() {
             Space used
           </AppText>
           <Figure value={formatFileSize(totalSizeBytes)} size="large" />
-          <AppText variant="secondary">These work with no signal. Take a paper map too.</AppText>
+          <AppText variant="secondary">No signal needed. Take a paper map too.</AppText>
         </View>
       </HeroCard>
       {downloads.length > 0 && (

@@ -121,7 +121,7 @@ export function PlanEditorScreen({ navigation, route: { params } }: RootScreenPr
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.sectionGap, paddingTop: 6 },
+  fields: { gap: SPACING.sectionGap },
   fieldGroup: { gap: SPACING.cardGap },
-  difficulty: { gap: 6 },
+  difficulty: { gap: 2 },
 });

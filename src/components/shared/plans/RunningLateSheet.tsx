@@ -49,11 +49,7 @@ export function RunningLateSheet({ plan, onClose }: { plan: Plan; onClose: () =>
   const positionNote = position ? 'with your position' : 'without a position, as there’s no GPS fix yet';
   const textNote = hasContact(plan) ? ` Fellmark drafts a text to ${plan.contactName}, ${positionNote}.` : '';
   return (
-    <Sheet
-      controller={sheet}
-      title="Running late"
-      message={`Your reminder moves to the new time.${textNote}`}
-    >
+    <Sheet controller={sheet} title="Running late" message={`Your reminder moves too.${textNote}`}>
       <Card style={styles.stepper}>
         <IconButton
           icon="remove"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatTimeLeft, formatTimeRelativeTo } from '../../../domain/plans/formatPlan';
+import { formatTimeRelativeTo } from '../../../domain/format';
+import { formatTimeLeft } from '../../../domain/plans/formatPlan';
 import { hasContact, type Plan } from '../../../domain/plans/plan';
 import { isPlanOverdue, type PlanContext } from '../../../domain/plans/planStatus';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
@@ -26,7 +27,9 @@ export function SafetyCard({ plan, context }: { plan: Plan; context: PlanContext
           <AppText variant="bodyBold">
             {hasContact(plan) ? `You told ${plan.contactName}` : 'Nobody told yet'}
           </AppText>
-          <AppText variant="secondary">{plan.destination}</AppText>
+          <AppText variant="secondary" numberOfLines={2}>
+            {plan.destination}
+          </AppText>
           <AppText variant="secondary" color={isOverdue ? 'danger' : 'textSecondary'}>
             Due back{' '}
             <AppText variant="secondaryBold" color={isOverdue ? 'danger' : 'textPrimary'}>
@@ -88,7 +91,7 @@ function ContactButton({ plan }: { plan: Plan }) {
 }
 
 const styles = StyleSheet.create({
-  // Compact, so that the emergency advice below it stays on the first screen.
+  // Compact, so that the emergency advice below it is visible without scrolling.
   card: { gap: 0, paddingTop: 12, paddingBottom: 0 },
   contact: { paddingBottom: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },

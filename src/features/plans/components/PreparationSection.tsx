@@ -1,7 +1,6 @@
 import { ReminderNotice } from '../../../components/shared/plans/ReminderNotice';
 import { IconBadge, ListGroup, ListRow, Section } from '../../../components/ui';
-import { formatHeight } from '../../../domain/format';
-import { formatTimeRelativeTo } from '../../../domain/plans/formatPlan';
+import { formatHeight, formatTimeRelativeTo } from '../../../domain/format';
 import { hasContact, type Plan } from '../../../domain/plans/plan';
 import { buildPlanMessage } from '../../../domain/plans/planMessages';
 import { isPlanOverdue, type PlanContext } from '../../../domain/plans/planStatus';

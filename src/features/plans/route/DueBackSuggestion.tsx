@@ -1,8 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Figure, Icon, Notice } from '../../../components/ui';
-import { formatDate, formatDuration, formatTime } from '../../../domain/format';
-import { formatTimeRelativeTo } from '../../../domain/plans/formatPlan';
+import { formatDate, formatDuration, formatTime, formatTimeRelativeTo } from '../../../domain/format';
 import type { PlanDetails } from '../../../domain/plans/plan';
 import { describeMissingHeights, describePace } from '../../../domain/routes/formatRoute';
 import { DUE_BACK_MARGIN_S, estimateDurationS, suggestDueBackMs } from '../../../domain/routes/pace';

@@ -12,7 +12,7 @@ export function PlanRoute({ plan, isOpen }: { plan: Plan; isOpen: boolean }) {
   const { status, route } = usePlanRoute(plan.id);
 
   async function changeDueBack(dueBackAtMs: number) {
-    const contactNote = hasContact(plan) ? ` Tell ${plan.contactName} the new time.` : '';
+    const contactNote = hasContact(plan) ? ` Let ${plan.contactName} know.` : '';
     try {
       await plans.changeDueBack(plan.id, dueBackAtMs);
       showToast({ message: `Due back changed.${contactNote}` });

@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { RouteOutline } from '../../../components/shared/map/RouteOutline';
 import { ListRow } from '../../../components/ui';
 import { formatRouteFigures } from '../../../domain/routes/formatRoute';
@@ -7,7 +6,8 @@ import { getRouteAnalysis, type PlannedRoute } from '../../../domain/routes/plan
 import { getRouteThumbnail } from '../../../domain/track';
 import { useUnits } from '../../../hooks/useUnits';
 
-const OUTLINE_SIZE = 56;
+/** Equals the size of an IconBadge, so that the titles of adjacent rows align. */
+const OUTLINE_SIZE = 40;
 
 type Props = { route: PlannedRoute; trailing?: ReactNode; onPress: () => void };
 
@@ -19,13 +19,7 @@ export function RouteRow({ route, ...rowProps }: Props) {
       {...rowProps}
       title={route.name}
       subtitle={formatRouteFigures(route, units)}
-      leading={
-        <View style={styles.outline}>
-          <RouteOutline route={outline} width={OUTLINE_SIZE} height={OUTLINE_SIZE} />
-        </View>
-      }
+      leading={<RouteOutline route={outline} width={OUTLINE_SIZE} height={OUTLINE_SIZE} />}
     />
   );
 }
-
-const styles = StyleSheet.create({ outline: { paddingVertical: 6 } });

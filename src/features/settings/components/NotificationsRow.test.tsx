@@ -7,7 +7,7 @@ test('says that it takes effect once signed in', async () => {
 
   await pressButton('Settings');
 
-  expect(screen.getByText('Sent once you sign in')).toBeOnTheScreen();
+  expect(screen.getByText('From us, once you sign in')).toBeOnTheScreen();
 });
 
 test('links to the system settings when permission is denied', async () => {

@@ -27,7 +27,7 @@ export function NotificationsRow() {
     <View style={status !== 'synchronized' && styles.withNotice}>
       <ListRow
         title="Notifications"
-        subtitle={isSignedIn ? 'Messages from Fellmark' : 'Sent once you sign in'}
+        subtitle={isSignedIn ? 'Messages from Fellmark' : 'From us, once you sign in'}
         leading={<IconTile icon="notifications" fill="infoFill" />}
         trailing={
           <Toggle accessibilityLabel="Notifications" isOn={notificationsOn} onChange={toggleNotifications} />
