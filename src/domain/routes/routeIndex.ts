@@ -1,6 +1,7 @@
 import { toRadians } from '../geo/angles';
 import type { Coordinate } from '../geo/coordinate';
-import { getStepLengthM, METRES_PER_DEGREE } from '../track/stepMeasures';
+import { METRES_PER_LAT_DEGREE } from '../geo/distance';
+import { getStepLengthM } from '../track/stepMeasures';
 
 const EDGES_PER_CHUNK = 32;
 
@@ -49,7 +50,7 @@ function projectOntoEdge(position: Coordinate, { from, to, startDistanceM, lengt
     lat: from.lat + fraction * (to.lat - from.lat),
     lon: from.lon + fraction * (to.lon - from.lon),
     distanceM: startDistanceM + fraction * lengthM,
-    offsetM: Math.hypot(x - fraction * edgeX, y - fraction * edgeY) * METRES_PER_DEGREE,
+    offsetM: Math.hypot(x - fraction * edgeX, y - fraction * edgeY) * METRES_PER_LAT_DEGREE,
   };
 }
 

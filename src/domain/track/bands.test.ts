@@ -4,24 +4,31 @@ import { analyzeTrack } from './analyzeTrack';
 import { classifyGradient } from './bands';
 
 describe.each([
-  [-0.032, 'descending'],
+  [-0.031, 'descending'],
   [-0.03, 'descending'],
-  [-0.028, 'level'],
+  [-0.029, 'level'],
   [0, 'level'],
-  [0.028, 'level'],
+  [0.029, 'level'],
   [0.03, 'rising'],
   [0.1, 'rising'],
-  [0.102, 'climbing'],
+  [0.101, 'climbing'],
 ] as const)('a gradient of %d', (gradient, band) => {
   test(`is classified as ${band}`, () => {
     expect(classifyGradient(gradient)).toBe(band);
   });
 
-  test(`puts a whole walk in the ${band} band`, () => {
-    const fixes = simulateFixes([buildLeg(2000, gradient)]);
+  test.each([
+    { lengthM: 200, intervalS: 1, speedMps: 0.8 },
+    { lengthM: 200, intervalS: 5, speedMps: 1 },
+    { lengthM: 3100, intervalS: 5, speedMps: 1 },
+  ])(
+    `puts all of $lengthM m at a fix every $intervalS s in the ${band} band`,
+    ({ lengthM, intervalS, speedMps }) => {
+      const fixes = simulateFixes([buildLeg(lengthM, gradient, speedMps)], { intervalS });
 
-    expectWithin(analyzeTrack(fixes).bands[band].metres, 2000, 3);
-  });
+      expectWithin(analyzeTrack(fixes).bands[band].metres, lengthM, 3);
+    },
+  );
 });
 
 test('an unknown gradient is classified as level', () => {

@@ -1,21 +1,19 @@
 import { classifyGradient } from './bands';
+import { calculateNaismithS } from './naismith';
 import {
   copyPipelineState,
   createPipelineState,
   createWalkPipeline,
   getPipelineStats,
 } from './stages/pipeline';
-import { MIN_SEGMENT_LENGTH_M } from './stages/segment';
-import type { LiveTrack, TrackPoint, TrackVertex } from './trackTypes';
+import type { LiveTrack, TrackPoint, TrackStats, TrackVertex } from './trackTypes';
 import { reduceRoute } from './vertices/reduceVertices';
 import { getSegmentVertices } from './vertices/segmentVertices';
-
-const LIVE_GRADIENT_LENGTH_M = 80;
 
 /** The route reaches this size within the first hour, so later snapshots cost no more. */
 const MAX_CLOSED_VERTEX_COUNT = 700;
 const REDUCED_VERTEX_COUNT = 450;
-/** Never reduced, because the live gradient reads them: they span over 80 m at the 3 m minimum step. */
+/** Never reduced, because the map is zoomed in on them. */
 const RECENT_VERTEX_COUNT = 30;
 
 export type LiveAnalyzer = {
@@ -31,18 +29,10 @@ function limitRoute(route: TrackVertex[]): TrackVertex[] {
   );
 }
 
-function getLiveGradient(route: readonly TrackVertex[]): number | null {
-  const latestFirst = route.slice(-RECENT_VERTEX_COUNT).reverse();
-  const [end] = latestFirst;
-  if (!end || end.altM === null) return null;
-  let gradient: number | null = null;
-  for (const { altM, distanceM, isSectionStart } of latestFirst) {
-    if (altM === null) break;
-    const lengthM = end.distanceM - distanceM;
-    if (lengthM >= MIN_SEGMENT_LENGTH_M) gradient = (end.altM - altM) / lengthM;
-    if (isSectionStart || lengthM >= LIVE_GRADIENT_LENGTH_M) break;
-  }
-  return gradient;
+/** The latest altitudes are smoothed again as more arrive, which must not make the ascent on screen fall. */
+function keepPeakAscent(stats: TrackStats, peakAscentM: number): TrackStats {
+  const ascentM = Math.max(stats.ascentM, peakAscentM);
+  return { ...stats, ascentM, naismithS: calculateNaismithS(stats.distanceM, ascentM) };
 }
 
 /** Analyses a walk as it is recorded, in bounded memory and at a constant cost for each point. */
@@ -50,20 +40,26 @@ export function createLiveAnalyzer(): LiveAnalyzer {
   const state = createPipelineState();
   let closedRoute: TrackVertex[] = [];
   let snapshot: LiveTrack | null = null;
+  let peakAscentM = 0;
   const pipeline = createWalkPipeline(state, (segment) => closedRoute.push(...getSegmentVertices(segment)));
 
   /** Finishes a copy of the walk, so that the figures include what the stages still buffer. */
   function buildSnapshot(): LiveTrack {
     const finalState = copyPipelineState(state);
+    // These steps may turn out to be the start of a pause, and would then have to be taken back.
+    finalState.pause.pendingSteps = [];
     const route = closedRoute.slice();
     createWalkPipeline(finalState, (segment) => route.push(...getSegmentVertices(segment))).flush();
-    const gradient = getLiveGradient(route);
+    const stats = keepPeakAscent(getPipelineStats(finalState), peakAscentM);
+    peakAscentM = stats.ascentM;
+    const end = route.at(-1);
+    const gradient = end?.gradient ?? null;
     return {
-      stats: getPipelineStats(finalState),
+      stats,
       isAutoPaused: state.pause.isPaused,
       band: gradient === null ? null : classifyGradient(gradient),
       gradient,
-      altM: route.at(-1)?.altM ?? null,
+      altM: end?.altM ?? null,
       route,
     };
   }

@@ -1,9 +1,11 @@
 import type { Coordinate } from '../geo/coordinate';
-import { EARTH_RADIUS_M, getDistanceM } from '../geo/distance';
+import { getDistanceM, METRES_PER_LAT_DEGREE } from '../geo/distance';
 import type { LocationFix } from './locationFix';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
-export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+/** A fell runner's descent. */
+export const MAX_SPEED_ON_FOOT_MPS = 6;
 
 /** Up to this length in Britain, a plane is within 1 mm of the sphere. */
 const MAX_PLANAR_LENGTH_M = 100;
@@ -12,14 +14,14 @@ const MAX_PLANAR_LENGTH_M = 100;
 export function getStepLengthM(from: Coordinate, to: Coordinate): number {
   const northDeg = to.lat - from.lat;
   const eastDeg = (to.lon - from.lon) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-  const lengthM = Math.sqrt(northDeg * northDeg + eastDeg * eastDeg) * METRES_PER_DEGREE;
+  const lengthM = Math.sqrt(northDeg * northDeg + eastDeg * eastDeg) * METRES_PER_LAT_DEGREE;
   return lengthM <= MAX_PLANAR_LENGTH_M ? lengthM : getDistanceM(from, to);
 }
 
 export function isWithinDistance(from: Coordinate, to: Coordinate, limitM: number): boolean {
   const latChangeDeg = to.lat - from.lat;
   const lonChangeDeg = to.lon - from.lon;
-  const limitDeg = limitM / METRES_PER_DEGREE;
+  const limitDeg = limitM / METRES_PER_LAT_DEGREE;
   // This upper bound needs no trigonometry and settles nearly every step.
   if (latChangeDeg * latChangeDeg + lonChangeDeg * lonChangeDeg <= limitDeg * limitDeg) return true;
   return getStepLengthM(from, to) <= limitM;

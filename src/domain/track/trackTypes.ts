@@ -4,7 +4,7 @@ import type { LocationFix } from './locationFix';
 
 /**
  * A stored point: the mean of up to 5 s of fixes. timestampMs is a whole second and strictly increases,
- * lat and lon have 6 decimals, altM has 1, speedMps has 2, and the accuracies are whole metres.
+ * lat and lon have 6 decimals, altM and speedMps have 2, and the accuracies are whole metres.
  */
 export type TrackPoint = Required<LocationFix>;
 
@@ -35,7 +35,7 @@ export type TrackVertex = Coordinate & {
   timestampMs: number;
   band: GradientBand;
   gradient: number | null;
-  /** No edge ends here: this is the first vertex, or the first after a manual pause. */
+  /** No edge ends here: this is the first vertex, or the first after a manual pause or a ride. */
   isSectionStart: boolean;
   /** The edge bridges a loss of signal. */
   isGap: boolean;
@@ -51,6 +51,7 @@ export type TrackStretch = {
 
 export type TrackAnalysis = {
   stats: TrackStats;
+  pointCount: number;
   /** At most 1,500 vertices. */
   route: TrackVertex[];
   /** At most 400 vertices. */
@@ -63,10 +64,10 @@ export type TrackAnalysis = {
 };
 
 export type LiveTrack = {
-  /** The stats that the walk would have if it ended at the latest point. */
+  /** Up to the latest point at which the walker was moving. Distance, ascent and times never decrease. */
   stats: TrackStats;
   isAutoPaused: boolean;
-  /** Over the last 80 m. Both are null until a section has 20 m with altitudes. */
+  /** Those of the latest segment. Both are null until a section has 20 m with altitudes. */
   band: GradientBand | null;
   gradient: number | null;
   altM: number | null;

@@ -52,7 +52,7 @@ describe('starting and finishing', () => {
     const { platform, services, recording } = await launchAndStartWalk();
     const { fixes } = simulateWalk({
       scenario: 'acceptance-ascent',
-      noise: 'gps',
+      noise: 'barometric',
       start: { timestampMs: TEST_START_MS },
     });
     await feedFixes(platform, fixes);

@@ -4,6 +4,8 @@ import type { TrackPoint } from '../trackTypes';
 import { averageFixes, roundFix } from './averageFixes';
 
 const BIN_DURATION_MS = 5000;
+/** An exact fix takes up its whole second, because stored times are whole seconds. */
+const EXACT_BIN_DURATION_MS = 1000;
 
 /** The filters hold back the start of a section until they have this many points to compare. */
 export const OPENING_POINT_COUNT = 3;
@@ -14,28 +16,25 @@ function getBinEndMs(timestampMs: number, durationMs: number): number {
 
 /**
  * Emits one point for each 5 s bin, so that the figures do not depend on the fix rate and stored points
- * pass through unchanged. The opening fixes and the last fix of a section are kept exact. A fix that is
- * not later than the one before it is dropped.
+ * pass through unchanged. A section's opening fixes, and a fix that follows 5 s without one, are emitted
+ * exact and at once. A flush emits the last fix exact. A fix that is not later than the one before it is dropped.
  */
 export function createBinner(next: Stage<TrackPoint>, lastPoint?: TrackPoint): Stage<LocationFix> {
   let latestMs = lastPoint?.timestampMs ?? -Infinity;
   let binEndMs = getBinEndMs(latestMs, BIN_DURATION_MS);
   let currentSectionIndex = lastPoint?.sectionIndex;
-  let remainingOpeningCount = 0;
+  let sectionBinCount = OPENING_POINT_COUNT;
   /** null once the bin that ends at `binEndMs` has been emitted. */
   let binFixes: LocationFix[] | null = null;
 
   function startBin(fix: LocationFix) {
     const lastFix = binFixes?.[binFixes.length - 1];
     if (binFixes && lastFix) next.push(averageFixes(binFixes, lastFix));
-    if (remainingOpeningCount > 0) {
-      remainingOpeningCount -= 1;
-      binEndMs = getBinEndMs(latestMs, 1000);
-      next.push(roundFix(fix));
-    } else {
-      binEndMs = getBinEndMs(latestMs, BIN_DURATION_MS);
-      binFixes = [fix];
-    }
+    sectionBinCount += 1;
+    const isExact = sectionBinCount <= OPENING_POINT_COUNT || fix.timestampMs - latestMs >= BIN_DURATION_MS;
+    binEndMs = getBinEndMs(fix.timestampMs, isExact ? EXACT_BIN_DURATION_MS : BIN_DURATION_MS);
+    binFixes = isExact ? null : [fix];
+    if (isExact) next.push(roundFix(fix));
   }
 
   function flush() {
@@ -48,8 +47,8 @@ export function createBinner(next: Stage<TrackPoint>, lastPoint?: TrackPoint): S
   function startSection(sectionIndex: number) {
     flush();
     currentSectionIndex = sectionIndex;
-    remainingOpeningCount = OPENING_POINT_COUNT;
-    binEndMs = getBinEndMs(latestMs, 1000);
+    sectionBinCount = 0;
+    binEndMs = getBinEndMs(latestMs, EXACT_BIN_DURATION_MS);
   }
 
   return {
@@ -57,9 +56,9 @@ export function createBinner(next: Stage<TrackPoint>, lastPoint?: TrackPoint): S
       const { timestampMs, sectionIndex = 0 } = fix;
       if (timestampMs <= latestMs) return;
       if (sectionIndex !== currentSectionIndex) startSection(sectionIndex);
-      latestMs = timestampMs;
       if (timestampMs < binEndMs) binFixes?.push(fix);
       else startBin(fix);
+      latestMs = timestampMs;
     },
     flush,
   };

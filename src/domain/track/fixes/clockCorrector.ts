@@ -14,27 +14,26 @@ const CONFIRMATION_FIX_COUNT = 10;
 const getPeriodIndex = (fix: LocationFix) => Math.floor(fix.timestampMs / HISTORY_PERIOD_MS);
 
 /**
- * Returns a function that maps each fix, in delivery order, onto a timeline on which the device clock is
- * never set back. It returns null for a redelivered fix from before a clock change.
+ * Returns a function that takes a batch in delivery order and returns it sorted, on a timeline on which the
+ * device clock is never set back.
  */
 export function createClockCorrector(storedPoints: readonly LocationFix[]) {
   /** Where the walker was in each period of device time; tells a redelivery from a clock change. */
   const history = new Map(storedPoints.map((point) => [getPeriodIndex(point), point]));
   /** Like every time in this function, its timestamp is the device's, without offsetMs. */
   let latestFix = storedPoints.at(-1);
-  let periodStartMs = 0;
-  let periodEndMs = 0;
+  let periodEndMs = -Infinity;
   let intervalMs = 1000;
   let offsetMs = 0;
-  let clockChangeMs = -Infinity;
+  /** When the clock was last set back. */
+  let clockChangeMs: number | null = null;
   let backdatedRun = { fixCount: 0, endMs: -Infinity };
 
-  function startPeriod(fix: LocationFix) {
+  function recordFix(fix: LocationFix) {
     const periodIndex = getPeriodIndex(fix);
     history.set(periodIndex, fix);
     latestFix = fix;
-    periodStartMs = periodIndex * HISTORY_PERIOD_MS;
-    periodEndMs = periodStartMs + HISTORY_PERIOD_MS;
+    periodEndMs = (periodIndex + 1) * HISTORY_PERIOD_MS;
   }
 
   function isRedelivery(fix: LocationFix): boolean {
@@ -64,7 +63,7 @@ export function createClockCorrector(storedPoints: readonly LocationFix[]) {
     if (elapsedMs === null) return;
     offsetMs += latest.timestampMs + elapsedMs - fix.timestampMs;
     clockChangeMs = latest.timestampMs;
-    startPeriod(fix);
+    recordFix(fix);
   }
 
   /** A long forward step is a loss of signal, unless it undoes the offset. */
@@ -72,31 +71,49 @@ export function createClockCorrector(storedPoints: readonly LocationFix[]) {
     const isClockRestored =
       offsetMs > MIN_CLOCK_CHANGE_MS && Math.abs(stepMs - offsetMs) <= MIN_CLOCK_CHANGE_MS;
     if (isClockRestored) offsetMs += intervalMs - stepMs;
-    startPeriod(fix);
+    recordFix(fix);
   }
 
-  const applyOffset = (fix: LocationFix) => ({ ...fix, timestampMs: fix.timestampMs + offsetMs });
-
-  /** Returns false to drop `fix`. */
-  function handlePeriodChange(fix: LocationFix): boolean {
+  /** Returns null for a redelivered fix from before a clock change. */
+  function correctFix(fix: LocationFix): LocationFix | null {
     const latest = latestFix ?? fix;
     const stepMs = fix.timestampMs - latest.timestampMs;
     if (stepMs < -MIN_CLOCK_CHANGE_MS) {
       handleBackwardStep(latest, fix);
     } else if (stepMs > MIN_CLOCK_CHANGE_MS) {
-      if (fix.timestampMs <= clockChangeMs && isRedelivery(fix)) return false;
+      if (clockChangeMs !== null && fix.timestampMs <= clockChangeMs && isRedelivery(fix)) return null;
       handleForwardStep(fix, stepMs);
     } else if (stepMs >= 0) {
       intervalMs = stepMs || intervalMs;
-      startPeriod(fix);
+      recordFix(fix);
     }
-    return true;
+    return { ...fix, timestampMs: fix.timestampMs + offsetMs };
   }
 
-  return function correctClock(fix: LocationFix): LocationFix | null {
-    const { timestampMs } = fix;
-    if (timestampMs >= periodStartMs && timestampMs < periodEndMs) latestFix = fix;
-    else if (!handlePeriodChange(fix)) return null;
-    return offsetMs === 0 ? fix : applyOffset(fix);
+  /** Records the leading fixes that are in order, which is usually all of them, and returns their count. */
+  function recordOrderedFixes(fixes: readonly LocationFix[]): number {
+    let previousMs = (latestFix ?? fixes[0])?.timestampMs ?? 0;
+    let orderedCount = 0;
+    for (let fix = fixes[0]; fix; fix = fixes[orderedCount]) {
+      const { timestampMs } = fix;
+      if (timestampMs < previousMs) break;
+      if (timestampMs >= periodEndMs) {
+        if (timestampMs - previousMs <= MIN_CLOCK_CHANGE_MS)
+          intervalMs = timestampMs - previousMs || intervalMs;
+        recordFix(fix);
+      }
+      previousMs = timestampMs;
+      orderedCount += 1;
+    }
+    latestFix = fixes[orderedCount - 1] ?? latestFix;
+    return orderedCount;
+  }
+
+  return function correctBatch(fixes: readonly LocationFix[]): readonly LocationFix[] {
+    const orderedCount = clockChangeMs === null ? recordOrderedFixes(fixes) : 0;
+    if (orderedCount === fixes.length) return fixes;
+    return fixes
+      .flatMap((fix, index) => (index < orderedCount ? fix : (correctFix(fix) ?? [])))
+      .sort((first, second) => first.timestampMs - second.timestampMs);
   };
 }

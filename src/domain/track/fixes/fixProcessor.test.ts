@@ -32,7 +32,7 @@ test('rounds a point to the precision that is stored', () => {
     timestampMs: 1999,
     lat: 54.1234567,
     lon: -3.1234564,
-    altM: 978.26,
+    altM: 978.256,
     hAccM: 4.2,
     vAccM: 5.1,
     speedMps: 1.234,
@@ -43,7 +43,7 @@ test('rounds a point to the precision that is stored', () => {
       timestampMs: 1000,
       lat: 54.123457,
       lon: -3.123456,
-      altM: 978.3,
+      altM: 978.26,
       hAccM: 5,
       vAccM: 6,
       speedMps: 1.23,
@@ -60,6 +60,12 @@ test('holds back the first fix until a third agrees with it', () => {
   expect(pointCounts).toEqual([0, 0, 3]);
 });
 
+test('emits a fix that follows 5 s without one at once', () => {
+  const points = createFixProcessor().addFixes([0, 30, 60, 90].map((second) => FIXES[second]!));
+
+  expect(getSeconds(points)).toEqual([0, 30, 60, 90]);
+});
+
 test('continues the same section after a flush', () => {
   const processor = createFixProcessor();
   processor.addFixes(FIXES.slice(0, 12));
@@ -74,7 +80,7 @@ describe('after a restart', () => {
   test('has lost only the bin that was open', () => {
     const points = recordWithRestarts(FIXES.slice(0, 15), FIXES.slice(15, 26));
 
-    expect(getSeconds(points)).toEqual([0, 1, 2, 3, 7, 17, 22]);
+    expect(getSeconds(points)).toEqual([0, 1, 2, 3, 7, 15, 17, 22]);
   });
 
   test('ignores fixes that are already stored', () => {

@@ -18,35 +18,15 @@ export type FixProcessor = {
 export function createFixProcessor(storedPoints: readonly TrackPoint[] = []): FixProcessor {
   const lastPoint = storedPoints.at(-1);
   const completedPoints: TrackPoint[] = [];
-  const correctClock = createClockCorrector(storedPoints);
+  const correctBatch = createClockCorrector(storedPoints);
   const sink = createSink<TrackPoint>((point) => completedPoints.push(point));
   const altitudeFilter = createAltitudeFilter(sink, lastPoint);
   const jumpFilter = createJumpFilter(altitudeFilter, lastPoint);
   const pipeline = createBinner(jumpFilter, lastPoint);
 
-  function orderBatch(fixes: readonly LocationFix[]): LocationFix[] {
-    // Overwriting a copy avoids the reallocations of an array that grows to a whole walk.
-    const batch = fixes.slice();
-    let fixCount = 0;
-    let isSorted = true;
-    let previousMs = -Infinity;
-    for (let index = 0; index < fixes.length; index += 1) {
-      const rawFix = fixes[index];
-      const fix = rawFix && isFixUsable(rawFix) ? correctClock(rawFix) : null;
-      if (!fix) continue;
-      const { timestampMs } = fix;
-      if (timestampMs < previousMs) isSorted = false;
-      previousMs = timestampMs;
-      batch[fixCount] = fix;
-      fixCount += 1;
-    }
-    batch.length = fixCount;
-    return isSorted ? batch : batch.sort((a, b) => a.timestampMs - b.timestampMs);
-  }
-
   return {
     addFixes(fixes) {
-      orderBatch(fixes).forEach(pipeline.push);
+      correctBatch(fixes.filter(isFixUsable)).forEach(pipeline.push);
       return completedPoints.splice(0);
     },
     flush() {

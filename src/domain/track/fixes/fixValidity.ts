@@ -2,6 +2,7 @@ import type { LocationFix } from '../locationFix';
 
 export const MAX_HORIZONTAL_ACCURACY_M = 30;
 /** The range of a JavaScript Date. */
+const MIN_TIMESTAMP_MS = -8.64e15;
 const MAX_TIMESTAMP_MS = 8.64e15;
 
 /** Tests accuracy and value ranges. NaN fails every comparison, so it needs no test of its own. */
@@ -13,7 +14,7 @@ export function isFixUsable({ hAccM, lat, lon, timestampMs }: LocationFix): bool
     lat <= 90 &&
     lon >= -180 &&
     lon <= 180 &&
-    timestampMs >= -MAX_TIMESTAMP_MS &&
+    timestampMs >= MIN_TIMESTAMP_MS &&
     timestampMs <= MAX_TIMESTAMP_MS
   );
 }

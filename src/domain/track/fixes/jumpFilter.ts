@@ -1,10 +1,8 @@
 import type { Stage } from '../stage';
-import { getElapsedS, isWithinDistance } from '../stepMeasures';
+import { getElapsedS, isWithinDistance, MAX_SPEED_ON_FOOT_MPS } from '../stepMeasures';
 import type { TrackPoint } from '../trackTypes';
 import { OPENING_POINT_COUNT } from './binner';
 
-/** A fell runner's descent. */
-const MAX_SPEED_MPS = 6;
 /** Two fixes near the accuracy limit can differ by this much with no movement. */
 const POSITION_TOLERANCE_M = 45;
 
@@ -19,7 +17,7 @@ const CACHED_POINT_GAP_RATIO = 10;
 function isPlausibleStep(from: TrackPoint, to: TrackPoint): boolean {
   return (
     isWithinDistance(from, to, POSITION_TOLERANCE_M) ||
-    isWithinDistance(from, to, POSITION_TOLERANCE_M + MAX_SPEED_MPS * getElapsedS(from, to))
+    isWithinDistance(from, to, POSITION_TOLERANCE_M + MAX_SPEED_ON_FOOT_MPS * getElapsedS(from, to))
   );
 }
 

@@ -24,15 +24,17 @@ export const createAscentState = (): AscentState => ({
 /** Totals ascent and descent with hysteresis: the anchor follows a slope until a 3 m reversal. */
 export function createAscentStage(state: AscentState, next: Stage<Sample>): Stage<Sample> {
   function addAltitude(altM: number) {
-    if (state.maxAltM === null || altM > state.maxAltM) state.maxAltM = altM;
-    state.anchorAltM ??= altM;
-    const direction = altM > state.anchorAltM ? 'up' : 'down';
-    const changeM = Math.abs(altM - state.anchorAltM);
-    if (direction !== state.direction && changeM < ASCENT_THRESHOLD_M) return;
-    if (direction === 'up') state.ascentM += changeM;
-    else state.descentM += changeM;
+    const { maxAltM, anchorAltM } = state;
+    if (maxAltM === null || altM > maxAltM) state.maxAltM = altM;
+    if (anchorAltM !== null) {
+      const direction = altM > anchorAltM ? 'up' : 'down';
+      const changeM = direction === 'up' ? altM - anchorAltM : anchorAltM - altM;
+      if (direction !== state.direction && changeM < ASCENT_THRESHOLD_M) return;
+      if (direction === 'up') state.ascentM += changeM;
+      else state.descentM += changeM;
+      state.direction = direction;
+    }
     state.anchorAltM = altM;
-    state.direction = direction;
   }
 
   return {

@@ -38,8 +38,9 @@ export function createDistanceStage(state: DistanceState, next: Stage<Sample>): 
       }
     },
     flush() {
-      // The last point adds no distance, but its moving time has to reach the bands.
-      if (state.skippedInput) emitSample(state.skippedInput);
+      // A remainder under MIN_STEP_M adds no distance or height, but its moving time has to reach the bands.
+      const { countedPoint, skippedInput } = state;
+      if (countedPoint && skippedInput) emitSample({ ...skippedInput, point: countedPoint });
       state.countedPoint = null;
       next.flush();
     },

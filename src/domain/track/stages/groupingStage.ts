@@ -55,15 +55,13 @@ export function createGroupingStage(state: GroupingState, next: Stage<Sample>): 
     next.push(sample);
   }
 
-  function getGroupLengthM(sample: SampleWithAltitude): number {
-    if (isAltitudeNoisy(sample)) return NOISY_GROUP_LENGTH_M;
-    return Math.abs(sample.altM - state.meanAltM) < LEVEL_RANGE_M ? LEVEL_GROUP_LENGTH_M : 0;
-  }
-
   function groupSample(sample: SampleWithAltitude, previousDistanceM: number) {
     const stepM = sample.distanceM - previousDistanceM;
-    state.meanAltM += (sample.altM - state.meanAltM) * Math.min(1, stepM / MEAN_LENGTH_M);
-    const groupLengthM = getGroupLengthM(sample);
+    const weight = stepM < MEAN_LENGTH_M ? stepM / MEAN_LENGTH_M : 1;
+    const deviationM = (sample.altM - state.meanAltM) * (1 - weight);
+    state.meanAltM = sample.altM - deviationM;
+    const levelLengthM = Math.abs(deviationM) < LEVEL_RANGE_M ? LEVEL_GROUP_LENGTH_M : 0;
+    const groupLengthM = isAltitudeNoisy(sample) ? NOISY_GROUP_LENGTH_M : levelLengthM;
     if (stepM >= groupLengthM) return emitUngrouped(sample);
     // A full group waits for the next sample, because its last one may turn out to end the section.
     if (previousDistanceM - state.startDistanceM >= groupLengthM) {

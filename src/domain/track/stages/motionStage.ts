@@ -1,9 +1,6 @@
 import type { Stage } from '../stage';
-import { getElapsedS, getStepLengthM } from '../stepMeasures';
+import { getElapsedS, getStepLengthM, MAX_SPEED_ON_FOOT_MPS } from '../stepMeasures';
 import type { TrackPoint } from '../trackTypes';
-
-/** A reported speed that differs from that of the positions by this much is ignored. */
-const MAX_SPEED_DIFFERENCE_MPS = 0.4;
 
 /** An interval is a signal gap if it exceeds both this and the track's usual interval by the ratio. */
 const MIN_GAP_S = 60;
@@ -13,47 +10,74 @@ const INTERVAL_WEIGHT = 0.25;
 /** Fraction of `peakSpeedMps` that remains after each slower step. */
 const PEAK_SPEED_DECAY = 0.95;
 
-/** The movement from one point to the next. For the first point of a section, `from` is `point`. */
+/** A step is a ride if it is this much longer than a run. A receiver that had stalled catches up by less. */
+const MIN_RIDE_EXCESS_M = 1000;
+const RUNNING_SPEED_MPS = 3;
+/** A ride continues through junctions and queues of up to this duration. */
+const RIDE_TIMEOUT_S = 300;
+
+/** The movement from one point to the next. For the first point of a line, `from` is `point`. */
 export type Step = {
   from: TrackPoint;
   point: TrackPoint;
   lengthM: number;
   intervalS: number;
+  /** Derived from the positions, unlike point.speedMps, which the device reports. */
   speedMps: number;
-  /** speedMps is the device's own measurement, which drifts less than one derived from positions. */
-  isSpeedReported: boolean;
-  /** A decaying maximum of the speed derived from positions: the walker's recent speed between stops. */
+  /** A decaying maximum of speedMps: the walker's recent speed between stops. */
   peakSpeedMps: number;
   isGap: boolean;
 };
 
-export type MotionState = { previousPoint: TrackPoint | null; usualIntervalS: number; peakSpeedMps: number };
+export type MotionState = {
+  previousPoint: TrackPoint | null;
+  /** The latest point that was reached in a vehicle. */
+  ridePoint: TrackPoint | null;
+  usualIntervalS: number;
+  peakSpeedMps: number;
+};
 
 export const createMotionState = (): MotionState => ({
   previousPoint: null,
+  ridePoint: null,
   usualIntervalS: 0,
   peakSpeedMps: 0,
 });
 
-/** Measures the speed of each step and recognises signal gaps. */
+/** Measures each step and recognises signal gaps. A ride in a vehicle breaks the line, as a manual pause does. */
 export function createMotionStage(state: MotionState, next: Stage<Step>): Stage<TrackPoint> {
+  function isRide(point: TrackPoint, lengthM: number, intervalS: number): boolean {
+    const isRiding = state.ridePoint !== null && getElapsedS(state.ridePoint, point) < RIDE_TIMEOUT_S;
+    if (isRiding && lengthM > MAX_SPEED_ON_FOOT_MPS * intervalS) return true;
+    return lengthM > MIN_RIDE_EXCESS_M + RUNNING_SPEED_MPS * intervalS;
+  }
+
+  function startLine(point: TrackPoint) {
+    next.push({ from: point, point, lengthM: 0, intervalS: 0, speedMps: 0, peakSpeedMps: 0, isGap: false });
+  }
+
+  function skipRide(point: TrackPoint) {
+    state.ridePoint = point;
+    next.flush();
+  }
+
   return {
     push(point) {
-      const from = state.previousPoint ?? point;
+      const from = state.previousPoint;
+      state.previousPoint = point;
+      if (!from) return startLine(point);
       const lengthM = getStepLengthM(from, point);
       const intervalS = getElapsedS(from, point);
-      const derivedMps = intervalS > 0 ? lengthM / intervalS : 0;
-      const reportedMps = point.speedMps;
-      const isSpeedReported =
-        reportedMps !== null && Math.abs(reportedMps - derivedMps) < MAX_SPEED_DIFFERENCE_MPS;
-      const speedMps = isSpeedReported ? reportedMps : derivedMps;
-      const peakSpeedMps = Math.max(derivedMps, PEAK_SPEED_DECAY * state.peakSpeedMps);
+      const speedMps = intervalS > 0 ? lengthM / intervalS : 0;
+      if (speedMps > RUNNING_SPEED_MPS && isRide(point, lengthM, intervalS)) return skipRide(point);
+      if (from === state.ridePoint) startLine(from);
+
+      const peakSpeedMps = Math.max(speedMps, PEAK_SPEED_DECAY * state.peakSpeedMps);
       const usualIntervalS = state.usualIntervalS || intervalS;
       const isGap = intervalS > MIN_GAP_S && intervalS > GAP_INTERVAL_RATIO * usualIntervalS;
-      state.previousPoint = point;
       state.peakSpeedMps = peakSpeedMps;
       state.usualIntervalS = usualIntervalS + INTERVAL_WEIGHT * (intervalS - usualIntervalS);
-      next.push({ from, point, lengthM, intervalS, speedMps, isSpeedReported, peakSpeedMps, isGap });
+      next.push({ from, point, lengthM, intervalS, speedMps, peakSpeedMps, isGap });
     },
     flush() {
       state.previousPoint = null;

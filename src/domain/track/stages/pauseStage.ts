@@ -1,21 +1,12 @@
-import { calculateNaismithS } from '../naismith';
 import type { Stage } from '../stage';
-import { getAltitudeDifferenceM, getElapsedS, getStepLengthM } from '../stepMeasures';
+import { getElapsedS, getStepLengthM } from '../stepMeasures';
 import type { TrackPoint } from '../trackTypes';
 import type { Step } from './motionStage';
+import { hasLeftStop, isAboveResumeSpeed, isMoving, isWithinDrift, PAUSE_DELAY_S } from './movement';
 import type { MovingPoint } from './sample';
+import { getWalkingS, MIN_WALKING_SPEED_MPS } from './walkingTime';
 
-const PAUSE_SPEED_MPS = 0.4;
-const PAUSE_DELAY_S = 45;
-const RESUME_SPEED_MPS = 0.8;
 const RESUME_STEP_COUNT = 2;
-/** A walker on steep ground never reaches RESUME_SPEED_MPS, so distance also ends a pause. */
-const RESUME_DISTANCE_M = PAUSE_SPEED_MPS * PAUSE_DELAY_S;
-/** The position of a stationary phone drifts by up to this much. */
-const DRIFT_RADIUS_M = 8;
-const MIN_WALKING_SPEED_MPS = 0.2;
-/** Walking takes at most this multiple of Naismith's time, unless the walker has been slower lately. */
-const MAX_NAISMITH_RATIO = 1.3;
 
 export type PauseState = {
   isPaused: boolean;
@@ -23,11 +14,11 @@ export type PauseState = {
   movingS: number;
   /** The last point at which the walker was known to be moving. */
   anchor: TrackPoint | null;
-  /** The last point after `anchor` that was within DRIFT_RADIUS_M of it. */
+  /** The point after `anchor` from which the speed of leaving a stop is measured. */
   departurePoint: TrackPoint | null;
-  /** Steps since `anchor`: counted if the walker moves on in time, discarded if a pause begins. */
+  /** Steps since `anchor`: counted if the walker moves on in time or the section ends, otherwise discarded. */
   pendingSteps: Step[];
-  /** Consecutive steps above RESUME_SPEED_MPS. */
+  /** Consecutive steps above the resume speed since `anchor`. */
   fastStepCount: number;
 };
 
@@ -40,30 +31,9 @@ export const createPauseState = (): PauseState => ({
   fastStepCount: 0,
 });
 
-function isMoving({ speedMps, isSpeedReported }: Step, displacementM: number): boolean {
-  return isSpeedReported
-    ? speedMps >= PAUSE_SPEED_MPS || displacementM >= RESUME_DISTANCE_M
-    : speedMps > RESUME_SPEED_MPS || displacementM > DRIFT_RADIUS_M;
-}
-
-/** Returns the longest time that walking `step` would take; the rest of a sparse interval hides a stop. */
-function getMaxWalkingS({ from, point, peakSpeedMps }: Step, displacementM: number): number {
-  const naismithS = calculateNaismithS(displacementM, getAltitudeDifferenceM(from, point));
-  return Math.max(MAX_NAISMITH_RATIO * naismithS, displacementM / peakSpeedMps);
-}
-
-/** Estimates the time taken to walk `displacementM`, at the speed at which the walker left the stop. */
-function estimateWalkingS(departurePoint: TrackPoint, step: Step, displacementM: number): number {
-  const speedMps = getStepLengthM(departurePoint, step.point) / getElapsedS(departurePoint, step.point);
-  const walkingS = displacementM / Math.max(speedMps, MIN_WALKING_SPEED_MPS);
-  const isSparse = step.intervalS >= PAUSE_DELAY_S;
-  return Math.round(isSparse ? Math.min(walkingS, getMaxWalkingS(step, displacementM)) : walkingS);
-}
-
 /** Passes on the points at which the walker was moving. A pause is back-dated to when the walker stopped. */
 export function createPauseStage(state: PauseState, next: Stage<MovingPoint>): Stage<Step> {
   function emitStep({ point, isGap }: Step, stepM: number, walkingS: number) {
-    state.isPaused = false;
     state.movingS += walkingS;
     state.anchor = point;
     state.departurePoint = null;
@@ -71,42 +41,51 @@ export function createPauseStage(state: PauseState, next: Stage<MovingPoint>): S
   }
 
   function emitPendingSteps() {
-    if (state.pendingSteps.length === 0) return;
     for (const step of state.pendingSteps) emitStep(step, step.lengthM, step.intervalS);
     state.pendingSteps = [];
   }
 
-  function handleStepBeforeDelay(step: Step, displacementM: number) {
-    if (isMoving(step, displacementM)) {
-      emitPendingSteps();
-      emitStep(step, step.lengthM, step.intervalS);
-    } else {
-      state.pendingSteps.push(step);
-    }
+  function resumeWalk(anchor: TrackPoint, step: Step, displacementM: number) {
+    state.isPaused = false;
+    state.fastStepCount = 0;
+    emitStep(step, displacementM, getWalkingS(anchor, state.departurePoint ?? anchor, step));
   }
 
-  function handleStepAfterDelay(step: Step, displacementM: number, anchor: TrackPoint) {
+  function updateDeparturePoint({ point, intervalS }: Step, displacementM: number) {
+    // Some devices deliver no fixes during a stop, so a speed measured across a long interval is too low.
+    if (intervalS >= PAUSE_DELAY_S || isWithinDrift(point, displacementM)) state.departurePoint = point;
+  }
+
+  function handleStepAfterDelay(anchor: TrackPoint, step: Step, displacementM: number, elapsedS: number) {
     state.pendingSteps = [];
-    state.isPaused = displacementM < RESUME_DISTANCE_M && state.fastStepCount < RESUME_STEP_COUNT;
-    if (state.isPaused) return;
-    const elapsedS = getElapsedS(anchor, step.point);
-    const walkingS = estimateWalkingS(state.departurePoint ?? anchor, step, displacementM);
-    // What remains is too short for a pause if the walker was only slow.
-    emitStep(step, displacementM, elapsedS - walkingS < PAUSE_DELAY_S ? elapsedS : walkingS);
+    state.fastStepCount = isAboveResumeSpeed(step) ? state.fastStepCount + 1 : 0;
+    if (state.fastStepCount >= RESUME_STEP_COUNT || hasLeftStop(anchor, step.point, displacementM))
+      return resumeWalk(anchor, step, displacementM);
+
+    state.isPaused = true;
+    updateDeparturePoint(step, displacementM);
+    const isWalkingSlowly =
+      displacementM >= MIN_WALKING_SPEED_MPS * elapsedS && !isWithinDrift(step.point, displacementM);
+    if (isWalkingSlowly) state.pendingSteps = [{ ...step, lengthM: displacementM, intervalS: elapsedS }];
   }
 
   return {
     push(step) {
       const { anchor } = state;
-      const { point } = step;
+      const { point, lengthM, intervalS } = step;
       if (!anchor) return emitStep(step, 0, 0);
       const startsAtAnchor = step.from === anchor;
-      const displacementM = startsAtAnchor ? step.lengthM : getStepLengthM(anchor, point);
-      const elapsedS = startsAtAnchor ? step.intervalS : getElapsedS(anchor, point);
-      state.fastStepCount = step.speedMps > RESUME_SPEED_MPS ? state.fastStepCount + 1 : 0;
-      if (elapsedS < PAUSE_DELAY_S) handleStepBeforeDelay(step, displacementM);
-      else handleStepAfterDelay(step, displacementM, anchor);
-      if (state.anchor === anchor && displacementM <= DRIFT_RADIUS_M) state.departurePoint = point;
+      const displacementM = startsAtAnchor ? lengthM : getStepLengthM(anchor, point);
+      const elapsedS = startsAtAnchor ? intervalS : getElapsedS(anchor, point);
+      if (elapsedS >= PAUSE_DELAY_S) {
+        handleStepAfterDelay(anchor, step, displacementM, elapsedS);
+      } else if (isMoving(anchor, step, displacementM)) {
+        if (!startsAtAnchor) emitPendingSteps();
+        emitStep(step, lengthM, intervalS);
+      } else {
+        state.pendingSteps.push(step);
+        updateDeparturePoint(step, displacementM);
+      }
     },
     flush() {
       emitPendingSteps();

@@ -76,8 +76,9 @@ export function createWalkPipeline(state: PipelineState, onSegment?: SegmentList
   const firstStage = createMotionStage(state.motion, pauseStage);
   return {
     push(point) {
-      if (endpoints.last && endpoints.last.sectionIndex !== point.sectionIndex) firstStage.flush();
-      endpoints.first ??= point;
+      const { last } = endpoints;
+      if (!last) endpoints.first = point;
+      else if (last.sectionIndex !== point.sectionIndex) firstStage.flush();
       endpoints.last = point;
       firstStage.push(point);
     },

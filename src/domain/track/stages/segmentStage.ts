@@ -4,12 +4,13 @@ import { buildSegment, MIN_SEGMENT_LENGTH_M, type Segment } from './segment';
 
 const MAX_SEGMENT_LENGTH_M = 1500;
 
-/** How far a sample may lie from the straight line of its segment: minM + ratio × recentLengthM. */
-const PRECISE_TOLERANCE = { minM: 2, ratio: 0.003 };
-const NOISY_TOLERANCE = { minM: 3.2, ratio: 0.009 };
-/** On a slope, an error in distance appears as an error in altitude. */
-const DISTANCE_ERROR_M = 10;
-const INITIAL_RECENT_LENGTH_M = 600;
+/**
+ * How far a sample may lie from the straight line of its segment: minM + ratio × recentLengthM. On a slope,
+ * distanceErrorM × gradient is added, because an error in distance appears as an error in altitude.
+ */
+const PRECISE_TOLERANCE = { minM: 2, ratio: 0.003, distanceErrorM: 10 };
+const NOISY_TOLERANCE = { minM: 3.2, ratio: 0.009, distanceErrorM: 20 };
+const INITIAL_RECENT_LENGTH_M = 550;
 /** Weight of the latest segment in the exponential moving average `recentLengthM`. */
 const LENGTH_WEIGHT = 0.25;
 
@@ -29,36 +30,38 @@ export const createSegmentState = (): SegmentState => ({
 });
 
 /** After long, even slopes a deviation is more likely to be noise; on broken ground, to be real. */
-function getToleranceM(sample: Sample, recentLengthM: number): number {
-  const { minM, ratio } = isAltitudeNoisy(sample) ? NOISY_TOLERANCE : PRECISE_TOLERANCE;
-  return minM + ratio * recentLengthM;
+function getToleranceM(sample: Sample, gradient: number, recentLengthM: number): number {
+  const { minM, ratio, distanceErrorM } = isAltitudeNoisy(sample) ? NOISY_TOLERANCE : PRECISE_TOLERANCE;
+  return minM + ratio * recentLengthM + distanceErrorM * Math.abs(gradient);
 }
 
 /** Returns the leading samples that lie on one slope: the first edge of a Douglas-Peucker simplification. */
-function findEvenSlope(start: Sample, samples: Sample[], toleranceM: number): Sample[] {
+function findEvenSlope(start: Sample, samples: Sample[], recentLengthM: number): Sample[] {
   const end = samples.at(-1);
   if (!end || end.altM === null || start.altM === null) return samples;
   const gradient = (end.altM - start.altM) / (end.distanceM - start.distanceM);
   const interceptM = start.altM - gradient * start.distanceM;
+  const minSplitM = start.distanceM + MIN_SEGMENT_LENGTH_M;
+  const maxSplitM = end.distanceM - MIN_SEGMENT_LENGTH_M;
   let slopeSampleCount = samples.length;
-  let maxDeviationM = toleranceM + DISTANCE_ERROR_M * Math.abs(gradient);
+  const middleSample = samples[Math.floor(samples.length / 2)] ?? end;
+  let maxDeviationM = getToleranceM(middleSample, gradient, recentLengthM);
   for (let index = 0; index < samples.length; index += 1) {
     const { distanceM, altM } = samples[index] ?? end;
     const deviationM = Math.abs((altM ?? 0) - interceptM - gradient * distanceM);
-    if (deviationM > maxDeviationM && distanceM - start.distanceM >= MIN_SEGMENT_LENGTH_M) {
+    if (deviationM > maxDeviationM && distanceM >= minSplitM && distanceM <= maxSplitM) {
       maxDeviationM = deviationM;
       slopeSampleCount = index + 1;
     }
   }
   if (slopeSampleCount === samples.length) return samples;
-  return findEvenSlope(start, samples.slice(0, slopeSampleCount), toleranceM);
+  return findEvenSlope(start, samples.slice(0, slopeSampleCount), recentLengthM);
 }
 
 /** Splits a section into segments of at least 20 m that end where the slope changes. */
 export function createSegmentStage(state: SegmentState, next: Stage<Segment>): Stage<Sample> {
   function emitSegment(start: Sample) {
-    const middleSample = state.samples[Math.floor(state.samples.length / 2)] ?? start;
-    const samples = findEvenSlope(start, state.samples, getToleranceM(middleSample, state.recentLengthM));
+    const samples = findEvenSlope(start, state.samples, state.recentLengthM);
     const segment = buildSegment(start, samples, state.previousGradient);
     state.start = samples.at(-1) ?? start;
     state.samples = state.samples.slice(samples.length);

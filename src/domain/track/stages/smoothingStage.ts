@@ -13,11 +13,11 @@ const WINDOW_RADIUS = 2;
 const WINDOW_SIZE = 2 * WINDOW_RADIUS + 1;
 
 /**
- * Over a window longer than denseLengthM, a correction larger than noiseM is the shape of the ground
- * rather than noise.
+ * In a window beyond denseLengthM or denseDurationS, a steady slope or a correction larger than noiseM is the
+ * shape of the ground rather than noise.
  */
-const PRECISE_LIMITS = { denseLengthM: 60, noiseM: 2 };
-const NOISY_LIMITS = { denseLengthM: 100, noiseM: 4 };
+const PRECISE_LIMITS = { denseLengthM: 60, denseDurationS: 150, noiseM: 2 };
+const NOISY_LIMITS = { denseLengthM: 100, denseDurationS: 400, noiseM: 4 };
 
 export type SmoothingState = {
   /** The latest samples. The last WINDOW_RADIUS of them have not been emitted. */
@@ -36,25 +36,25 @@ function clampBetween(value: number, firstLimit: number, secondLimit: number): n
   return Math.max(Math.min(firstLimit, secondLimit), Math.min(Math.max(firstLimit, secondLimit), value));
 }
 
-/** Returns the mean over the widest centred window that fits in `samples` and keeps the ground's shape. */
-function getCenteredMeanM(
-  samples: readonly SampleWithAltitude[],
-  center: SampleWithAltitude,
-  centerIndex: number,
-): number {
-  const { denseLengthM, noiseM } = getLimits(center);
-  let sumM = center.altM;
-  let smoothedM = center.altM;
-  for (let radius = 1; radius <= WINDOW_RADIUS; radius += 1) {
-    const before = samples[centerIndex - radius];
-    const after = samples[centerIndex + radius];
-    if (!before || !after) break;
-    sumM += before.altM + after.altM;
-    const meanM = sumM / (2 * radius + 1);
-    if (after.distanceM - before.distanceM > denseLengthM && Math.abs(meanM - center.altM) > noiseM) break;
-    smoothedM = meanM;
-  }
-  return smoothedM;
+function isMonotonic(samples: readonly SampleWithAltitude[]): boolean {
+  const changesM = samples.map(({ altM }, index) => altM - (samples[index - 1]?.altM ?? altM));
+  return changesM.every((changeM) => changeM >= 0) || changesM.every((changeM) => changeM <= 0);
+}
+
+/** Returns the mean of `window`, which is centred on `center`, narrowed until it keeps the ground's shape. */
+function getCenteredMeanM(window: readonly SampleWithAltitude[], center: SampleWithAltitude): number {
+  const sampleCount = window.length;
+  let sumM = 0;
+  for (let index = 0; index < sampleCount; index += 1) sumM += (window[index] ?? center).altM;
+  const meanM = sumM / sampleCount;
+  const first = window[0] ?? center;
+  const last = window[sampleCount - 1] ?? center;
+  const { denseLengthM, denseDurationS, noiseM } = getLimits(center);
+  const isDense =
+    last.distanceM - first.distanceM <= denseLengthM && last.movingS - first.movingS <= denseDurationS;
+  if (isDense) return meanM;
+  if (isMonotonic(window)) return center.altM;
+  return Math.abs(meanM - center.altM) <= noiseM ? meanM : getCenteredMeanM(window.slice(1, -1), center);
 }
 
 /** An end has no centred window, so it follows Tukey's end-point rule, which leaves an even slope as it is. */
@@ -71,27 +71,30 @@ function getEndAltitudeM(
   return clampBetween(medianM, end.altM - noiseM, end.altM + noiseM);
 }
 
-function getSmoothedAltitudeM(
+/** Smooths a sample that is too near an end of its run for a whole window. */
+function getEdgeAltitudeM(
   samples: readonly SampleWithAltitude[],
   sample: SampleWithAltitude,
   index: number,
 ): number {
   if (index === 0) return getEndAltitudeM(sample, samples[1], samples[2]);
   if (index === samples.length - 1) return getEndAltitudeM(sample, samples[index - 1], samples[index - 2]);
-  return getCenteredMeanM(samples, sample, index);
+  const radius = Math.min(index, samples.length - 1 - index);
+  return getCenteredMeanM(samples.slice(index - radius, index + radius + 1), sample);
 }
 
 /** Applies a centred 5-point moving average, which shrinks at both ends and on sparse points. */
 export function createSmoothingStage(state: SmoothingState, next: Stage<Sample>): Stage<Sample> {
   const { samples } = state;
 
-  function emitSample(index: number) {
+  function emitEdgeSample(index: number) {
     const sample = samples[index];
-    if (sample) next.push(replaceAltitude(sample, getSmoothedAltitudeM(samples, sample, index)));
+    if (sample) next.push(replaceAltitude(sample, getEdgeAltitudeM(samples, sample, index)));
   }
 
   function emitRemainingSamples() {
-    for (let index = samples.length - WINDOW_RADIUS; index < samples.length; index += 1) emitSample(index);
+    for (let index = samples.length - WINDOW_RADIUS; index < samples.length; index += 1)
+      emitEdgeSample(index);
     samples.length = 0;
   }
 
@@ -100,7 +103,9 @@ export function createSmoothingStage(state: SmoothingState, next: Stage<Sample>)
       if (hasAltitude(sample)) {
         if (samples.length === WINDOW_SIZE) samples.shift();
         samples.push(sample);
-        emitSample(samples.length - 1 - WINDOW_RADIUS);
+        const center = samples.length === WINDOW_SIZE && samples[WINDOW_RADIUS];
+        if (center) next.push(replaceAltitude(center, getCenteredMeanM(samples, center)));
+        else emitEdgeSample(samples.length - 1 - WINDOW_RADIUS);
       } else {
         emitRemainingSamples();
         next.push(sample);

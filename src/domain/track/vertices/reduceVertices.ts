@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 import { findHighestVertex } from '../../drawing/profileSummary';
 import { toRadians } from '../../geo/angles';
-import { METRES_PER_DEGREE } from '../stepMeasures';
+import { METRES_PER_LAT_DEGREE } from '../../geo/distance';
 import type { TrackVertex } from '../trackTypes';
 
 const THUMBNAIL_VERTEX_COUNT = 40;
@@ -93,10 +93,10 @@ function reduceVertices(
 
 /** Keeps the shape of the line on a map. */
 export function reduceRoute(vertices: readonly TrackVertex[], maxCount: number): TrackVertex[] {
-  const metresPerLonDegree = METRES_PER_DEGREE * Math.cos(toRadians(vertices[0]?.lat ?? 0));
+  const metresPerLonDegree = METRES_PER_LAT_DEGREE * Math.cos(toRadians(vertices[0]?.lat ?? 0));
   return reduceVertices(vertices, maxCount, (vertex, index) => ({
     x: vertex.lon * metresPerLonDegree,
-    y: vertex.lat * METRES_PER_DEGREE,
+    y: vertex.lat * METRES_PER_LAT_DEGREE,
     index,
     vertex,
   }));
