@@ -91,9 +91,39 @@ describe('loading', () => {
 
     expect((await walks.readWalkContent(newestWalk.id)).isDamaged).toBe(true);
   });
+
+  test('content whose last chunk is absent is flagged', async () => {
+    const { platform, newestWalk } = await storeHistory();
+    platform.storage.items.delete(`walk/${newestWalk.id}/points/1`);
+    const { walks } = await launchServices(platform);
+
+    expect((await walks.readWalkContent(newestWalk.id)).isDamaged).toBe(true);
+  });
 });
 
 describe('adding', () => {
+  test('a walk that lost points before it was backed up is still flagged', async () => {
+    const platform = createFakePlatform();
+    const { walk, content } = buildFinishedWalk(platform);
+    const { walks } = await launchServices(platform);
+
+    await walks.addWalk(walk, { ...content, points: content.points.slice(1) });
+
+    expect((await walks.readWalkContent(walk.id)).isDamaged).toBe(true);
+  });
+
+  test('a chunk that a failed deletion left does not join the restored walk', async () => {
+    const platform = createFakePlatform();
+    const { walk, content } = buildFinishedWalk(platform);
+    const { walks } = await launchServices(platform);
+    await walks.addWalk(walk, content);
+    const { items } = platform.storage;
+
+    items.set(`walk/${walk.id}/points/999`, items.get(`walk/${walk.id}/points/0`)!);
+
+    expect((await walks.readWalkContent(walk.id)).points).toEqual(content.points);
+  });
+
   test('a walk of more than ten chunks is read back unchanged', async () => {
     const platform = createFakePlatform();
     const { walk, content } = buildFinishedWalk(platform, {

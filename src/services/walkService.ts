@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { TrackPoint } from '../domain/track/trackTypes';
 import type { Mark, Walk } from '../domain/walks/walk';
 import type { Platform } from '../platform/platform';
-import { readCurrentWalk } from '../storage/currentWalkStorage';
+import { readCurrentWalk, removeCurrentWalk } from '../storage/currentWalkStorage';
 import type { RecordStorage } from '../storage/recordStorage';
 import { createWalkContentStorage, type WalkContent } from '../storage/walkContentStorage';
 import { createWalkSummaryStorage } from '../storage/walkSummaryStorage';
@@ -108,7 +108,11 @@ export function createWalkService({ platform, records }: { platform: Platform; r
     /** Lists the walks that have points or marks but no summary. */
     listUnfinishedWalkIds: () => mutex.runExclusive(listUnfinishedWalkIds),
 
-    readWalkContent: (walkId: string): Promise<WalkContent> => contents.readContent(walkId),
+    async readWalkContent(walkId: string): Promise<WalkContent> {
+      const walk = await summaries.readSummary(walkId);
+      return contents.readContent(walkId, walk?.pointCount);
+    },
+
     saveMark: contents.writeMark,
     deleteMark: contents.removeMark,
 
@@ -135,6 +139,15 @@ export function createWalkService({ platform, records }: { platform: Platform; r
           await contents.removeContent(walk.id);
           throw error;
         }
+      });
+    },
+
+    /** Deletes the walk in progress. A rejection leaves all of it stored. */
+    deleteCurrentWalk(walkId: string): Promise<void> {
+      return changeHistory(async () => {
+        await removeCurrentWalk(records);
+        // The walk no longer exists, and removeOrphanedContent removes whatever a failure leaves.
+        await removeContent(walkId).catch(() => undefined);
       });
     },
 

@@ -7,7 +7,7 @@ export type WalkContent = {
   points: TrackPoint[];
   /** Oldest first. */
   marks: Mark[];
-  /** Some records failed validation, so points or marks are missing. */
+  /** Some records are absent or failed validation, so points or marks are missing. */
   isDamaged: boolean;
 };
 
@@ -56,8 +56,14 @@ export function decodePoint(tuple: PointTuple): TrackPoint {
 /** Stores the points and marks of walks, finished or not. */
 export function createWalkContentStorage(records: RecordStorage) {
   return {
-    /** Also returns the first chunk index that is free, from which a recovered walk continues. */
-    async readContent(walkId: string): Promise<WalkContent & { nextChunkIndex: number }> {
+    /**
+     * Also returns the first chunk index that is free, from which a recovered walk continues.
+     * @param pointCount That of a finished walk. Points beyond it remain from a failed deletion of an earlier copy.
+     */
+    async readContent(
+      walkId: string,
+      pointCount?: number,
+    ): Promise<WalkContent & { nextChunkIndex: number }> {
       const keys = await records.listKeys(getWalkKeyPrefix(walkId));
       const chunkPrefix = getChunkPrefix(walkId);
       const chunkIndices = keys
@@ -69,10 +75,12 @@ export function createWalkContentStorage(records: RecordStorage) {
 
       const chunks = await records.readRecords(chunkKeys, CHUNK_FORMAT);
       const marks = await records.readRecords(markKeys, MARK_FORMAT);
+      const points = chunks.flat().slice(0, pointCount).map(decodePoint);
+      const hasInvalidRecord = chunks.length < chunkKeys.length || marks.length < markKeys.length;
       return {
-        points: chunks.flat().map(decodePoint),
+        points,
         marks: marks.sort((first, second) => first.timestampMs - second.timestampMs),
-        isDamaged: chunks.length < chunkKeys.length || marks.length < markKeys.length,
+        isDamaged: hasInvalidRecord || points.length < (pointCount ?? 0),
         nextChunkIndex: (chunkIndices.at(-1) ?? -1) + 1,
       };
     },

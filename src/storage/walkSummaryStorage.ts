@@ -16,6 +16,7 @@ export const summarySchema = z.extend(walkDetailsSchema, {
     naismithS: z.number(),
     bands: z.record(bandSchema, z.object({ metres: z.number(), seconds: z.number() })),
   }),
+  pointCount: z.int(),
   profile: z.array(z.tuple([z.number(), z.nullable(z.number()), bandSchema, z.boolean()])),
   outline: z.array(z.tuple([z.number(), z.number(), z.boolean()])),
 });

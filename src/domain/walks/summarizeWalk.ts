@@ -4,10 +4,14 @@ import type { Walk, WalkDetails } from './walk';
 /** Rounds to about a metre, which is finer than a thumbnail can show. */
 const roundDegrees = (degrees: number) => Number(degrees.toFixed(5));
 
-export function summarizeWalk(details: WalkDetails, { stats, profile, route }: TrackAnalysis): Walk {
+export function summarizeWalk(
+  details: WalkDetails,
+  { stats, pointCount, profile, route }: TrackAnalysis,
+): Walk {
   return {
     ...details,
     stats,
+    pointCount,
     profile: getProfileThumbnail(profile).map(({ distanceM, altM, band, isSectionStart }) => ({
       distanceM: Math.round(distanceM),
       altM: altM === null ? null : Math.round(altM),

@@ -36,7 +36,13 @@ export type ProfileVertex = Pick<TrackVertex, 'distanceM' | 'altM' | 'band' | 'i
 export type OutlineVertex = Pick<TrackVertex, 'lat' | 'lon' | 'isSectionStart'>;
 
 /** The summary of a finished walk: all that a list draws, so that lists read no points. */
-export type Walk = WalkDetails & { stats: TrackStats; profile: ProfileVertex[]; outline: OutlineVertex[] };
+export type Walk = WalkDetails & {
+  stats: TrackStats;
+  /** How many points the walk had when it was finished, which reveals any that are lost later. */
+  pointCount: number;
+  profile: ProfileVertex[];
+  outline: OutlineVertex[];
+};
 
 export const currentWalkSchema = z.extend(z.omit(walkDetailsSchema, { endedAtMs: true }), {
   /** 'paused' is a manual pause. An automatic pause is derived from the points. */

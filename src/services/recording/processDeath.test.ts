@@ -120,6 +120,16 @@ test('a kill after any write of Delete leaves the whole walk or none of its keys
   expect(await listOutcomes(relaunches, walkId)).toEqual([FINISHED, ABSENT]);
 });
 
+test('a kill after any write of Discard leaves the whole walk or none of its keys', async () => {
+  const { platform } = await createPlatformWithOlderWalk();
+  const { recording, walkId } = await recordWalk(platform);
+  await recording.pauseWalk();
+
+  const relaunches = await relaunchAfterEachWrite(platform, recording.discardWalk);
+
+  expect(await listOutcomes(relaunches, walkId)).toEqual([IN_PROGRESS, ABSENT]);
+});
+
 test('a kill after any write of Delete leaves other walks whole', async () => {
   const { platform, olderWalk } = await createPlatformWithOlderWalk();
   const { services, recording, walkId } = await recordWalk(platform);

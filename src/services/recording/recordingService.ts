@@ -152,8 +152,7 @@ export function createRecordingService({ platform, records, locationAccess, walk
       return mutex.runExclusive(async () => {
         const walkId = currentRecorder?.getSnapshot().walk.id;
         if (walkId === undefined) return;
-        await walks.deleteWalk(walkId);
-        await removeCurrentWalk(records);
+        await walks.deleteCurrentWalk(walkId);
         publishRecorder(null);
         await stopUpdates();
       });

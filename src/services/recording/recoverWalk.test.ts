@@ -1,8 +1,8 @@
-import type { FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
 import { launchServices } from '../../../test/support/launchServices';
 import { getRecording, launchAndStartWalk, markGate } from '../../../test/support/recording';
 import { TEST_START_MS } from '../../../test/support/testTime';
-import { feedFixes, simulateLevelWalk } from '../../../test/support/walks';
+import { feedFixes, simulateLevelWalk, storeWalk } from '../../../test/support/walks';
 import { createServices } from '../createServices';
 
 const DAY_MS = 86_400_000;
@@ -125,6 +125,21 @@ describe('with a damaged record', () => {
     const recovered = getRecording(await launchServices(platform));
 
     expect(recovered).toMatchObject({ walk: { id: mark.walkId, startedAtMs: TEST_START_MS }, marks: [mark] });
+  });
+
+  test('prefers the current walk to the points that an interrupted deletion left', async () => {
+    const platform = createFakePlatform();
+    const oldWalk = await storeWalk(platform, {
+      fixes: simulateLevelWalk(100, { timestampMs: TEST_START_MS - DAY_MS }),
+    });
+    const { services } = await launchAndStartWalk(platform);
+    await feedFixes(platform, FIXES);
+    platform.storage.items.delete(`walkSummary/${oldWalk.id}`);
+    platform.storage.items.set('currentWalk', 'damaged');
+
+    const recovered = getRecording(await launchServices(platform));
+
+    expect(recovered.walk.id).toBe(getRecording(services).walk.id);
   });
 
   test('never writes over a damaged chunk of points', async () => {

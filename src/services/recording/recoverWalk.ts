@@ -13,13 +13,21 @@ const MAX_INTERRUPTION_MS = 2 * 3_600_000;
 
 /** Replaces a damaged current-walk record from the points, so that it neither loses the walk nor blocks Start. */
 async function rebuildStoredWalk({ records, walks }: Dependencies): Promise<StoredWalk | null> {
-  const [walkId] = await walks.listUnfinishedWalkIds();
-  if (walkId === undefined) return null;
-  const content = await createWalkContentStorage(records).readContent(walkId);
-  const [firstPoint, lastPoint] = [content.points.at(0), content.points.at(-1)];
-  if (!firstPoint || !lastPoint) return null;
-  const walk = { ...createCurrentWalk(walkId, firstPoint.timestampMs), sectionIndex: lastPoint.sectionIndex };
-  return { walk, ...content };
+  let latestWalk: StoredWalk | null = null;
+  let latestMs = -Infinity;
+  // An interrupted import or deletion also leaves points with no summary, but older ones.
+  for (const walkId of await walks.listUnfinishedWalkIds()) {
+    const content = await createWalkContentStorage(records).readContent(walkId);
+    const [firstPoint, lastPoint] = [content.points.at(0), content.points.at(-1)];
+    if (!firstPoint || !lastPoint || lastPoint.timestampMs < latestMs) continue;
+    const walk = {
+      ...createCurrentWalk(walkId, firstPoint.timestampMs),
+      sectionIndex: lastPoint.sectionIndex,
+    };
+    latestWalk = { walk, ...content };
+    latestMs = lastPoint.timestampMs;
+  }
+  return latestWalk;
 }
 
 async function readStoredWalk({ records, walks }: Dependencies): Promise<StoredWalk | null> {
