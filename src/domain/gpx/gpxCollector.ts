@@ -2,6 +2,7 @@ import { GpxError } from './gpxError';
 import type { Gpx, GpxPath, GpxPoint, GpxWaypoint } from './gpxTypes';
 import { parsePoint, parseWaypoint, type PointElement } from './parsePoint';
 import type { XmlHandler } from './readXml';
+import { clearZeroHeights } from './zeroHeights';
 
 const POINT_ELEMENTS = new Set(['trkpt', 'rtept', 'wpt']);
 
@@ -9,12 +10,6 @@ const POINT_ELEMENTS = new Set(['trkpt', 'rtept', 'wpt']);
 const EXTENSION_ELEMENTS = new Set(['hAcc', 'vAcc', 'accuracy_horizontal', 'accuracy_vertical', 'speed']);
 
 const isPathElement = (name: string | undefined) => name === 'trk' || name === 'rte';
-
-/** Apps that have no heights write 0 for every point. */
-function clearZeroHeights(points: GpxPoint[]): void {
-  if (points.some(({ altM }) => altM !== null && altM !== 0)) return;
-  for (const point of points) point.altM = null;
-}
 
 /** Builds a Gpx from the elements of a GPX 1.0 or 1.1 document. */
 export function createGpxCollector(): XmlHandler & { getGpx(): Gpx } {

@@ -112,6 +112,8 @@ describe('values', () => {
   test.each([
     { heightsM: [0, 0], expected: [null, null] },
     { heightsM: [0, 2], expected: [0, 2] },
+    { heightsM: [0, 0, 300], expected: [null, null, 300] },
+    { heightsM: [300, 0, 0, 301, 0], expected: [300, null, null, 301, null] },
   ])('reads a segment with heights $heightsM as $expected', ({ heightsM, expected }) => {
     const xml = buildTrack(heightsM.map((heightM) => buildPoint(`<ele>${heightM}</ele>`)).join(''));
 
