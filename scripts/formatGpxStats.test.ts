@@ -1,5 +1,5 @@
 import { GpxError } from '../src/domain/gpx/gpxError';
-import { buildGpx, RECORDING_GPX, UNTIMED_GPX } from '../test/support/gpxDocuments';
+import { buildGpx, RECORDING_GPX, UNTIMED_GPX } from '../test/support/fixtures/gpxDocuments';
 import { formatGpxStats } from './formatGpxStats';
 
 test.each([/distance +1\.1 km/, /ascent +100 m/, /moving time +17 min/])(

@@ -1,7 +1,7 @@
 import { showToast } from '../../src/components/ui';
 import { offsetCoordinate } from '../../src/domain/geo/distance';
 import { formatDegrees } from '../../src/domain/position/positionText';
-import type { SensorConditions } from '../../test/support/simulateMotionSample';
+import type { SensorConditions } from '../../test/support/simulator/simulateMotionSample';
 import type { DevContext, DevControl } from '../menu/devControl';
 
 const WAYPOINT_BEARING_DEG = 225;
@@ -62,7 +62,7 @@ export function createCompassControls({ platform, services }: DevContext): DevCo
         Found: () => (geocoder.behavior = 'found'),
         'None nearby': () => (geocoder.behavior = 'notFound'),
         Error: () => (geocoder.behavior = 'error'),
-        'No response': () => (geocoder.behavior = 'noResponse'),
+        'No response': () => (geocoder.behavior = 'unresponsive'),
       },
     },
   ];

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { RoutePoint } from '../../src/domain/track';
 import type { LocationAccess } from '../../src/platform/location';
+import { SCAFELL_PIKE } from '../../test/support/fixtures/coordinates';
 import type { DevContext, DevControl } from '../menu/devControl';
 import { AMBLESIDE, GOOD_ACCURACY_M, type GpsSimulator } from '../standIns/gpsSimulator';
 
@@ -32,7 +33,7 @@ export function createLocationControls({ platform, services }: DevContext, gps: 
       label: 'Position',
       actions: {
         Ambleside: () => setPosition(AMBLESIDE),
-        'Scafell Pike': () => setPosition({ lat: 54.45412, lon: -3.21167, altM: 978 }),
+        'Scafell Pike': () => setPosition({ ...SCAFELL_PIKE, altM: 978 }),
         Paris: () => setPosition({ lat: 48.85837, lon: 2.29448, altM: 35 }),
         'Slieve Donard': () => setPosition({ lat: 54.1803, lon: -5.921, altM: 850 }),
       },

@@ -1,7 +1,7 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { offsetCoordinate } from '../../src/domain/geo/distance';
 import { getMapArea } from '../../src/domain/offlineMaps/mapArea';
-import { buildSavedMap } from '../../test/support/buildSavedMap';
+import { buildSavedMap } from '../../test/support/fixtures/savedMaps';
 import type { DevContext, DevControl } from '../menu/devControl';
 import { SAMPLE_ROUTES } from '../samples/sampleRoutes';
 import { convertWaypoint } from '../samples/simulateSampleWalk';

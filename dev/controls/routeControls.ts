@@ -7,7 +7,7 @@ import { fillDestination } from '../../src/domain/routes/fillDestination';
 import type { PlannedRoute } from '../../src/domain/routes/plannedRoute';
 import { readGpxRoutes } from '../../src/domain/routes/readGpxRoutes';
 import { processFixes } from '../../src/domain/track';
-import { buildPlan } from '../../test/support/buildPlan';
+import { buildPlan } from '../../test/support/fixtures/plans';
 import type { DevContext, DevControl } from '../menu/devControl';
 import { FAIRFIELD_HORSESHOE } from '../samples/sampleRoutes';
 import { simulateSampleWalk } from '../samples/simulateSampleWalk';

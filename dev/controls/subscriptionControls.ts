@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Subscription } from '../../src/domain/entitlement/entitlement';
-import { buildSubscription } from '../../test/support/subscription';
+import { buildSubscription } from '../../test/support/fixtures/subscriptions';
 import type { DevContext, DevControl } from '../menu/devControl';
 
 export function createSubscriptionControls({ platform, services }: DevContext): DevControl[] {

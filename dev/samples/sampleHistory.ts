@@ -1,7 +1,7 @@
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 import type { Services } from '../../src/services/createServices';
-import { buildFinishedWalk } from '../../test/support/walks';
+import { buildFinishedWalk } from '../../test/support/services/walks';
 import { SAMPLE_ROUTES } from './sampleRoutes';
 import { simulateSampleWalk } from './simulateSampleWalk';
 

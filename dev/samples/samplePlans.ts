@@ -3,7 +3,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
 import type { Plan } from '../../src/domain/plans/plan';
-import { buildPlan } from '../../test/support/buildPlan';
+import { HELVELLYN, SCAFELL_PIKE } from '../../test/support/fixtures/coordinates';
+import { buildPlan } from '../../test/support/fixtures/plans';
 
 const buildTimes = (start: Date, durationMin: number) => ({
   startAtMs: start.getTime(),
@@ -16,7 +17,7 @@ export const SAMPLE_PLAN_BUILDERS: Record<string, (nowMs: number) => Plan[]> = {
     buildPlan({
       id: 'sample-scafell',
       destination: 'Scafell Pike from Wasdale',
-      destinationCoordinate: { lat: 54.45412, lon: -3.21167 },
+      destinationCoordinate: SCAFELL_PIKE,
       ...buildTimes(startOfHour(nowMs), 450),
     }),
   ],
@@ -45,7 +46,7 @@ export const SAMPLE_PLAN_BUILDERS: Record<string, (nowMs: number) => Plan[]> = {
       buildPlan({
         id: 'sample-helvellyn',
         destination: 'Helvellyn by Striding Edge',
-        destinationCoordinate: { lat: 54.5271, lon: -3.0175 },
+        destinationCoordinate: HELVELLYN,
         ...buildTimes(getStart(7, 8), 540),
       }),
       buildPlan({

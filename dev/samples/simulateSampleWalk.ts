@@ -3,8 +3,8 @@ import { getBearingDeg, getDistanceM } from '../../src/domain/geo/distance';
 import { fromGridPoint } from '../../src/domain/geo/nationalGrid';
 import { findMinItem, interpolateValue } from '../../src/domain/math';
 import type { Mark } from '../../src/domain/walks/walk';
-import { simulateWalk } from '../../test/support/simulateWalk';
 import type { Leg } from '../../test/support/simulator/scenarios';
+import { simulateWalk } from '../../test/support/simulator/simulateWalk';
 import type { SampleRoute, SampleWaypoint } from './sampleRoutes';
 
 type GroundPoint = Coordinate & { altM: number };

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../test/fakes/createFakePlatform';
-import { pressButton, renderApp, runAndFlush } from '../../test/support/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../test/support/screens/renderApp';
 
 /** Opens About on a platform whose app version throws when that screen reads it. */
 async function openFailingScreen() {

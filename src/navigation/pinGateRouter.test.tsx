@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { buildPlan } from '../../test/support/buildPlan';
-import { listRenderedTexts } from '../../test/support/listRenderedTexts';
-import { enterPin, enterWrongPin, returnFromBackground, storePin, TEST_PIN } from '../../test/support/pin';
-import { storePlans } from '../../test/support/plans';
-import { pressAndroidBack, pressButton, renderApp, runAndFlush } from '../../test/support/renderApp';
-import { feedFixes, simulateLevelWalk, storeWalk } from '../../test/support/walks';
+import { buildPlan } from '../../test/support/fixtures/plans';
+import { listRenderedTexts } from '../../test/support/screens/listRenderedTexts';
+import { enterPin, enterWrongPin, returnFromBackground } from '../../test/support/screens/pin';
+import { pressAndroidBack, pressButton, renderApp, runAndFlush } from '../../test/support/screens/renderApp';
+import { storePin, TEST_PIN } from '../../test/support/services/pin';
+import { storePlans } from '../../test/support/services/plans';
+import { deliverFixes } from '../../test/support/services/recording';
+import { storeWalk } from '../../test/support/services/walks';
+import { simulateLevelWalk } from '../../test/support/simulator/uniformWalks';
 
 const FIVE_MINUTES_MS = 5 * 60_000;
 const PRIVATE_TEXT_PATTERN = /Catbells|Helvellyn|\bSam\b|900123/;
@@ -116,7 +119,7 @@ describe('when the app locks on Tracking', () => {
     const { platform } = await lockAfterPressing(['Start walk', /^Minimise/]);
 
     await runAndFlush(() =>
-      feedFixes(platform, simulateLevelWalk(2000, { timestampMs: platform.clock.getNowMs() })),
+      deliverFixes(platform, simulateLevelWalk(2000, { timestampMs: platform.clock.getNowMs() })),
     );
     await enterPin(TEST_PIN);
 

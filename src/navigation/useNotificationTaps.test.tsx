@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import type { FakePlatform } from '../../test/fakes/createFakePlatform';
-import { buildPlan } from '../../test/support/buildPlan';
-import { enterPin, storePin, TEST_PIN } from '../../test/support/pin';
-import { storePlans } from '../../test/support/plans';
-import { pressButton, renderApp, runAndFlush } from '../../test/support/renderApp';
-import { openDistress } from '../../test/support/safetyScreens';
-import { renderTracking } from '../../test/support/tracking';
+import { buildPlan } from '../../test/support/fixtures/plans';
+import { openDistress } from '../../test/support/screens/distress';
+import { enterPin } from '../../test/support/screens/pin';
+import { pressButton, renderApp, runAndFlush } from '../../test/support/screens/renderApp';
+import { renderTracking } from '../../test/support/screens/tracking';
+import { storePin, TEST_PIN } from '../../test/support/services/pin';
+import { storePlans } from '../../test/support/services/plans';
 
 const tapReminder = ({ notifications }: FakePlatform) => notifications.tapNotification('dueBack/plan-1');
 

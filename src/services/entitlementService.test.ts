@@ -1,8 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createFakePlatform, type FakePlatform } from '../../test/fakes/createFakePlatform';
-import { launchServices } from '../../test/support/launchServices';
-import { returnToForeground } from '../../test/support/returnToForeground';
-import { grantSubscription } from '../../test/support/subscription';
+import { launchServices, returnToForeground } from '../../test/support/services/lifecycle';
+import { grantSubscription } from '../../test/support/services/subscription';
 import { TEST_START_MS } from '../../test/support/testTime';
 
 const GRANT = { active: true, expiresAtMs: TEST_START_MS + millisecondsInDay };

@@ -1,11 +1,12 @@
 import { createFakePlatform } from '../../test/fakes/createFakePlatform';
 import { buildPickedImage } from '../../test/fakes/fakeImagePicker';
 import { flushPromises } from '../../test/support/flushPromises';
-import { launchServices } from '../../test/support/launchServices';
-import { readStoredPhotos, storePhotos } from '../../test/support/photos';
-import { getRecording, launchAndStartWalk } from '../../test/support/recording';
+import { launchServices } from '../../test/support/services/lifecycle';
+import { readStoredPhotos, storePhotos } from '../../test/support/services/photos';
+import { getRecording, launchAndStartWalk } from '../../test/support/services/recording';
+import { storeWalk } from '../../test/support/services/walks';
+import { simulateLevelWalk } from '../../test/support/simulator/uniformWalks';
 import { TEST_START_MS } from '../../test/support/testTime';
-import { simulateLevelWalk, storeWalk } from '../../test/support/walks';
 
 const createUnsettledPromise = () => new Promise<never>(() => undefined);
 

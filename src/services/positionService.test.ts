@@ -1,13 +1,13 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { launchServices } from '../../test/support/launchServices';
-import { getRecording, launchAndStartWalk } from '../../test/support/recording';
-import { feedFixes, simulateLevelWalk } from '../../test/support/walks';
+import { launchServices } from '../../test/support/services/lifecycle';
+import { deliverFixes, getRecording, launchAndStartWalk } from '../../test/support/services/recording';
+import { simulateLevelWalk } from '../../test/support/simulator/uniformWalks';
 
 /** Records 200 m with no screen watching the position. */
 async function recordInBackground() {
   const app = await launchAndStartWalk();
   const fixes = simulateLevelWalk(200);
-  await feedFixes(app.platform, fixes);
+  await deliverFixes(app.platform, fixes);
   return { ...app, lastFix: fixes.at(-1) };
 }
 

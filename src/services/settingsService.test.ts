@@ -1,5 +1,5 @@
 import { createFakePlatform } from '../../test/fakes/createFakePlatform';
-import { launchServices } from '../../test/support/launchServices';
+import { launchServices } from '../../test/support/services/lifecycle';
 
 test.each([
   ['metric', 'km', 'm'],

@@ -1,6 +1,5 @@
 import { createFakePlatform } from '../../test/fakes/createFakePlatform';
-import { launchServices } from '../../test/support/launchServices';
-import { returnToForeground } from '../../test/support/returnToForeground';
+import { launchServices, returnToForeground } from '../../test/support/services/lifecycle';
 import { runStartupTasks } from './startup';
 
 test('restarts location updates once on a return to the foreground, after the activity was recreated', async () => {

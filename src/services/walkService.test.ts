@@ -1,11 +1,16 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createFakePlatform } from '../../test/fakes/createFakePlatform';
-import { launchServices } from '../../test/support/launchServices';
-import { getRecording, launchAndStartWalk, listWalkKeys } from '../../test/support/recording';
+import { launchServices } from '../../test/support/services/lifecycle';
+import {
+  deliverFixes,
+  getRecording,
+  launchAndStartWalk,
+  listWalkKeys,
+} from '../../test/support/services/recording';
+import { buildFinishedWalk, storeWalk } from '../../test/support/services/walks';
+import { simulateLevelWalk } from '../../test/support/simulator/uniformWalks';
 import { TEST_START_MS } from '../../test/support/testTime';
-import { buildFinishedWalk, feedFixes, simulateLevelWalk, storeWalk } from '../../test/support/walks';
 import type { Services } from './createServices';
-
-const DAY_MS = 86_400_000;
 
 const getTitles = ({ walks }: Services) => walks.store.getState().walks.map(({ title }) => title);
 
@@ -15,7 +20,7 @@ async function storeHistory() {
   const storeAgedWalk = (title: string, ageDays: number) =>
     storeWalk(platform, {
       title,
-      fixes: simulateLevelWalk(700, { timestampMs: TEST_START_MS - ageDays * DAY_MS }),
+      fixes: simulateLevelWalk(700, { timestampMs: TEST_START_MS - ageDays * millisecondsInDay }),
       marks: [{ type: 'gate' }],
     });
   const middleWalk = await storeAgedWalk('Middle', 2);
@@ -50,7 +55,7 @@ describe('loading', () => {
 
   test('loading the history keeps the points of the walk in progress', async () => {
     const { platform, services } = await launchAndStartWalk((await storeHistory()).platform);
-    await feedFixes(platform, simulateLevelWalk(100));
+    await deliverFixes(platform, simulateLevelWalk(100));
 
     await services.walks.loadHistory();
 
@@ -162,7 +167,7 @@ describe('adding', () => {
 });
 
 describe('editing', () => {
-  test('a new title survives a relaunch', async () => {
+  test('a new title persists across a relaunch', async () => {
     const { platform, newestWalk } = await storeHistory();
 
     await (await launchServices(platform)).walks.renameWalk(newestWalk.id, 'Catbells');
@@ -199,7 +204,7 @@ describe('deleting', () => {
     expect(listWalkKeys(platform)).toEqual([]);
   });
 
-  test('it works when there is no space to write', async () => {
+  test('a full disk does not prevent it', async () => {
     const { platform, newestWalk } = await storeHistory();
     const { walks } = await launchServices(platform);
     jest.spyOn(platform.storage, 'setItem').mockRejectedValue(new Error('Disk is full'));

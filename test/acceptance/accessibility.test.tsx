@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { setFontScale } from '../support/fontScale';
-import { pressButton, renderApp } from '../support/renderApp';
-import { renderTracking } from '../support/tracking';
-import { simulateLevelWalk } from '../support/walks';
+import { setFontScale } from '../support/screens/fontScale';
+import { pressButton, renderApp } from '../support/screens/renderApp';
+import { renderTracking } from '../support/screens/tracking';
+import { simulateLevelWalk } from '../support/simulator/uniformWalks';
 
 async function openSettings() {
   const app = await renderApp();

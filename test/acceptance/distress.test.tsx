@@ -1,5 +1,5 @@
-import { pressButton } from '../support/renderApp';
-import { openDistress, runSignal } from '../support/safetyScreens';
+import { openDistress, runSignal } from '../support/screens/distress';
+import { pressButton } from '../support/screens/renderApp';
 
 describe('acceptance check 7: distress signal', () => {
   test('the torch flashes six times in 60 s', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../fakes/createFakePlatform';
-import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { fillField, pressButton, renderApp } from '../support/screens/renderApp';
 
 describe('acceptance check 8: first-aid search in airplane mode', () => {
   beforeEach(async () => {

@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { FakePlatform } from '../fakes/createFakePlatform';
-import { buildJanuaryPlan, buildPlan } from '../support/buildPlan';
-import { waitForSample } from '../support/compassScreens';
-import { storePhotos } from '../support/photos';
-import { storePlans } from '../support/plans';
-import { advanceTime, fillField, pressButton, renderApp } from '../support/renderApp';
-import { deliverSummitFix, runSignal } from '../support/safetyScreens';
-import { grantSubscription } from '../support/subscription';
+import { buildJanuaryPlan, buildPlan } from '../support/fixtures/plans';
+import { waitForSample } from '../support/screens/compass';
+import { runSignal } from '../support/screens/distress';
+import { advanceTime, fillField, pressButton, renderApp } from '../support/screens/renderApp';
+import { deliverSummitFix } from '../support/screens/whereAmI';
+import { storePhotos } from '../support/services/photos';
+import { storePlans } from '../support/services/plans';
+import { grantSubscription } from '../support/services/subscription';
+import { storeWalk } from '../support/services/walks';
+import { simulateFixes } from '../support/simulator/uniformWalks';
 import { TEST_START_MS } from '../support/testTime';
-import { simulateLegs, storeWalk } from '../support/walks';
 
 /** Tries a feature from Home, and resolves to whether it worked. */
 type Probe = (platform: FakePlatform) => Promise<boolean>;
@@ -78,8 +80,8 @@ const TIERS = [
 /** Launches with a walk that has a photo, a plan for today and four upcoming plans. */
 async function renderWithStoredData(expiresAtMs: number | null): Promise<FakePlatform> {
   const platform = await storePlans(buildPlan(), ...[10, 11, 12, 13].map((day) => buildJanuaryPlan(day)));
-  const fixes = simulateLegs([{ lengthM: 400, gradient: 0.15 }], {
-    timestampMs: TEST_START_MS - millisecondsInDay,
+  const fixes = simulateFixes([{ lengthM: 400, gradient: 0.15 }], {
+    start: { timestampMs: TEST_START_MS - millisecondsInDay },
   });
   const walk = await storeWalk(platform, { title: 'Cat Bells', fixes });
   await storePhotos(platform, walk.id, 1);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { enterPin, enterWrongPin, storePin, TEST_PIN } from '../support/pin';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { enterPin, enterWrongPin } from '../support/screens/pin';
+import { advanceTime, renderApp } from '../support/screens/renderApp';
+import { storePin, TEST_PIN } from '../support/services/pin';
 
 describe('acceptance check 10: PIN lockout', () => {
   beforeEach(async () => {

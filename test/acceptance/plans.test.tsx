@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { fillField, pressButton, renderApp } from '../support/screens/renderApp';
 
 async function createPlanForTomorrow(): Promise<void> {
   await renderApp();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openCompassOnSummit } from '../support/compassScreens';
-import { pressButton } from '../support/renderApp';
+import { openCompassOnSummit } from '../support/screens/compass';
+import { pressButton } from '../support/screens/renderApp';
 
 describe('acceptance check 11: postcode offline', () => {
   test('shows "Needs a connection." after a tap on Nearest postcode', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
-import { pressButton, renderApp } from '../support/renderApp';
-import { storeWalk } from '../support/walks';
+import { pressButton, renderApp } from '../support/screens/renderApp';
+import { storeWalk } from '../support/services/walks';
 
 const CLIMBING_ROW = { name: /^Climbing, / };
 

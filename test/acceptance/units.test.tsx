@@ -1,9 +1,11 @@
-import { buildPlan } from '../support/buildPlan';
-import { listRenderedTexts } from '../support/listRenderedTexts';
-import { storePlans } from '../support/plans';
-import { pressButton, renderApp, runAndFlush } from '../support/renderApp';
-import { grantSubscription } from '../support/subscription';
-import { feedFixes, simulateLegs, storeWalk } from '../support/walks';
+import { buildPlan } from '../support/fixtures/plans';
+import { listRenderedTexts } from '../support/screens/listRenderedTexts';
+import { pressButton, renderApp, runAndFlush } from '../support/screens/renderApp';
+import { storePlans } from '../support/services/plans';
+import { deliverFixes } from '../support/services/recording';
+import { grantSubscription } from '../support/services/subscription';
+import { storeWalk } from '../support/services/walks';
+import { simulateFixes } from '../support/simulator/uniformWalks';
 
 const METRIC_VALUE_PATTERN = /\d\s?(k?m|(kilo)?metres?)\b|\/km/;
 const IMPERIAL_VALUE_PATTERN = /\d\s?(mi|ft|yd)\b/;
@@ -31,7 +33,7 @@ test.each([
   const platform = await renderInMilesAndFeet();
 
   for (const name of buttonNames) await pressButton(name);
-  await runAndFlush(() => feedFixes(platform, simulateLegs([{ lengthM: 400, gradient: 0.15 }])));
+  await runAndFlush(() => deliverFixes(platform, simulateFixes([{ lengthM: 400, gradient: 0.15 }])));
 
   expect(listRenderedTexts()).toContainEqual(expect.stringMatching(IMPERIAL_VALUE_PATTERN));
   expect(listRenderedTexts().filter((text) => METRIC_VALUE_PATTERN.test(text))).toEqual([]);

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { getGridReference } from '../../src/domain/geo/gridReference';
 import { createFakePlatform } from '../fakes/createFakePlatform';
-import { pressButton } from '../support/renderApp';
+import { pressButton } from '../support/screens/renderApp';
+import { finishWalk, renderTracking } from '../support/screens/tracking';
+import { grantSubscription } from '../support/services/subscription';
 import { type Leg, SCENARIOS } from '../support/simulator/scenarios';
-import { grantSubscription } from '../support/subscription';
-import { finishWalk, renderTracking } from '../support/tracking';
-import { simulateLegs, simulateLevelWalk } from '../support/walks';
+import { simulateFixes, simulateLevelWalk } from '../support/simulator/uniformWalks';
 
 async function recordAsSubscriber(legs: Leg[]) {
   const platform = createFakePlatform();
   await grantSubscription(platform);
   const { receiveFixes } = await renderTracking(platform);
-  await receiveFixes(simulateLegs(legs));
+  await receiveFixes(simulateFixes(legs));
 }
 
 describe('acceptance check 3: ascent and bands', () => {
@@ -38,7 +38,7 @@ describe('acceptance check 4: Naismith estimate', () => {
 
 describe('acceptance check 5: five minutes of walking, 60 s still, and five more', () => {
   const FIVE_MINUTE_LEG = { lengthM: 300, gradient: 0, speedMps: 1 };
-  const FIXES = simulateLegs([FIVE_MINUTE_LEG, { stopS: 60 }, FIVE_MINUTE_LEG]);
+  const FIXES = simulateFixes([FIVE_MINUTE_LEG, { stopS: 60 }, FIVE_MINUTE_LEG]);
   const FIRST_INDEX_AFTER_STOP = 361;
 
   test('pauses during the stop', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
-import { deliverSummitFix, openWhereAmI } from '../support/safetyScreens';
-import { PARIS } from '../support/summitFix';
+import { PARIS } from '../support/fixtures/coordinates';
+import { deliverSummitFix, openWhereAmI } from '../support/screens/whereAmI';
 
 function createFreshInstall(): FakePlatform {
   const platform = createFakePlatform();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { type AppDriver, test } from './support/appDriver';
-import { downloadBackup, loadSampleLogbook, openBackupScreen, restoreBackup } from './support/backupSteps';
+import { downloadBackup, loadSampleData, openBackupScreen, restoreBackup } from './support/backupSteps';
 
 async function reinstallApp(app: AppDriver): Promise<void> {
   await app.page.evaluate(async () => {
@@ -12,14 +12,14 @@ async function reinstallApp(app: AppDriver): Promise<void> {
 }
 
 test('a backup restores walks, notes, photos and plans on a fresh install', async ({ app }) => {
-  await loadSampleLogbook(app);
+  await loadSampleData(app);
   const backup = await downloadBackup(app);
   await reinstallApp(app);
 
   await openBackupScreen(app);
   await restoreBackup(app, backup);
 
-  await expect(app.getLabelled('Plans: 3')).toBeVisible();
+  await expect(app.getByLabel('Plans: 3')).toBeVisible();
   await app.pressButton('See your walks');
   await app.pressButton(/^Fairfield Horseshoe/);
   await app.waitForText('The whole length of Windermere');

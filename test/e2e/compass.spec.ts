@@ -8,7 +8,7 @@ test('shows the turn prompt above the tab bar on a 360 × 640 screen without scr
 
   await app.pressButton('Compass');
 
-  await expect(app.getText(/^Turn left/)).toBeInViewport({ ratio: 1 });
+  await expect(app.getByText(/^Turn left/)).toBeInViewport({ ratio: 1 });
 });
 
 test('shows the distance to go and its reminder on a 360 × 640 screen without scrolling', async ({ app }) => {
@@ -17,7 +17,7 @@ test('shows the distance to go and its reminder on a 360 × 640 screen without s
 
   await app.runDevAction('Compass target', '3 km away');
 
-  await expect(app.getLabelled(/3.0 km to go/)).toBeInViewport({ ratio: 1 });
+  await expect(app.getByLabel(/3.0 km to go/)).toBeInViewport({ ratio: 1 });
 });
 
 test('gives each segment of the target picker a touch height of 44', async ({ app }) => {

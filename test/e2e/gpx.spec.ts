@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { buildGpx, buildTrackElement } from '../support/gpxDocuments';
+import { buildGpx, buildTrackElement } from '../support/fixtures/gpxDocuments';
 import { test } from './support/appDriver';
 import { downloadFile } from './support/fileSteps';
 import { importGpxFile } from './support/gpxSteps';
@@ -21,7 +21,7 @@ test('a deleted walk is restored by importing its export', async ({ app }) => {
   await app.waitForText('Added to your history');
   await app.pressButton('Open walk');
 
-  await expect(app.getLabelled(/^Highest.*: 200\sm$/)).toBeVisible();
+  await expect(app.getByLabel(/^Highest.*: 200\sm$/)).toBeVisible();
   await app.waitForText(TITLE);
   await app.waitForText('Broken stile');
 });

@@ -17,9 +17,9 @@ test('a walk goes from planning to safely down', async ({ app }) => {
   await app.pressButton('Saturday 9 January');
   await app.pressButton('Done');
   await app.pressButton(/^Due back:/);
-  await app.getLabelled('Hour').selectOption('16');
+  await app.getByLabel('Hour').selectOption('16');
   await app.pressButton('Done');
-  await expect(app.getText('Done')).toBeHidden();
+  await expect(app.getByText('Done')).toBeHidden();
   await app.fillField('Who you’ll tell', 'Sam');
   await app.fillField('Their phone', '+44 (0)7700 900123');
   await app.pressButton('Save and text Sam');
@@ -52,7 +52,7 @@ test('a tap on the map sets the pin', async ({ app }) => {
   await app.pressButton('Plan a walk');
   await app.pressButton('Add a map pin');
 
-  await app.getLabelled('Map').click({ position: { x: 100, y: 100 } });
+  await app.getByLabel('Map').click({ position: { x: 100, y: 100 } });
   await app.pressButton('Use this pin');
 
   // North-west of the summit, NY 215 072, by a few kilometres.

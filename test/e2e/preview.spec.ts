@@ -7,7 +7,7 @@ test('a sheet fits the phone frame in a desktop window', async ({ app, page }) =
 
   await app.pressButton(/^Start:/);
 
-  await expect(app.getText('Done')).toBeInViewport({ ratio: 1 });
+  await expect(app.getByText('Done')).toBeInViewport({ ratio: 1 });
 });
 
 test('a link names the page that a phone would open', async ({ app }) => {

@@ -18,7 +18,7 @@ test('records a walk from Start to History, and finds it again after a reload', 
   await app.pressButton('History');
   await app.pressButton(SAMPLE_WALK_NAME);
 
-  await expect(app.getLabelled(/^Gate, /)).toBeVisible();
+  await expect(app.getByLabel(/^Gate, /)).toBeVisible();
 });
 
 test('recovers a walk in progress after a reload', async ({ app }) => {
@@ -29,6 +29,6 @@ test('recovers a walk in progress after a reload', async ({ app }) => {
   await app.reload();
   await app.pressButton('Back to walk');
 
-  await expect(app.getLabelled(/^Distance: [56]\.\d km$/)).toBeVisible();
-  await expect(app.getLabelled('Summit pin')).toBeVisible();
+  await expect(app.getByLabel(/^Distance: [56]\.\d km$/)).toBeVisible();
+  await expect(app.getByLabel('Summit pin')).toBeVisible();
 });

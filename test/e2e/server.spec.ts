@@ -2,7 +2,7 @@
 import { expect, type Request } from '@playwright/test';
 import { grantTestAccess } from '../../dev/server/grantTestAccess';
 import { readMailedCode } from '../../dev/server/mailServer';
-import { generateEmail } from '../support/generateEmail';
+import { generateEmail } from '../support/fixtures/emails';
 import { submitEmail } from './support/accountSteps';
 import { type AppDriver, test as appTest } from './support/appDriver';
 import { downloadBackup, restoreBackup } from './support/backupSteps';
@@ -94,7 +94,7 @@ async function runSubscriberFeatures(app: AppDriver) {
   await app.pressButton(/^Fairfield Horseshoe/);
   await app.pressButton(/^Add photos/);
   await app.pressButton('Take a photo');
-  await app.getLabelled('Photo 1 of 1').waitFor();
+  await app.getByLabel('Photo 1 of 1').waitFor();
   await app.pressButton('Back');
   await app.pressButton(/^Helvellyn/);
   await app.pressButton('Save map');

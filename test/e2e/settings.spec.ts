@@ -11,15 +11,15 @@ test('keeps the PIN, the dark theme and miles across a reload', async ({ app }) 
   await app.pressButton('miles');
 
   await app.reload();
-  await expect(app.getText('Enter your PIN')).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
+  await expect(app.getByText('Enter your PIN')).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
   await enterPin(app, '0427');
   await app.pressButton('Settings');
 
-  await expect(app.getText('miles')).toHaveCSS('color', DARK_THEME_SELECTED_SEGMENT_COLOR);
+  await expect(app.getByText('miles')).toHaveCSS('color', DARK_THEME_SELECTED_SEGMENT_COLOR);
 });
 
 test('follows the system theme while open', async ({ app, page }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
 
-  await expect(app.getText('Fellmark')).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
+  await expect(app.getByText('Fellmark')).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
 });

@@ -9,19 +9,19 @@ test.beforeEach(({ app }) => openSampleWalk(app));
 test('a sideways drag on the profile puts a cursor on the map', async ({ app }) => {
   await dragOnProfile(app, 60, 0);
 
-  await expect(app.getLabelled(MAP_CURSOR_LABEL)).toBeVisible();
+  await expect(app.getByLabel(MAP_CURSOR_LABEL)).toBeVisible();
 });
 
 test('a tap on the profile puts a cursor on the map', async ({ app }) => {
-  await app.getLabelled(/^Elevation profile/).click();
+  await app.getByLabel(/^Elevation profile/).click();
 
-  await expect(app.getLabelled(MAP_CURSOR_LABEL)).toBeVisible();
+  await expect(app.getByLabel(MAP_CURSOR_LABEL)).toBeVisible();
 });
 
 test('a drag that starts vertically does not move the cursor', async ({ app }) => {
   await dragOnProfile(app, 20, -120);
 
-  await expect(app.getText('Highest point')).toBeVisible();
+  await expect(app.getByText('Highest point')).toBeVisible();
 });
 
 test('the header gains the title once the page has scrolled', async ({ app, page }) => {

@@ -11,8 +11,8 @@ test('shows Call 999 and Distress signal with a plan on a 360 × 640 screen with
   await app.pressButton('Where am I');
   await app.waitForText(/^You told/);
 
-  await expect(app.getLabelled('Call 999')).toBeInViewport({ ratio: 1 });
-  await expect(app.getLabelled('Distress signal')).toBeInViewport({ ratio: 1 });
+  await expect(app.getByLabel('Call 999')).toBeInViewport({ ratio: 1 });
+  await expect(app.getByLabel('Distress signal')).toBeInViewport({ ratio: 1 });
 });
 
 test('shows the whole emergency card with a plan on a 390 × 844 screen without scrolling', async ({

@@ -3,7 +3,7 @@ import { grantTestAccess } from '../../dev/server/grantTestAccess';
 import { setGrant } from '../../functions/src/account/grants';
 import { hasAccount } from '../../functions/src/account/users';
 import { getGrantDocument, getUserDocument } from '../../functions/src/documents';
-import { generateEmail } from '../support/generateEmail';
+import { generateEmail } from '../support/fixtures/emails';
 import { postToFunction, signIn } from './support/emulatorClient';
 
 const DEVICE = { token: 'fcm:APA91b/token', model: 'Pixel 9', appVersion: '1.0.0' };

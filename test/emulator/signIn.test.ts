@@ -4,7 +4,7 @@ import { readMailedCode } from '../../dev/server/mailServer';
 import { setGrant } from '../../functions/src/account/grants';
 import { hasAccount } from '../../functions/src/account/users';
 import { getCodeDocument, getUid } from '../../functions/src/documents';
-import { generateEmail } from '../support/generateEmail';
+import { generateEmail } from '../support/fixtures/emails';
 import { connectClient, postToFunction, requestCode, signIn } from './support/emulatorClient';
 
 const getWrongCode = (code: string) => String((Number(code) + 1) % 1_000_000).padStart(6, '0');

@@ -5,7 +5,7 @@ const RESPONSES = {
   found: async () => ({ status: 'found', postcode: 'LA22 9AN', locality: 'Ambleside' }),
   notFound: async () => ({ status: 'notFound' }),
   error: () => Promise.reject(new Error('The fake geocoder is set to fail')),
-  noResponse: () => new Promise(() => undefined),
+  unresponsive: () => new Promise(() => undefined),
 } satisfies Record<string, () => Promise<PostcodeResult>>;
 
 export function createFakeGeocoder() {

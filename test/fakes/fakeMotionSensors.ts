@@ -1,5 +1,5 @@
 import type { MotionSample } from '../../src/domain/compass/motionSample';
-import { type SensorConditions, simulateMotionSample } from '../support/simulateMotionSample';
+import { type SensorConditions, simulateMotionSample } from '../support/simulator/simulateMotionSample';
 
 const SAMPLE_INTERVAL_MS = 100;
 

@@ -1,6 +1,7 @@
 import { INITIAL_PROGRESS, type MapDetails, type SavedMap } from '../../src/domain/offlineMaps/savedMap';
 import type { Network } from '../../src/platform/network';
 import type { MapDownload } from '../../src/platform/offlineMaps';
+import { waitForDelay } from '../../src/services/async/waitForDelay';
 import { type addFailureSwitches, createFakeStorage } from './fakeStorage';
 
 /** A download advances by one step each time that its progress is read. */
@@ -22,7 +23,7 @@ export function createFakeOfflineMaps(
 
     async listMaps(): Promise<SavedMap[]> {
       const { listingDelayMs } = offlineMaps;
-      if (listingDelayMs > 0) await new Promise<void>((resolve) => setTimeout(resolve, listingDelayMs));
+      if (listingDelayMs > 0) await waitForDelay(listingDelayMs);
       const entries = await storage.multiGet(await storage.getAllKeys());
       return entries.map(([, text]) => JSON.parse(String(text)) as SavedMap);
     },

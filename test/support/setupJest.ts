@@ -1,5 +1,5 @@
 import { setUpTests } from 'react-native-reanimated';
-import { setFontScale } from './fontScale';
+import { setFontScale } from './screens/fontScale';
 import { TEST_START_MS } from './testTime';
 
 jest.mock('@lodev09/react-native-true-sheet', () =>

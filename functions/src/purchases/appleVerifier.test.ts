@@ -7,7 +7,7 @@ import {
   type StatusResponse,
   APIException,
 } from '@apple/app-store-server-library';
-import { createAppleSigner } from '../../../test/support/appleSigning';
+import { createAppleSigner } from '../../../test/support/fixtures/appleSigner';
 import { createAppleVerifier } from './appleVerifier';
 
 const { rootCertificate, signPayload } = createAppleSigner();

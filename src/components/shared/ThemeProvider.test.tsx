@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { launchServices } from '../../../test/support/launchServices';
-import { pressButton, renderApp } from '../../../test/support/renderApp';
+import { pressButton, renderApp } from '../../../test/support/screens/renderApp';
+import { launchServices } from '../../../test/support/services/lifecycle';
 
 async function selectDarkTheme() {
   const app = await renderApp();

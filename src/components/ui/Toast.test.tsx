@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp, runAndFlush } from '../../../test/support/renderApp';
+import { renderApp, runAndFlush } from '../../../test/support/screens/renderApp';
 import { showToast } from './Toast';
 
 test('the swipe gesture cannot cancel a press on the action', async () => {

@@ -1,4 +1,4 @@
-import { simulateMotionSample } from '../../../test/support/simulateMotionSample';
+import { simulateMotionSample } from '../../../test/support/simulator/simulateMotionSample';
 import { getAngleDifferenceDeg } from '../geo/angles';
 import { calculateMagneticHeading } from './calculateMagneticHeading';
 

@@ -1,4 +1,7 @@
-import { type SensorConditions, simulateMotionSample } from '../../../test/support/simulateMotionSample';
+import {
+  type SensorConditions,
+  simulateMotionSample,
+} from '../../../test/support/simulator/simulateMotionSample';
 import { getAngleDifferenceDeg } from '../geo/angles';
 import { createHeadingFilter, INTERFERENCE_HOLD_MS } from './headingFilter';
 import { type LocalField, UNKNOWN_LOCAL_FIELD } from './localField';

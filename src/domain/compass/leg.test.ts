@@ -1,4 +1,5 @@
-import { buildSummitFix, PARIS } from '../../../test/support/summitFix';
+import { PARIS } from '../../../test/support/fixtures/coordinates';
+import { buildSummitFix } from '../../../test/support/fixtures/fixes';
 import { offsetCoordinate } from '../geo/distance';
 import { fromGridPoint } from '../geo/nationalGrid';
 import { getLeg } from './leg';

@@ -1,11 +1,10 @@
-import { buildPlan } from '../../../test/support/buildPlan';
-import { HELVELLYN } from '../../../test/support/buildSavedMap';
-import type { Mark } from '../walks/walk';
+import { HELVELLYN } from '../../../test/support/fixtures/coordinates';
+import { buildMark } from '../../../test/support/fixtures/marks';
+import { buildPlan } from '../../../test/support/fixtures/plans';
 import { listWaypoints, redactWaypoint } from './waypoints';
 
-function buildNote(id: string, timestampMs: number): Mark {
-  return { ...HELVELLYN, id, timestampMs, walkId: 'walk-1', type: 'note', text: 'Tent is here', altM: null };
-}
+const buildNote = (id: string, timestampMs: number) =>
+  buildMark({ ...HELVELLYN, id, timestampMs, type: 'note', text: 'Tent is here' });
 
 const walk = { id: 'walk-1', start: HELVELLYN, marks: [buildNote('older', 1), buildNote('newer', 2)] };
 const plans = [buildPlan({ destinationCoordinate: HELVELLYN })];

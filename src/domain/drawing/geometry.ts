@@ -9,4 +9,3 @@ export type Rectangle = Point & Size;
 export function buildPathData(points: readonly Point[]): string {
   return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 }
-export { getFraction } from '../math';

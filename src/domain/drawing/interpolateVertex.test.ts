@@ -1,4 +1,4 @@
-import { buildVertices } from '../../../test/support/trackVertices';
+import { buildVertices } from '../../../test/support/fixtures/trackVertices';
 import { interpolateVertex } from './interpolateVertex';
 
 const CLIMB = buildVertices({ lat: 54 }, { lat: 55, altM: 120, band: 'climbing', gradient: 0.2 });

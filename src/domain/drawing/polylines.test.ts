@@ -1,4 +1,4 @@
-import { buildVertices } from '../../../test/support/trackVertices';
+import { buildVertices } from '../../../test/support/fixtures/trackVertices';
 import type { TrackVertex } from '../track';
 import { splitIntoPolylines } from './polylines';
 

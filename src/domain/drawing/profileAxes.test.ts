@@ -1,4 +1,4 @@
-import { IMPERIAL_UNITS, METRIC_UNITS } from '../../../test/support/units';
+import { IMPERIAL_UNITS, METRIC_UNITS } from '../../../test/support/fixtures/units';
 import { getProfileAxes } from './profileAxes';
 
 const EXTENT = { distanceM: 16_600, altitudesM: { min: 60, max: 873 } };

@@ -1,3 +1,4 @@
+import { PARIS } from '../../../test/support/fixtures/coordinates';
 import type { Coordinate } from '../geo/coordinate';
 import { offsetCoordinate } from '../geo/distance';
 import { fromGridPoint } from '../geo/nationalGrid';
@@ -5,7 +6,6 @@ import { getBounds } from './bounds';
 import { fitViewport } from './viewport';
 
 const FRAME = { x: 20, y: 100, width: 300, height: 200 };
-const PARIS = { lat: 48.8566, lon: 2.3522 };
 
 const fitCoordinates = (...coordinates: Coordinate[]) => fitViewport(getBounds(coordinates)!, FRAME, 2);
 

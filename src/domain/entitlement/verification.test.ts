@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { buildSubscription } from '../../../test/support/subscription';
+import { buildSubscription } from '../../../test/support/fixtures/subscriptions';
 import { TEST_START_MS } from '../../../test/support/testTime';
 import { isVerificationDue, selectSubscription, type VerificationResult } from './verification';
 

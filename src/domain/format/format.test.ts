@@ -1,4 +1,4 @@
-import { IMPERIAL_UNITS, METRIC_UNITS } from '../../../test/support/units';
+import { IMPERIAL_UNITS, METRIC_UNITS } from '../../../test/support/fixtures/units';
 import {
   formatAccuracy,
   formatClimbRate,

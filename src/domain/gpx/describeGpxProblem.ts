@@ -1,6 +1,6 @@
 import { formatCount, formatFileSize, formatNumber } from '../format';
 import type { GpxField, GpxProblem, OtherFormat } from './gpxError';
-import { truncateText } from './text';
+import { truncateText } from './sanitizeText';
 
 type ProblemText = { title: string; message: string };
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { buildGpx, buildTrackElement } from '../../../test/support/gpxDocuments';
+import { buildGpx, buildTrackElement } from '../../../test/support/fixtures/gpxDocuments';
 import { GpxError, type GpxProblem } from './gpxError';
 import type { Gpx } from './gpxTypes';
 import { parseGpx } from './parseGpx';

@@ -1,6 +1,6 @@
 import { formatDate } from '../format';
 import type { WalkDetails } from '../walks/walk';
-import { collapseWhitespace, truncateText } from './text';
+import { collapseWhitespace, truncateText } from './sanitizeText';
 
 /** Control characters, and those that a file system or a file URI reserves. */
 const RESERVED_CHARACTERS = /[\x00-\x1f\x7f<>:"/\\|?*%#^[\]]/g;

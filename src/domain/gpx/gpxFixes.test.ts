@@ -4,7 +4,7 @@ import {
   GPX_START_MS,
   RECORDING_GPX,
   UNTIMED_GPX,
-} from '../../../test/support/gpxDocuments';
+} from '../../../test/support/fixtures/gpxDocuments';
 import { analyzeTrack } from '../track';
 import { convertGpxToFixes } from './gpxFixes';
 import { parseGpx } from './parseGpx';

@@ -1,6 +1,6 @@
 import { type Mark, MARK_TYPES, MAX_MARK_TEXT_LENGTH } from '../walks/walk';
 import type { GpxWaypoint } from './gpxTypes';
-import { collapseWhitespace, truncateText } from './text';
+import { collapseWhitespace, truncateText } from './sanitizeText';
 
 export type MarkContent = Omit<Mark, 'id' | 'walkId'>;
 

@@ -9,7 +9,7 @@ import { convertGpxToFixes } from './gpxFixes';
 import { convertWaypointToMark, type MarkContent } from './gpxMarks';
 import type { Gpx, GpxWaypoint } from './gpxTypes';
 import { parseGpxIncrementally } from './parseGpx';
-import { collapseWhitespace, truncateText } from './text';
+import { collapseWhitespace, truncateText } from './sanitizeText';
 import { validateRecording } from './validateRecording';
 import { GPX_CREATOR } from './writeGpx';
 

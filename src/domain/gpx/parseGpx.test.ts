@@ -1,4 +1,4 @@
-import { buildGpx, buildTrackElement, RECORDING_GPX } from '../../../test/support/gpxDocuments';
+import { buildGpx, buildTrackElement, RECORDING_GPX } from '../../../test/support/fixtures/gpxDocuments';
 import { parseGpx, parseGpxIncrementally } from './parseGpx';
 
 const buildTrack = (points: string) => buildGpx(`<trk><trkseg>${points}</trkseg></trk>`);

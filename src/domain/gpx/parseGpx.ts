@@ -1,8 +1,8 @@
 import { type IncrementalTask, runTaskSync } from '../incrementalTask';
-import { rejectOtherFormats } from './fileFormat';
 import { createGpxCollector } from './gpxCollector';
 import type { Gpx } from './gpxTypes';
 import { readXml } from './readXml';
+import { rejectOtherFormats } from './rejectOtherFormats';
 
 export function* parseGpxIncrementally(xml: string): IncrementalTask<Gpx> {
   // Also removes a byte order mark. XML allows nothing before its declaration.

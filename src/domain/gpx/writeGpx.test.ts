@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { simulateWalk } from '../../../test/support/simulateWalk';
+import { simulateWalk } from '../../../test/support/simulator/simulateWalk';
 import { runTaskSync } from '../incrementalTask';
 import { analyzePoints, processFixes } from '../track';
 import { MARK_TYPES } from '../walks/walk';

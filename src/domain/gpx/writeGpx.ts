@@ -1,7 +1,7 @@
 import type { TrackPoint } from '../track/trackTypes';
 import { convertMarkToWaypoint, type MarkContent } from './gpxMarks';
 import type { GpxPoint, GpxWaypoint } from './gpxTypes';
-import { removeInvalidCharacters } from './text';
+import { removeInvalidCharacters } from './sanitizeText';
 
 export const GPX_CREATOR = 'Fellmark';
 

@@ -1,5 +1,5 @@
-import { HELVELLYN } from '../../../test/support/buildSavedMap';
-import { IMPERIAL_UNITS } from '../../../test/support/units';
+import { HELVELLYN } from '../../../test/support/fixtures/coordinates';
+import { IMPERIAL_UNITS } from '../../../test/support/fixtures/units';
 import { offsetCoordinate } from '../geo/distance';
 import { formatAreaSize, getAreaSize, getMapArea, isAreaCovered, isAreaTooLarge } from './mapArea';
 

@@ -1,4 +1,4 @@
-import { buildSavedMap } from '../../../test/support/buildSavedMap';
+import { buildSavedMap } from '../../../test/support/fixtures/savedMaps';
 import { selectPlanMap } from './savedMap';
 
 test('prefers a complete map to a newer incomplete one', () => {

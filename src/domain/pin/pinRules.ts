@@ -1,4 +1,4 @@
-export const PIN_LENGTH = { minimum: 4, maximum: 6 } as const;
+export const PIN_LENGTH = { min: 4, max: 6 } as const;
 export const MAX_PIN_ATTEMPT_COUNT = 5;
 export const LOCKOUT_DURATION_MS = 60_000;
 
@@ -7,7 +7,7 @@ export type PinAttempts = { failedPins: number; lockUntilMs: number | null };
 export const NO_FAILED_ATTEMPTS: PinAttempts = { failedPins: 0, lockUntilMs: null };
 
 export function isValidPin(pin: string): boolean {
-  return /^\d+$/.test(pin) && pin.length >= PIN_LENGTH.minimum && pin.length <= PIN_LENGTH.maximum;
+  return /^\d+$/.test(pin) && pin.length >= PIN_LENGTH.min && pin.length <= PIN_LENGTH.max;
 }
 
 export function startLockout(nowMs: number): PinAttempts {

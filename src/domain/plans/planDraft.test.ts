@@ -1,4 +1,4 @@
-import { buildJanuaryPlan, buildPlan } from '../../../test/support/buildPlan';
+import { buildJanuaryPlan, buildPlan } from '../../../test/support/fixtures/plans';
 import { TEST_START_MS } from '../../../test/support/testTime';
 import { createDraft, moveStart, trimDraft, validateDraft } from './planDraft';
 

@@ -1,6 +1,7 @@
-import { buildPlan } from '../../../test/support/buildPlan';
-import { buildSummitFix } from '../../../test/support/summitFix';
-import { METRIC_UNITS } from '../../../test/support/units';
+import { SCAFELL_PIKE } from '../../../test/support/fixtures/coordinates';
+import { buildSummitFix } from '../../../test/support/fixtures/fixes';
+import { buildPlan } from '../../../test/support/fixtures/plans';
+import { METRIC_UNITS } from '../../../test/support/fixtures/units';
 import { assessFix } from '../position/position';
 import { buildLateMessage, buildPlanMessage } from './planMessages';
 
@@ -10,7 +11,7 @@ describe('buildPlanMessage', () => {
   test('gives the plan, and when and how to raise the alarm', () => {
     const plan = buildPlan({
       destination: 'Scafell Pike',
-      destinationCoordinate: { lat: 54.45412, lon: -3.21167 },
+      destinationCoordinate: SCAFELL_PIKE,
     });
 
     expect(buildPlanMessage(plan, METRIC_UNITS).split('\n')).toEqual([

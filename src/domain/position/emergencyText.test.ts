@@ -1,8 +1,9 @@
-import { buildSummitPosition, PARIS } from '../../../test/support/summitFix';
-import { METRIC_UNITS } from '../../../test/support/units';
+import { PARIS } from '../../../test/support/fixtures/coordinates';
+import { buildSummitPosition } from '../../../test/support/fixtures/fixes';
+import { METRIC_UNITS } from '../../../test/support/fixtures/units';
 import { buildEmergencyMessage, buildSpokenPosition } from './emergencyText';
 
-const OLD_POOR_POSITION = buildSummitPosition({ hAccM: 120 }, 600);
+const UNRELIABLE_POSITION = buildSummitPosition({ hAccM: 120 }, 600);
 
 describe('buildEmergencyMessage', () => {
   test('names the service and the position, then asks for the problem', () => {
@@ -12,7 +13,7 @@ describe('buildEmergencyMessage', () => {
   });
 
   test('marks an old, poor fix', () => {
-    expect(buildEmergencyMessage(OLD_POOR_POSITION, METRIC_UNITS)).toContain(
+    expect(buildEmergencyMessage(UNRELIABLE_POSITION, METRIC_UNITS)).toContain(
       'within 120 m. Old, poor fix, 10 min ago.',
     );
   });
@@ -28,7 +29,7 @@ describe('buildEmergencyMessage', () => {
   });
 
   test('uses only characters of the 7-bit SMS alphabet', () => {
-    expect(buildEmergencyMessage(OLD_POOR_POSITION, METRIC_UNITS)).toMatch(/^[\w .,:-]+$/);
+    expect(buildEmergencyMessage(UNRELIABLE_POSITION, METRIC_UNITS)).toMatch(/^[\w .,:-]+$/);
   });
 });
 
@@ -46,7 +47,7 @@ describe('buildSpokenPosition', () => {
   });
 
   test('says that a fix is poor and old', () => {
-    expect(buildSpokenPosition(OLD_POOR_POSITION, METRIC_UNITS)).toContain(
+    expect(buildSpokenPosition(UNRELIABLE_POSITION, METRIC_UNITS)).toContain(
       'It’s a poor fix and could be 120 m out.\nThat’s where I was 10 min ago.',
     );
   });

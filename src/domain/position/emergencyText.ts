@@ -31,7 +31,7 @@ function spellGridReference(gridReference: string): string {
 
 /** Returns the sentences that give `position` to an emergency operator, one on each line. */
 export function buildSpokenPosition(
-  { fix, gridReference, ageS, isOld, isPoor }: Position,
+  { fix, gridReference, ageS, isStale, isInaccurate }: Position,
   units: Units,
 ): string {
   const accuracy = formatHeight(fix.hAccM, units);
@@ -39,8 +39,8 @@ export function buildSpokenPosition(
     gridReference === null
       ? `My latitude and longitude are ${formatDegrees(fix)}.`
       : `My grid reference is ${spellGridReference(gridReference)}.`,
-    isPoor ? `It’s a poor fix and could be ${accuracy} out.` : `It’s accurate to ${accuracy}.`,
+    isInaccurate ? `It’s a poor fix and could be ${accuracy} out.` : `It’s accurate to ${accuracy}.`,
   ];
-  if (isOld) sentences.push(`That’s where I was ${formatFixAge(ageS)}.`);
+  if (isStale) sentences.push(`That’s where I was ${formatFixAge(ageS)}.`);
   return sentences.join('\n');
 }

@@ -1,4 +1,4 @@
-import { buildSummitFix } from '../../../test/support/summitFix';
+import { buildSummitFix } from '../../../test/support/fixtures/fixes';
 import { assessFix, selectBestFix } from './position';
 
 const NOW_MS = 7_200_000;
@@ -10,19 +10,19 @@ describe('assessFix', () => {
   test.each([
     [59, false],
     [60, true],
-  ])('at an age of %d s, isOld is %s', (ageS, expected) => {
-    expect(assessFix(buildAgedFix(ageS), NOW_MS).isOld).toBe(expected);
+  ])('at an age of %d s, isStale is %s', (ageS, expected) => {
+    expect(assessFix(buildAgedFix(ageS), NOW_MS).isStale).toBe(expected);
   });
 
   test.each([
     [30, false],
     [31, true],
-  ])('with hAccM %d, isPoor is %s', (hAccM, expected) => {
-    expect(assessFix(buildAgedFix(0, hAccM), NOW_MS).isPoor).toBe(expected);
+  ])('with hAccM %d, isInaccurate is %s', (hAccM, expected) => {
+    expect(assessFix(buildAgedFix(0, hAccM), NOW_MS).isInaccurate).toBe(expected);
   });
 
   test('treats a fix as stale after the clock is set back an hour', () => {
-    expect(assessFix(buildAgedFix(0), NOW_MS - 3_600_000).isOld).toBe(true);
+    expect(assessFix(buildAgedFix(0), NOW_MS - 3_600_000).isStale).toBe(true);
   });
 });
 

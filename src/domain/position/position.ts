@@ -8,28 +8,28 @@ export type Position = {
   /** Null outside Great Britain. */
   gridReference: string | null;
   ageS: number;
-  isOld: boolean;
-  isPoor: boolean;
+  isStale: boolean;
+  isInaccurate: boolean;
   /** Neither stale nor inaccurate. */
   isReliable: boolean;
 };
 
 /** In this time a walker can leave the 100 m square that a six-figure reference names. */
-const OLD_FIX_AGE_S = 60;
+const STALE_FIX_AGE_S = 60;
 
 // The absolute value makes a fix stale after the clock is set back.
 const getAgeS = (fix: LocationFix, nowMs: number) => Math.abs(nowMs - fix.timestampMs) / 1000;
-const isFixOld = (fix: LocationFix, nowMs: number) => getAgeS(fix, nowMs) >= OLD_FIX_AGE_S;
-const isFixPoor = (fix: LocationFix) => fix.hAccM > MAX_HORIZONTAL_ACCURACY_M;
-const isFixReliable = (fix: LocationFix, nowMs: number) => !isFixOld(fix, nowMs) && !isFixPoor(fix);
+const isFixStale = (fix: LocationFix, nowMs: number) => getAgeS(fix, nowMs) >= STALE_FIX_AGE_S;
+const isFixInaccurate = (fix: LocationFix) => fix.hAccM > MAX_HORIZONTAL_ACCURACY_M;
+const isFixReliable = (fix: LocationFix, nowMs: number) => !isFixStale(fix, nowMs) && !isFixInaccurate(fix);
 
 export function assessFix(fix: LocationFix, nowMs: number): Position {
   return {
     fix,
     gridReference: getGridReference(fix),
     ageS: getAgeS(fix, nowMs),
-    isOld: isFixOld(fix, nowMs),
-    isPoor: isFixPoor(fix),
+    isStale: isFixStale(fix, nowMs),
+    isInaccurate: isFixInaccurate(fix),
     isReliable: isFixReliable(fix, nowMs),
   };
 }
@@ -40,5 +40,5 @@ export function selectBestFix(current: LocationFix | null, newFix: LocationFix, 
   const candidate = { ...newFix, timestampMs: Math.min(newFix.timestampMs, nowMs) };
   if (current === null) return candidate;
   if (getAgeS(candidate, nowMs) > getAgeS(current, nowMs)) return current;
-  return isFixReliable(current, nowMs) && isFixPoor(candidate) ? current : candidate;
+  return isFixReliable(current, nowMs) && isFixInaccurate(candidate) ? current : candidate;
 }

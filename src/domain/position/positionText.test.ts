@@ -1,5 +1,6 @@
-import { buildSummitPosition, PARIS } from '../../../test/support/summitFix';
-import { IMPERIAL_UNITS, METRIC_UNITS } from '../../../test/support/units';
+import { PARIS } from '../../../test/support/fixtures/coordinates';
+import { buildSummitPosition } from '../../../test/support/fixtures/fixes';
+import { IMPERIAL_UNITS, METRIC_UNITS } from '../../../test/support/fixtures/units';
 import { formatDegrees, formatFixAge, formatPosition, spellSquareLetters } from './positionText';
 
 describe('formatPosition', () => {

@@ -38,9 +38,9 @@ export function formatFixAge(ageS: number): string {
 }
 
 /** Returns text such as "Old fix, 10 min ago" or "Poor fix", or null for a fix that can be relied on. */
-export function formatFixWarning({ ageS, isOld, isPoor }: Position): string | null {
-  if (isOld) return `${isPoor ? 'Old, poor' : 'Old'} fix, ${formatFixAge(ageS)}`;
-  return isPoor ? 'Poor fix' : null;
+export function formatFixWarning({ ageS, isStale, isInaccurate }: Position): string | null {
+  if (isStale) return `${isInaccurate ? 'Old, poor' : 'Old'} fix, ${formatFixAge(ageS)}`;
+  return isInaccurate ? 'Poor fix' : null;
 }
 
 /** Formats as "NY 215 072 · 54.45412, -3.21167 · ±8 m · 978 m", followed by any warning. */

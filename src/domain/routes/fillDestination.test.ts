@@ -1,4 +1,9 @@
-import { buildRoute, type LocalPoint, parsePoints, toRoutePoint } from '../../../test/support/routeShapes';
+import {
+  buildRoute,
+  type LocalPoint,
+  parsePoints,
+  toRoutePoint,
+} from '../../../test/support/fixtures/routes';
 import { fillDestination } from './fillDestination';
 
 const EMPTY = { destination: '', destinationCoordinate: null };

@@ -1,5 +1,10 @@
 import { expectWithin } from '../../../test/support/expectWithin';
-import { buildFixesAlong, buildRoute, parsePoints, ROUTE_SHAPES } from '../../../test/support/routeShapes';
+import {
+  buildFixesAlong,
+  buildRoute,
+  parsePoints,
+  ROUTE_SHAPES,
+} from '../../../test/support/fixtures/routes';
 import { advanceFollowedRoute, createFollowedRoute } from './followedRoute';
 import { getRouteAnalysis } from './plannedRoute';
 import { getRemainingStats } from './routeEstimates';

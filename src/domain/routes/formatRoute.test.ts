@@ -1,5 +1,10 @@
-import { buildRoute, type LocalPoint, parsePoints, toRoutePoint } from '../../../test/support/routeShapes';
-import { IMPERIAL_UNITS, METRIC_UNITS } from '../../../test/support/units';
+import {
+  buildRoute,
+  type LocalPoint,
+  parsePoints,
+  toRoutePoint,
+} from '../../../test/support/fixtures/routes';
+import { IMPERIAL_UNITS, METRIC_UNITS } from '../../../test/support/fixtures/units';
 import type { Units } from '../format';
 import { describeMissingHeights, describeRouteOffset } from './formatRoute';
 import { getRouteAnalysis } from './plannedRoute';

@@ -22,7 +22,7 @@ const MIN_LONG_DISTANCE_M = 1000;
 const MIN_REPORTED_FRACTION_WITHOUT_ALTITUDE = 0.05;
 
 /** Formats as "16.6 km · 1,055 m of ascent". */
-export function formatRouteFigures(route: PlannedRoute, units: Units): string {
+export function formatRouteStats(route: PlannedRoute, units: Units): string {
   const { stats } = getRouteAnalysis(route);
   return `${formatDistance(stats.distanceM, units)} · ${describeAscent(stats, units)}`;
 }

@@ -1,22 +1,22 @@
-import { buildGpx, RECORDING_GPX } from '../../../test/support/gpxDocuments';
+import { buildGpx, RECORDING_GPX } from '../../../test/support/fixtures/gpxDocuments';
 import {
   buildRouteElement,
   buildSegmentedTrackElement,
   type LocalPoint,
   parsePoints,
   SUMMIT_AND_BACK,
-} from '../../../test/support/routeShapes';
-import { METRIC_UNITS } from '../../../test/support/units';
+} from '../../../test/support/fixtures/routes';
+import { METRIC_UNITS } from '../../../test/support/fixtures/units';
 import { GpxError, type GpxProblem } from '../gpx/gpxError';
 import { runTaskSync } from '../incrementalTask';
-import { formatRouteFigures } from './formatRoute';
+import { formatRouteStats } from './formatRoute';
 import { plannedRouteSchema } from './plannedRoute';
 import { readGpxRoutes } from './readGpxRoutes';
 
 const readRoutes = (xml: string) => runTaskSync(readGpxRoutes(xml, 'Weekend.GPX'));
 
 const describeRoutes = (xml: string) =>
-  readRoutes(xml).map((route) => `${route.name}: ${formatRouteFigures(route, METRIC_UNITS)}`);
+  readRoutes(xml).map((route) => `${route.name}: ${formatRouteStats(route, METRIC_UNITS)}`);
 
 const buildNamedRoute = (name: string, points: string) => buildRouteElement(parsePoints(points), name);
 const buildTrackGpx = (...segments: string[]) =>

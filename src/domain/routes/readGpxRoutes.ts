@@ -2,7 +2,7 @@ import { getDistanceM } from '../geo/distance';
 import { GpxError } from '../gpx/gpxError';
 import type { GpxPath } from '../gpx/gpxTypes';
 import { parseGpxIncrementally } from '../gpx/parseGpx';
-import { collapseWhitespace, truncateText } from '../gpx/text';
+import { collapseWhitespace, truncateText } from '../gpx/sanitizeText';
 import type { IncrementalTask } from '../incrementalTask';
 import { roundToDecimals, sumValues } from '../math';
 import type { RoutePoint } from '../track';

@@ -1,4 +1,4 @@
-import { buildRoute, parsePoints, SUMMIT_AND_BACK } from '../../../test/support/routeShapes';
+import { buildRoute, parsePoints, SUMMIT_AND_BACK } from '../../../test/support/fixtures/routes';
 import { getRouteAnalysis } from './plannedRoute';
 import { addNaismithTimes, getRemainingStats } from './routeEstimates';
 

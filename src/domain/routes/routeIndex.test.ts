@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { type LocalPoint, parsePoints, toRoutePoint } from '../../../test/support/routeShapes';
+import { type LocalPoint, parsePoints, toRoutePoint } from '../../../test/support/fixtures/routes';
 import { buildRouteIndex, projectOntoRoute } from './routeIndex';
 
 function projectPoint(route: LocalPoint[], position: LocalPoint) {

@@ -1,5 +1,10 @@
 import { expectWithin } from '../../../test/support/expectWithin';
-import { buildFixesAlong, parsePoints, ROUTE_SHAPES, toRoutePoint } from '../../../test/support/routeShapes';
+import {
+  buildFixesAlong,
+  parsePoints,
+  ROUTE_SHAPES,
+  toRoutePoint,
+} from '../../../test/support/fixtures/routes';
 import type { LocationFix } from '../track';
 import { buildRouteIndex } from './routeIndex';
 import { getRemainingDistanceM } from './routeMatch';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { DISTANCE_UNITS, HEIGHT_UNITS } from '../format';
 
-export const DRINK_INTERVAL_RANGE_MIN = { minimum: 10, maximum: 120 } as const;
+export const DRINK_INTERVAL_RANGE_MIN = { min: 10, max: 120 } as const;
 
 /** The settings that a backup carries to another phone. */
 export const displaySettingsSchema = z.object({
@@ -12,7 +12,7 @@ export const displaySettingsSchema = z.object({
 
 export const settingsSchema = z.extend(displaySettingsSchema, {
   drinkOn: z.boolean(),
-  drinkMin: z.int().check(z.gte(DRINK_INTERVAL_RANGE_MIN.minimum), z.lte(DRINK_INTERVAL_RANGE_MIN.maximum)),
+  drinkMin: z.int().check(z.gte(DRINK_INTERVAL_RANGE_MIN.min), z.lte(DRINK_INTERVAL_RANGE_MIN.max)),
   notificationsOn: z.boolean(),
 });
 

@@ -1,7 +1,8 @@
 import { expectWithin } from '../../../test/support/expectWithin';
-import { buildLeg, simulateFixes, simulateWalk } from '../../../test/support/simulateWalk';
 import { ACCURACY_LIMITS, measureMeanErrors } from '../../../test/support/simulator/accuracy';
 import { repeatLegs } from '../../../test/support/simulator/scenarios';
+import { simulateWalk } from '../../../test/support/simulator/simulateWalk';
+import { buildLeg, simulateFixes } from '../../../test/support/simulator/uniformWalks';
 import { formatDuration } from '../format';
 import { analyzeTrack } from './analyzeTrack';
 

@@ -1,6 +1,7 @@
 import { expectWithin } from '../../../test/support/expectWithin';
-import { buildLeg, simulateFixes, simulateWalk } from '../../../test/support/simulateWalk';
 import { repeatLegs } from '../../../test/support/simulator/scenarios';
+import { simulateWalk } from '../../../test/support/simulator/simulateWalk';
+import { buildLeg, simulateFixes } from '../../../test/support/simulator/uniformWalks';
 import { analyzeTrack } from './analyzeTrack';
 
 describe('a stop', () => {

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { simulateWalk } from '../../../test/support/simulateWalk';
+import { simulateWalk } from '../../../test/support/simulator/simulateWalk';
 import { analyzeTrack } from './analyzeTrack';
 import { createFixProcessor, processFixes } from './fixes/fixProcessor';
 import { createLiveAnalyzer } from './liveAnalyzer';

@@ -1,5 +1,6 @@
 import { expectWithin } from '../../../test/support/expectWithin';
-import { buildLeg, simulateFixes, simulateWalk } from '../../../test/support/simulateWalk';
+import { simulateWalk } from '../../../test/support/simulator/simulateWalk';
+import { buildLeg, simulateFixes } from '../../../test/support/simulator/uniformWalks';
 import { processFixes } from './fixes/fixProcessor';
 import type { LocationFix } from './locationFix';
 import { analyzePoints, analyzeRoute, createTrackAnalyzer } from './trackAnalysis';

@@ -1,5 +1,5 @@
+import { METRIC_UNITS } from '../../../test/support/fixtures/units';
 import { TEST_START_MS } from '../../../test/support/testTime';
-import { METRIC_UNITS } from '../../../test/support/units';
 import { formatWalkPeriod } from './formatWalk';
 
 test.each([

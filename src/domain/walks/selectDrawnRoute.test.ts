@@ -1,4 +1,4 @@
-import { buildVertices } from '../../../test/support/trackVertices';
+import { buildVertices } from '../../../test/support/fixtures/trackVertices';
 import { selectDrawnRoute } from './selectDrawnRoute';
 
 test.each([

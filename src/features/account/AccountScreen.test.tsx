@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { TEST_EMAIL } from '../../../test/support/account';
-import { advanceTime, fillField, pressButton, renderApp } from '../../../test/support/renderApp';
+import { advanceTime, fillField, pressButton, renderApp } from '../../../test/support/screens/renderApp';
+import { TEST_EMAIL } from '../../../test/support/services/account';
 
 async function openAccount(platform = createFakePlatform()) {
   const { services } = await renderApp(platform);

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
 import { buildPickedFile } from '../../../test/fakes/fakeFiles';
-import { exportBackup, storeLogbook } from '../../../test/support/backup';
-import { launchServices } from '../../../test/support/launchServices';
-import { advanceTime, pressButton, renderApp, runAndFlush } from '../../../test/support/renderApp';
+import { advanceTime, pressButton, renderApp, runAndFlush } from '../../../test/support/screens/renderApp';
+import { exportBackup, storeSampleData } from '../../../test/support/services/backup';
+import { launchServices } from '../../../test/support/services/lifecycle';
 
 /** The operation yields to a 1 ms timer after each chunk. */
 const waitForCompletion = () => advanceTime(100);
@@ -20,7 +20,7 @@ describe('backing up', () => {
   let walkId: string;
 
   beforeEach(async () => {
-    const logbook = await storeLogbook();
+    const logbook = await storeSampleData();
     platform = logbook.platform;
     walkId = logbook.walk.id;
   });
@@ -121,7 +121,7 @@ describe('restoring on a fresh install', () => {
   let platform: FakePlatform;
 
   beforeEach(async () => {
-    const { bytes } = await exportBackup((await storeLogbook()).platform);
+    const { bytes } = await exportBackup((await storeSampleData()).platform);
     platform = createFakePlatform();
     platform.files.pickedFile = buildPickedFile('backup.zip', bytes);
     await openBackupScreen(platform);

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { PARIS } from '../../../test/support/fixtures/coordinates';
 import {
   openCompass,
   openCompassOnSummit,
   submitTarget,
   waitForSample,
-} from '../../../test/support/compassScreens';
-import { enterPin, storePin, TEST_PIN } from '../../../test/support/pin';
-import { pressButton, renderApp, runAndFlush } from '../../../test/support/renderApp';
-import { deliverSummitFix } from '../../../test/support/safetyScreens';
-import { PARIS } from '../../../test/support/summitFix';
+} from '../../../test/support/screens/compass';
+import { enterPin } from '../../../test/support/screens/pin';
+import { pressButton, renderApp, runAndFlush } from '../../../test/support/screens/renderApp';
+import { deliverSummitFix } from '../../../test/support/screens/whereAmI';
+import { storePin, TEST_PIN } from '../../../test/support/services/pin';
 import { TEST_START_MS } from '../../../test/support/testTime';
 
 describe('heading and position', () => {

@@ -52,7 +52,7 @@ function CompassPanel({ access, position }: PanelProps) {
   return (
     <>
       <PositionCorners position={position} dial={<CompassDial />} />
-      <TurnPrompt isFixOld={position?.isOld ?? false} onSetTarget={openSheet} />
+      <TurnPrompt isFixStale={position?.isStale ?? false} onSetTarget={openSheet} />
       {waypoint && <WaypointCard waypoint={waypoint} onPress={openSheet} />}
       <LocationAccessMessage isCompact access={access} />
       {position === null && hasPreciseAccess(access) && (

@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { advanceTime } from '../../../test/support/renderApp';
+import { advanceTime } from '../../../test/support/screens/renderApp';
 import { ServicesContext } from '../../hooks/useServices';
 import { createServices } from '../../services/createServices';
 import { useCardRotation } from './useCardRotation';

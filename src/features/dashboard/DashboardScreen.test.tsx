@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { launchAndStartWalk } from '../../../test/support/recording';
-import { pressButton, renderApp, runAndFlush } from '../../../test/support/renderApp';
-import { renderTracking } from '../../../test/support/tracking';
-import { feedFixes, simulateLevelWalk, storeWalk } from '../../../test/support/walks';
+import { pressButton, renderApp, runAndFlush } from '../../../test/support/screens/renderApp';
+import { renderTracking } from '../../../test/support/screens/tracking';
+import { deliverFixes, launchAndStartWalk } from '../../../test/support/services/recording';
+import { storeWalk } from '../../../test/support/services/walks';
+import { simulateLevelWalk } from '../../../test/support/simulator/uniformWalks';
 import type { LocationAccess } from '../../platform/location';
 
 const EMPTY_STATE_TEXT = 'No walks yet — start one or plan one.';
@@ -24,7 +25,7 @@ describe('content', () => {
   test('shows the grid reference once there is a fix', async () => {
     const { platform } = await renderApp();
 
-    await runAndFlush(() => feedFixes(platform, simulateLevelWalk(1, { lat: 54.45412, lon: -3.21167 })));
+    await runAndFlush(() => deliverFixes(platform, simulateLevelWalk(1, { lat: 54.45412, lon: -3.21167 })));
 
     expect(screen.getByText('NY 215 072')).toBeVisible();
   });
@@ -61,7 +62,7 @@ describe('content', () => {
 
   test('shows the interruption time of a walk that is recovered a day later', async () => {
     const { platform } = await launchAndStartWalk();
-    await feedFixes(platform, simulateLevelWalk(630));
+    await deliverFixes(platform, simulateLevelWalk(630));
     platform.clock.shiftNowMs(86_400_000);
 
     await renderApp(platform);

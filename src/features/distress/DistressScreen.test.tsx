@@ -1,9 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { returnFromBackground, TEST_PIN } from '../../../test/support/pin';
-import { advanceTime, pressAndroidBack, pressButton, runAndFlush } from '../../../test/support/renderApp';
-import { deliverSummitFix, openDistress, runSignal } from '../../../test/support/safetyScreens';
-import { feedFixes, simulateLevelWalk } from '../../../test/support/walks';
+import { openDistress, runSignal } from '../../../test/support/screens/distress';
+import { returnFromBackground } from '../../../test/support/screens/pin';
+import {
+  advanceTime,
+  pressAndroidBack,
+  pressButton,
+  runAndFlush,
+} from '../../../test/support/screens/renderApp';
+import { deliverSummitFix } from '../../../test/support/screens/whereAmI';
+import { TEST_PIN } from '../../../test/support/services/pin';
+import { deliverFixes } from '../../../test/support/services/recording';
+import { simulateLevelWalk } from '../../../test/support/simulator/uniformWalks';
 import type { CameraAccess } from '../../platform/torch';
 
 const UNANSWERED_PROMPT = {
@@ -167,7 +175,7 @@ describe('while signalling', () => {
     const { platform, services } = await openDistress();
     await runAndFlush(() => services.recording.startWalk());
 
-    await runAndFlush(() => feedFixes(platform, simulateLevelWalk(200)));
+    await runAndFlush(() => deliverFixes(platform, simulateLevelWalk(200)));
     await runAndFlush(() => services.recording.pauseWalk());
 
     expect(services.recording.store.getState().recording?.track.stats.distanceM).toBeCloseTo(200, -1);

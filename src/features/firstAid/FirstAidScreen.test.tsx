@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, renderApp } from '../../../test/support/renderApp';
+import { fillField, pressButton, renderApp } from '../../../test/support/screens/renderApp';
 
 const searchTopics = (query: string) => fillField('Search first aid', query);
 

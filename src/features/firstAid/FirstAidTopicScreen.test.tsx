@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { storePin } from '../../../test/support/pin';
-import { fillField, pressButton, renderApp } from '../../../test/support/renderApp';
-import { deliverSummitFix } from '../../../test/support/safetyScreens';
-import { PARIS } from '../../../test/support/summitFix';
+import { PARIS } from '../../../test/support/fixtures/coordinates';
+import { fillField, pressButton, renderApp } from '../../../test/support/screens/renderApp';
+import { deliverSummitFix } from '../../../test/support/screens/whereAmI';
+import { storePin } from '../../../test/support/services/pin';
 import { TEST_START_MS } from '../../../test/support/testTime';
 
 async function navigateToChoking() {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
-import { buildSavedMap } from '../../../test/support/buildSavedMap';
-import { DOWNLOAD_DURATION_MS, storePinnedPlan } from '../../../test/support/offlineMaps';
-import { advanceTime, pressButton, renderApp } from '../../../test/support/renderApp';
+import { buildSavedMap } from '../../../test/support/fixtures/savedMaps';
+import { advanceTime, pressButton, renderApp } from '../../../test/support/screens/renderApp';
+import { DOWNLOAD_DURATION_MS, storePinnedPlan } from '../../../test/support/services/offlineMaps';
 
 async function navigateToSavedMaps() {
   await pressButton('Settings');

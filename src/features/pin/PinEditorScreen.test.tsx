@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { enterPin, enterWrongPin, storePin, TEST_PIN } from '../../../test/support/pin';
-import { pressButton, renderApp } from '../../../test/support/renderApp';
+import { enterPin, enterWrongPin } from '../../../test/support/screens/pin';
+import { pressButton, renderApp } from '../../../test/support/screens/renderApp';
+import { storePin, TEST_PIN } from '../../../test/support/services/pin';
 
 async function openEditor(buttonName: string) {
   await pressButton('Settings');

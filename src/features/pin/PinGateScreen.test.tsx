@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { enterPin, enterWrongPin, returnFromBackground, storePin, TEST_PIN } from '../../../test/support/pin';
+import { enterPin, enterWrongPin, returnFromBackground } from '../../../test/support/screens/pin';
 import {
   advanceTime,
   pressAndroidBack,
   pressButton,
   renderApp,
   runAndFlush,
-} from '../../../test/support/renderApp';
+} from '../../../test/support/screens/renderApp';
+import { storePin, TEST_PIN } from '../../../test/support/services/pin';
 
 const FIVE_MINUTES_MS = 5 * 60_000;
 

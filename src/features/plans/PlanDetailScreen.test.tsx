@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildJanuaryPlan, buildPlan } from '../../../test/support/buildPlan';
-import { openPlanDetail } from '../../../test/support/openPlanDetail';
-import { listStoredPlans, storePlans } from '../../../test/support/plans';
-import { getRecording } from '../../../test/support/recording';
-import { fillField, pressButton, renderApp, runAndFlush } from '../../../test/support/renderApp';
+import { buildJanuaryPlan, buildPlan } from '../../../test/support/fixtures/plans';
+import { openPlanDetail } from '../../../test/support/screens/planDetail';
+import { fillField, pressButton, renderApp, runAndFlush } from '../../../test/support/screens/renderApp';
+import { listStoredPlans, storePlans } from '../../../test/support/services/plans';
+import { getRecording } from '../../../test/support/services/recording';
 
 const openPlan = async (plan = buildPlan()) => openPlanDetail(await storePlans(plan));
 

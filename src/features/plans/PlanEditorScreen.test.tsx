@@ -1,15 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
-import { buildJanuaryPlan } from '../../../test/support/buildPlan';
-import { enterPin, returnFromBackground, TEST_PIN } from '../../../test/support/pin';
-import { listStoredPlans, storePlans } from '../../../test/support/plans';
+import { buildJanuaryPlan } from '../../../test/support/fixtures/plans';
+import { enterPin, returnFromBackground } from '../../../test/support/screens/pin';
 import {
   fillField,
   pressAndroidBack,
   pressButton,
   renderApp,
   runAndFlush,
-} from '../../../test/support/renderApp';
+} from '../../../test/support/screens/renderApp';
+import { TEST_PIN } from '../../../test/support/services/pin';
+import { listStoredPlans, storePlans } from '../../../test/support/services/plans';
 
 async function openEditor(platform?: FakePlatform) {
   const app = await renderApp(platform);

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { storePin } from '../../../test/support/pin';
-import { advanceTime, pressButton, renderApp, runAndFlush } from '../../../test/support/renderApp';
-import { deliverSummitFix, openWhereAmI } from '../../../test/support/safetyScreens';
-import { PARIS } from '../../../test/support/summitFix';
+import { PARIS } from '../../../test/support/fixtures/coordinates';
+import { advanceTime, pressButton, renderApp, runAndFlush } from '../../../test/support/screens/renderApp';
+import { deliverSummitFix, openWhereAmI } from '../../../test/support/screens/whereAmI';
+import { storePin } from '../../../test/support/services/pin';
 import type { LocationFix } from '../../domain/track/locationFix';
 import type { LocationAccess } from '../../platform/location';
 

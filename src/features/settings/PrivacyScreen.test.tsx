@@ -1,4 +1,4 @@
-import { pressButton, renderApp } from '../../../test/support/renderApp';
+import { pressButton, renderApp } from '../../../test/support/screens/renderApp';
 
 test('opens the privacy policy', async () => {
   const { platform } = await renderApp();

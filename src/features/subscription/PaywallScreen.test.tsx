@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
-import { advanceTime, pressButton, renderApp, runAndFlush } from '../../../test/support/renderApp';
+import { advanceTime, pressButton, renderApp, runAndFlush } from '../../../test/support/screens/renderApp';
 
 let platform: FakePlatform;
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { pressButton, renderApp } from '../../../test/support/renderApp';
-import { simulateLevelWalk, storeWalk } from '../../../test/support/walks';
+import { pressButton, renderApp } from '../../../test/support/screens/renderApp';
+import { storeWalk } from '../../../test/support/services/walks';
+import { simulateLevelWalk } from '../../../test/support/simulator/uniformWalks';
 
 /** Launches with a 500 m walk on each of `dates`, titled "Walk <date>". */
 async function launchWithHistory(dates: string[]) {
@@ -30,6 +31,15 @@ test('starts a recording from the empty state', async () => {
   await pressButton('Record your first walk');
 
   expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+});
+
+test('links the empty state to a walk in progress', async () => {
+  await openHistory([]);
+  await pressButton('Record your first walk');
+
+  await pressButton('Minimise');
+
+  expect(screen.getByRole('button', { name: 'Back to walk' })).toBeOnTheScreen();
 });
 
 test('lists walks newest first under their months', async () => {

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { storePhotos } from '../../../test/support/photos';
-import { returnFromBackground, TEST_PIN } from '../../../test/support/pin';
-import { advanceTime, pressButton, runAndFlush } from '../../../test/support/renderApp';
-import { launchWithWalk, pressWalk } from '../../../test/support/walkDetail';
+import { returnFromBackground } from '../../../test/support/screens/pin';
+import { advanceTime, pressButton, runAndFlush } from '../../../test/support/screens/renderApp';
+import { launchWithWalk, pressWalk } from '../../../test/support/screens/walkDetail';
+import { storePhotos } from '../../../test/support/services/photos';
+import { TEST_PIN } from '../../../test/support/services/pin';
 
 async function launchWithPhotos(photoCount: number) {
   const context = await launchWithWalk();

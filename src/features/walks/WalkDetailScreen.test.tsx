@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { launchServices } from '../../../test/support/launchServices';
-import { fillField, pressButton, runAndFlush } from '../../../test/support/renderApp';
-import { launchWithWalk, openWalkDetail, pressWalk } from '../../../test/support/walkDetail';
+import { fillField, pressButton, runAndFlush } from '../../../test/support/screens/renderApp';
+import { launchWithWalk, openWalkDetail, pressWalk } from '../../../test/support/screens/walkDetail';
+import { launchServices } from '../../../test/support/services/lifecycle';
 
 describe('loading', () => {
   test('shows the stats before the points have been read', async () => {

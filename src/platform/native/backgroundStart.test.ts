@@ -2,10 +2,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getItemAsync } from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
-import { simulateLevelWalk } from '../../../test/support/walks';
+import { simulateLevelWalk } from '../../../test/support/simulator/uniformWalks';
 import type { LocationFix } from '../../domain/track';
 import { createCurrentWalk } from '../../domain/walks/walk';
-import { writeCurrentWalk } from '../../storage/currentWalkStorage';
+import { createCurrentWalkStorage } from '../../storage/singleRecordStorage';
 import { createRecordStorage } from '../../storage/recordStorage';
 import { createWalkContentStorage } from '../../storage/walkContentStorage';
 import '../../../index';
@@ -48,7 +48,7 @@ async function deliverBatch(): Promise<void> {
   await executeTask({ data, error: null, executionInfo: { eventId: '1', taskName } });
 }
 
-beforeEach(() => writeCurrentWalk(records, createCurrentWalk(WALK_ID, Date.now())));
+beforeEach(() => createCurrentWalkStorage(records).writeRecord(createCurrentWalk(WALK_ID, Date.now())));
 
 test('adds a batch to the stored walk', async () => {
   await deliverBatch();

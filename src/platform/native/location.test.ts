@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { launchServices } from '../../../test/support/launchServices';
+import { launchServices } from '../../../test/support/services/lifecycle';
 import { TEST_START_MS } from '../../../test/support/testTime';
 import type { LocationFix } from '../../domain/track';
 import { nativeLocation } from './location';

@@ -1,8 +1,7 @@
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { signIn, TEST_EMAIL } from '../../../test/support/account';
 import { flushPromises } from '../../../test/support/flushPromises';
-import { launchServices } from '../../../test/support/launchServices';
-import { returnToForeground } from '../../../test/support/returnToForeground';
+import { signIn, TEST_EMAIL } from '../../../test/support/services/account';
+import { launchServices, returnToForeground } from '../../../test/support/services/lifecycle';
 
 async function launchSignedIn() {
   const platform = createFakePlatform();

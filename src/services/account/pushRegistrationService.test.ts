@@ -1,8 +1,7 @@
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
-import { signIn } from '../../../test/support/account';
 import { flushPromises } from '../../../test/support/flushPromises';
-import { launchServices } from '../../../test/support/launchServices';
-import { returnToForeground } from '../../../test/support/returnToForeground';
+import { signIn } from '../../../test/support/services/account';
+import { launchServices, returnToForeground } from '../../../test/support/services/lifecycle';
 
 const DEVICE = { token: 'fake-push-token', model: 'Pixel 9', appVersion: '1.0.0' };
 

@@ -1,15 +1,22 @@
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
 import { buildPickedFile } from '../../../test/fakes/fakeFiles';
-import { copyContents, exportBackup, runRestore, storeLogbook } from '../../../test/support/backup';
-import { launchServices } from '../../../test/support/launchServices';
-import { feedFixes, simulateLevelWalk, storeWalk } from '../../../test/support/walks';
+import {
+  copyContents,
+  exportBackup,
+  runRestore,
+  storeSampleData,
+} from '../../../test/support/services/backup';
+import { launchServices } from '../../../test/support/services/lifecycle';
+import { deliverFixes } from '../../../test/support/services/recording';
+import { storeWalk } from '../../../test/support/services/walks';
+import { simulateLevelWalk } from '../../../test/support/simulator/uniformWalks';
 import { createServices } from '../createServices';
 
 const NO_ITEMS = { walkCount: 0, photoCount: 0, planCount: 0 };
 const ALL_ITEMS = { walkCount: 2, photoCount: 2, planCount: 1 };
 
 async function backUpLogbook() {
-  const { platform: source, walk } = await storeLogbook();
+  const { platform: source, walk } = await storeSampleData();
   return { source, walk, bytes: (await exportBackup(source)).bytes, target: createFakePlatform() };
 }
 
@@ -94,10 +101,10 @@ test('a walk that is recorded across a restore keeps its whole distance', async 
   jest.clearAllTimers();
   const fixes = simulateLevelWalk(1000);
   await services.recording.startWalk();
-  await feedFixes(target, fixes.slice(0, 500));
+  await deliverFixes(target, fixes.slice(0, 500));
 
   await runRestore(target, bytes, services);
-  await feedFixes(target, fixes.slice(500));
+  await deliverFixes(target, fixes.slice(500));
 
   const walk = await (await launchServices(target)).recording.finishWalk();
   expect(walk?.stats.distanceM).toBeCloseTo(1000, -1);

@@ -7,8 +7,8 @@ import {
   repackZip,
   replaceZipText,
   runRestore,
-  storeLogbook,
-} from '../../../test/support/backup';
+  storeSampleData,
+} from '../../../test/support/services/backup';
 import type { BackupProblem } from '../../domain/backup/backupError';
 
 type Alteration = (bytes: Uint8Array) => Uint8Array;
@@ -59,7 +59,7 @@ test.each<[string, BackupProblem, Alteration]>([
   ['a latitude of 95', 'damaged', replaceText(/"lat":[\d.]+/, '"lat":95')],
   ['a title too long to store', 'damaged', replaceText('Tryfan', 'a'.repeat(700_000))],
 ])('refuses %s as %s, and changes nothing', async (_description, problem, alterBytes) => {
-  const { bytes } = await exportBackup((await storeLogbook()).platform);
+  const { bytes } = await exportBackup((await storeSampleData()).platform);
 
   expect(await restoreOnFreshInstall(alterBytes(bytes))).toEqual({
     step: { status: 'rejected', problem },
@@ -68,7 +68,7 @@ test.each<[string, BackupProblem, Alteration]>([
 });
 
 test('restores a backup that a computer has unpacked and zipped again', async () => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
   const bytes = repackZip((await exportBackup(platform)).bytes, (entries) => [
     ['__MACOSX/Backup/._fellmark-backup.json', strToU8('metadata')],
     ...entries.map(([name, content]): [string, Uint8Array] => [`Backup/${name}`, content]),
@@ -80,7 +80,7 @@ test('restores a backup that a computer has unpacked and zipped again', async ()
 });
 
 test('restores a backup that was zipped again with backslashes in its names', async () => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
   const bytes = repackZip((await exportBackup(platform)).bytes, (entries) =>
     entries.map(([name, content]) => [`Backup/${name}`.replaceAll('/', '\\'), content]),
   );
@@ -91,7 +91,7 @@ test('restores a backup that was zipped again with backslashes in its names', as
 });
 
 test('with any one byte changed, restores either everything or nothing', async () => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
   const { bytes } = await exportBackup(platform);
   const allowedResults = [
     ['rejected', NO_CONTENTS],

@@ -1,11 +1,11 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { exportBackup, runBackup, storeLogbook } from '../../../test/support/backup';
-import { storePin } from '../../../test/support/pin';
-import { grantSubscription } from '../../../test/support/subscription';
+import { exportBackup, runBackup, storeSampleData } from '../../../test/support/services/backup';
+import { storePin } from '../../../test/support/services/pin';
+import { grantSubscription } from '../../../test/support/services/subscription';
 import { createServices } from '../createServices';
 
 test('shares one dated zip file of the reported size', async () => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
 
   const { name, mimeType, bytes, sizeBytes } = await exportBackup(platform);
 
@@ -13,7 +13,7 @@ test('shares one dated zip file of the reported size', async () => {
 });
 
 test('counts what it includes', async () => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
 
   expect((await exportBackup(platform)).report).toEqual({
     included: { walkCount: 2, photoCount: 2, planCount: 1 },
@@ -23,7 +23,7 @@ test('counts what it includes', async () => {
 });
 
 test('a PIN, a subscription and an install ID do not change the content', async () => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
   const expectedEntries = unzipSync((await exportBackup(platform)).bytes);
   await grantSubscription(platform);
   await storePin(platform);
@@ -36,7 +36,7 @@ test('a PIN, a subscription and an install ID do not change the content', async 
 });
 
 test('includes only the display settings', async () => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
 
   const manifest = unzipSync((await exportBackup(platform)).bytes)['fellmark-backup.json']!;
 
@@ -48,7 +48,7 @@ test('includes only the display settings', async () => {
 });
 
 test('lists the storage keys once', async () => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
   const getAllKeys = jest.spyOn(platform.storage, 'getAllKeys');
 
   await exportBackup(platform);
@@ -63,14 +63,14 @@ test.each([
   ['plan/plan-1', { included: { planCount: 0 }, unreadable: { planCount: 1 } }],
   ['planContent/plan-1/route', { included: { planCount: 1 }, incompleteTitles: ['Helvellyn'] }],
 ])('reports a damaged record at %s', async (keyPattern, expectedReport) => {
-  const { platform, walk } = await storeLogbook();
+  const { platform, walk } = await storeSampleData();
   platform.storage.items.set(keyPattern.replace('<walkId>', walk.id), '{');
 
   expect((await exportBackup(platform)).report).toMatchObject(expectedReport);
 });
 
 test('reports a walk whose read fails', async () => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
   jest.spyOn(platform.storage, 'multiGet').mockRejectedValueOnce(new Error('Row too big'));
 
   expect((await exportBackup(platform)).report.unreadable.walkCount).toBe(1);
@@ -80,7 +80,7 @@ test.each([
   ['as it is read', 1],
   ['before it is read', 0],
 ])('leaves out a walk that is deleted %s, with no warning', async (_description, walkIndex) => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
   const { walks } = createServices(platform);
   const walk = (await walks.listWalks())[walkIndex]!;
   jest.spyOn(platform.storage, 'multiGet').mockImplementationOnce(async (keys) => {
@@ -98,7 +98,7 @@ test.each([
 });
 
 test('removes the partial file when the disk is full', async () => {
-  const { platform } = await storeLogbook();
+  const { platform } = await storeSampleData();
   platform.files.isDiskFull = true;
 
   const step = await runBackup(createServices(platform));
@@ -107,7 +107,7 @@ test('removes the partial file when the disk is full', async () => {
 });
 
 test('progress never decreases', async () => {
-  const services = createServices((await storeLogbook()).platform);
+  const services = createServices((await storeSampleData()).platform);
   const fractions: number[] = [];
   services.backup.store.subscribe(({ step }) => {
     if (step?.status === 'running') fractions.push(step.fraction);

@@ -1,6 +1,6 @@
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { buildSavedMap } from '../../../test/support/buildSavedMap';
-import { DOWNLOAD_DURATION_MS } from '../../../test/support/offlineMaps';
+import { buildSavedMap } from '../../../test/support/fixtures/savedMaps';
+import { DOWNLOAD_DURATION_MS } from '../../../test/support/services/offlineMaps';
 import type { SavedMap } from '../../domain/offlineMaps/savedMap';
 import { createOfflineMapService } from './offlineMapService';
 import { POLL_INTERVAL_MS, STALL_TIMEOUT_MS } from './pollDownload';

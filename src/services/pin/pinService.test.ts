@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
-import { launchServices } from '../../../test/support/launchServices';
-import { storePin, TEST_PIN, WRONG_PIN } from '../../../test/support/pin';
+import { launchServices } from '../../../test/support/services/lifecycle';
+import { storePin, TEST_PIN, WRONG_PIN } from '../../../test/support/services/pin';
 
 const launchPinService = async (platform: FakePlatform) => (await launchServices(platform)).pin;
 

@@ -1,10 +1,10 @@
-import { exportBackup } from '../../../test/support/backup';
-import { buildJanuaryPlan, buildPlan } from '../../../test/support/buildPlan';
-import { launchServices } from '../../../test/support/launchServices';
-import { storePlans } from '../../../test/support/plans';
-import { getRecording, launchAndStartWalk } from '../../../test/support/recording';
-import { grantSubscription } from '../../../test/support/subscription';
-import { storeWalk } from '../../../test/support/walks';
+import { buildJanuaryPlan, buildPlan } from '../../../test/support/fixtures/plans';
+import { exportBackup } from '../../../test/support/services/backup';
+import { launchServices } from '../../../test/support/services/lifecycle';
+import { storePlans } from '../../../test/support/services/plans';
+import { getRecording, launchAndStartWalk } from '../../../test/support/services/recording';
+import { grantSubscription } from '../../../test/support/services/subscription';
+import { storeWalk } from '../../../test/support/services/walks';
 import { createServices, type Services } from '../createServices';
 
 const PLAN_LINK = { planId: 'plan-1', title: 'Helvellyn' };

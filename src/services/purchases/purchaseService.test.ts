@@ -1,8 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
 import { flushPromises } from '../../../test/support/flushPromises';
-import { launchServices } from '../../../test/support/launchServices';
-import { returnToForeground } from '../../../test/support/returnToForeground';
+import { launchServices, returnToForeground } from '../../../test/support/services/lifecycle';
 import { TEST_START_MS } from '../../../test/support/testTime';
 import type { Services } from '../createServices';
 

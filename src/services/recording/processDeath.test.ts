@@ -1,7 +1,14 @@
 import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
-import { launchServices } from '../../../test/support/launchServices';
-import { getRecording, launchAndStartWalk, listWalkKeys, markGate } from '../../../test/support/recording';
-import { buildFinishedWalk, feedFixes, simulateLevelWalk, storeWalk } from '../../../test/support/walks';
+import { launchServices } from '../../../test/support/services/lifecycle';
+import {
+  deliverFixes,
+  getRecording,
+  launchAndStartWalk,
+  listWalkKeys,
+  markGate,
+} from '../../../test/support/services/recording';
+import { buildFinishedWalk, storeWalk } from '../../../test/support/services/walks';
+import { simulateLevelWalk } from '../../../test/support/simulator/uniformWalks';
 import { analyzePoints } from '../../domain/track';
 import type { Services } from '../createServices';
 
@@ -38,7 +45,7 @@ async function relaunchAfterEachWrite({ storage, clock }: FakePlatform, action: 
 
 async function recordWalk(platform?: FakePlatform) {
   const app = await launchAndStartWalk(platform);
-  await feedFixes(app.platform, FIXES);
+  await deliverFixes(app.platform, FIXES);
   const { walkId } = await markGate(app.services);
   return { ...app, walkId };
 }
@@ -82,14 +89,14 @@ async function createPlatformWithOlderWalk() {
   return { platform, olderWalk: await storeWalk(platform) };
 }
 
-test('a kill after any write of a recording loses at most the last batch', async () => {
+test('process death after any write of a recording loses at most the last batch', async () => {
   const platform = createFakePlatform();
   const services = await launchServices(platform);
 
   const relaunches = await relaunchAfterEachWrite(platform, async () => {
     await services.recording.startWalk();
     for (let index = 0; index < WALK_LENGTH_M; index += BATCH_LENGTH_M) {
-      await feedFixes(platform, FIXES.slice(index, index + BATCH_LENGTH_M));
+      await deliverFixes(platform, FIXES.slice(index, index + BATCH_LENGTH_M));
     }
     await markGate(services);
   });
@@ -102,7 +109,7 @@ test('a kill after any write of a recording loses at most the last batch', async
   expect(Math.max(...lostDistancesM)).toBeLessThanOrEqual(BATCH_LENGTH_M);
 });
 
-test('a kill after any write of Finish leaves the whole walk, either in progress or finished', async () => {
+test('process death after any write of Finish leaves the whole walk, either in progress or finished', async () => {
   const { platform } = await createPlatformWithOlderWalk();
   const { recording, walkId } = await recordWalk(platform);
 
@@ -111,7 +118,7 @@ test('a kill after any write of Finish leaves the whole walk, either in progress
   expect(await listOutcomes(relaunches, walkId)).toEqual([IN_PROGRESS, FINISHED]);
 });
 
-test('a kill after any write of Delete leaves the whole walk or none of its keys', async () => {
+test('process death after any write of Delete leaves the whole walk or none of its keys', async () => {
   const { platform, services, recording, walkId } = await recordWalk();
   await recording.finishWalk();
 
@@ -120,7 +127,7 @@ test('a kill after any write of Delete leaves the whole walk or none of its keys
   expect(await listOutcomes(relaunches, walkId)).toEqual([FINISHED, ABSENT]);
 });
 
-test('a kill after any write of Discard leaves the whole walk or none of its keys', async () => {
+test('process death after any write of Discard leaves the whole walk or none of its keys', async () => {
   const { platform } = await createPlatformWithOlderWalk();
   const { recording, walkId } = await recordWalk(platform);
   await recording.pauseWalk();
@@ -130,7 +137,7 @@ test('a kill after any write of Discard leaves the whole walk or none of its key
   expect(await listOutcomes(relaunches, walkId)).toEqual([IN_PROGRESS, ABSENT]);
 });
 
-test('a kill after any write of Delete leaves other walks whole', async () => {
+test('process death after any write of Delete leaves other walks whole', async () => {
   const { platform, olderWalk } = await createPlatformWithOlderWalk();
   const { services, recording, walkId } = await recordWalk(platform);
   await recording.finishWalk();
@@ -140,7 +147,7 @@ test('a kill after any write of Delete leaves other walks whole', async () => {
   expect(await listOutcomes(relaunches, walkId)).toEqual([FINISHED]);
 });
 
-test('a kill after any write of an import leaves none of its keys or the whole walk', async () => {
+test('process death after any write of an import leaves none of its keys or the whole walk', async () => {
   const { platform } = await createPlatformWithOlderWalk();
   const { walks } = await launchServices(platform);
   const { walk, content } = buildFinishedWalk(platform, { fixes: FIXES, marks: [{ type: 'gate' }] });

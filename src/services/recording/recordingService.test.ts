@@ -1,14 +1,19 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { launchServices } from '../../../test/support/launchServices';
-import { getRecording, launchAndStartWalk, listWalkKeys, markGate } from '../../../test/support/recording';
-import { simulateWalk } from '../../../test/support/simulateWalk';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { launchServices, returnToForeground } from '../../../test/support/services/lifecycle';
+import {
+  deliverFixes,
+  getRecording,
+  launchAndStartWalk,
+  listWalkKeys,
+  markGate,
+} from '../../../test/support/services/recording';
+import { simulateWalk } from '../../../test/support/simulator/simulateWalk';
+import { simulateLevelWalk } from '../../../test/support/simulator/uniformWalks';
 import { TEST_START_MS } from '../../../test/support/testTime';
-import { feedFixes, simulateLevelWalk } from '../../../test/support/walks';
 import { offsetCoordinate } from '../../domain/geo/distance';
 import { analyzePoints } from '../../domain/track';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 describe('starting and finishing', () => {
   test('a double Start makes one walk', async () => {
@@ -23,7 +28,7 @@ describe('starting and finishing', () => {
 
   test('a double Finish saves one walk', async () => {
     const { platform, recording } = await launchAndStartWalk();
-    await feedFixes(platform, simulateLevelWalk(100));
+    await deliverFixes(platform, simulateLevelWalk(100));
 
     const results = await Promise.all([recording.finishWalk(), recording.finishWalk()]);
 
@@ -40,7 +45,7 @@ describe('starting and finishing', () => {
 
   test('discarding leaves no key behind', async () => {
     const { platform, services, recording } = await launchAndStartWalk();
-    await feedFixes(platform, simulateLevelWalk(15));
+    await deliverFixes(platform, simulateLevelWalk(15));
     await markGate(services);
 
     await recording.discardWalk();
@@ -55,7 +60,7 @@ describe('starting and finishing', () => {
       noise: 'barometric',
       start: { timestampMs: TEST_START_MS },
     });
-    await feedFixes(platform, fixes);
+    await deliverFixes(platform, fixes);
     await recording.pauseWalk();
     const { walk, track } = getRecording(services);
 
@@ -88,7 +93,7 @@ describe('location updates', () => {
     await launchServices(platform);
     platform.location.areUpdatesRunning = true;
 
-    await feedFixes(platform, simulateLevelWalk(10));
+    await deliverFixes(platform, simulateLevelWalk(10));
 
     expect(platform.location.areUpdatesRunning).toBe(false);
   });
@@ -98,8 +103,7 @@ describe('location updates', () => {
     platform.lifecycle.setState('background');
     platform.location.areUpdatesRunning = false;
 
-    platform.lifecycle.setState('active');
-    await jest.advanceTimersByTimeAsync(0);
+    await returnToForeground(platform);
 
     expect(platform.location.areUpdatesRunning).toBe(true);
   });
@@ -108,11 +112,11 @@ describe('location updates', () => {
     const { platform, services } = await launchAndStartWalk();
     Object.assign(platform.location, { access: 'servicesOff', areUpdatesRunning: false });
     await services.locationAccess.refreshAccess();
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
 
     platform.location.access = 'always';
     await services.locationAccess.refreshAccess();
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
 
     expect(platform.location.areUpdatesRunning).toBe(true);
   });
@@ -124,11 +128,11 @@ describe('figures', () => {
     const levelFixes = simulateLevelWalk(3000, { altM: 100 });
     const raisedFixes = simulateLevelWalk(3000, { altM: 300 });
 
-    await feedFixes(platform, levelFixes.slice(0, 501));
+    await deliverFixes(platform, levelFixes.slice(0, 501));
     await recording.pauseWalk();
-    await feedFixes(platform, raisedFixes.slice(501, 2500));
+    await deliverFixes(platform, raisedFixes.slice(501, 2500));
     await recording.resumeWalk();
-    await feedFixes(platform, raisedFixes.slice(2500));
+    await deliverFixes(platform, raisedFixes.slice(2500));
     await recording.pauseWalk();
 
     const { stats, route } = getRecording(services).track;
@@ -148,11 +152,11 @@ describe('figures', () => {
       const cachedFix = {
         ...fixes[0]!,
         ...offsetCoordinate(fixes[0]!, distanceM, 90),
-        timestampMs: TEST_START_MS - ageMin * MINUTE_MS,
+        timestampMs: TEST_START_MS - ageMin * millisecondsInMinute,
       };
 
       await platform.location.deliverFixes([cachedFix]);
-      await feedFixes(platform, fixes);
+      await deliverFixes(platform, fixes);
 
       expect(await recording.finishWalk()).toMatchObject({
         startedAtMs: TEST_START_MS,
@@ -180,10 +184,10 @@ describe('figures', () => {
     const { platform, recording } = await launchAndStartWalk();
     const fixes = simulateLevelWalk(1200);
 
-    await feedFixes(platform, fixes.slice(0, 601));
-    await feedFixes(
+    await deliverFixes(platform, fixes.slice(0, 601));
+    await deliverFixes(
       platform,
-      fixes.slice(601).map((fix) => ({ ...fix, timestampMs: fix.timestampMs - HOUR_MS })),
+      fixes.slice(601).map((fix) => ({ ...fix, timestampMs: fix.timestampMs - millisecondsInHour })),
     );
 
     const walk = await recording.finishWalk();
@@ -198,7 +202,7 @@ describe('figures', () => {
     jest.setSystemTime(timestampMs);
     const { platform, recording } = await launchAndStartWalk();
 
-    await feedFixes(platform, simulateLevelWalk(10_800, { timestampMs }));
+    await deliverFixes(platform, simulateLevelWalk(10_800, { timestampMs }));
 
     expect(await recording.finishWalk()).toMatchObject({
       endedAtMs: Date.parse('2027-10-31T02:30:00Z'),
@@ -211,13 +215,13 @@ describe('with full storage', () => {
   async function recordUntilStorageIsFull() {
     const app = await launchAndStartWalk();
     const fixes = simulateLevelWalk(2000);
-    await feedFixes(app.platform, fixes.slice(0, 100));
+    await deliverFixes(app.platform, fixes.slice(0, 100));
     app.platform.storage.failures.isWriteFailing = true;
-    await feedFixes(app.platform, fixes.slice(100, 1900));
+    await deliverFixes(app.platform, fixes.slice(100, 1900));
     return { ...app, remainingFixes: fixes.slice(1900) };
   }
 
-  test('the walk goes on in memory and is flagged as unsaved', async () => {
+  test('the walk continues in memory and is flagged as unsaved', async () => {
     const { services } = await recordUntilStorageIsFull();
 
     expect(getRecording(services).hasUnsavedData).toBe(true);
@@ -229,7 +233,7 @@ describe('with full storage', () => {
     const mark = await markGate(services);
 
     platform.storage.failures.isWriteFailing = false;
-    await feedFixes(platform, remainingFixes);
+    await deliverFixes(platform, remainingFixes);
 
     const { stats } = getRecording(services).track;
     expect(getRecording(await launchServices(platform))).toMatchObject({ marks: [mark], track: { stats } });

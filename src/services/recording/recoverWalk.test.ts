@@ -1,26 +1,26 @@
-import { createFakePlatform, type FakePlatform } from '../../../test/fakes/createFakePlatform';
-import { launchServices } from '../../../test/support/launchServices';
-import { getRecording, launchAndStartWalk, markGate } from '../../../test/support/recording';
+import { millisecondsInDay } from 'date-fns/constants';
+import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { launchServices, startInBackground } from '../../../test/support/services/lifecycle';
+import {
+  deliverFixes,
+  getRecording,
+  launchAndStartWalk,
+  markGate,
+} from '../../../test/support/services/recording';
+import { storeWalk } from '../../../test/support/services/walks';
+import { simulateLevelWalk } from '../../../test/support/simulator/uniformWalks';
 import { TEST_START_MS } from '../../../test/support/testTime';
-import { feedFixes, simulateLevelWalk, storeWalk } from '../../../test/support/walks';
-import { createServices } from '../createServices';
 
-const DAY_MS = 86_400_000;
 const FIXES = simulateLevelWalk(300);
 
 /** Records 100 fixes and a mark. The next services built on `platform` stand for a new process. */
 async function recordFirstProcess() {
   const { platform, services } = await launchAndStartWalk();
-  await feedFixes(platform, FIXES.slice(0, 100));
+  await deliverFixes(platform, FIXES.slice(0, 100));
   return { platform, services, mark: await markGate(services) };
 }
 
-/** Does only what index.ts does when the system starts the app for a batch of fixes. */
-function startHeadless(platform: FakePlatform): void {
-  platform.location.defineBackgroundTask(createServices(platform).recording.recordFixes);
-}
-
-test('recovers the marks, and the points but for the open 5 s bin', async () => {
+test('recovers the marks, and every point except the open 5 s bin', async () => {
   const { platform, mark } = await recordFirstProcess();
 
   const { marks, track } = getRecording(await launchServices(platform));
@@ -42,7 +42,7 @@ test('continues the walk with no distance lost', async () => {
   const { platform } = await recordFirstProcess();
   const { recording } = await launchServices(platform);
 
-  await feedFixes(platform, FIXES.slice(100));
+  await deliverFixes(platform, FIXES.slice(100));
 
   expect((await recording.finishWalk())?.stats.distanceM).toBeCloseTo(300, 0);
 });
@@ -54,7 +54,7 @@ test('keeps a manual pause', async () => {
   expect(getRecording(await launchServices(platform)).walk.status).toBe('paused');
 });
 
-test('does not bring back a mark that was undone', async () => {
+test('does not recover a removed mark', async () => {
   const { platform, services, mark } = await recordFirstProcess();
   await services.recording.removeMark(mark);
 
@@ -66,20 +66,20 @@ test('records with no screen and a locked keychain, in a new process for each ba
   platform.secureStorage.failures.isReadFailing = true;
 
   for (const batch of [FIXES.slice(100, 200), FIXES.slice(200)]) {
-    startHeadless(platform);
-    await feedFixes(platform, batch);
+    startInBackground(platform);
+    await deliverFixes(platform, batch);
   }
 
   expect(getRecording(await launchServices(platform)).track.stats.distanceM).toBeGreaterThan(290);
 });
 
-test('ends a walk that is finished at home next day at its last fix on the hill', async () => {
+test('ends a walk that is recovered a day later at its last fix before the interruption', async () => {
   const { platform } = await recordFirstProcess();
-  platform.clock.setNowMs(TEST_START_MS + DAY_MS);
+  platform.clock.setNowMs(TEST_START_MS + millisecondsInDay);
   const { recording } = await launchServices(platform);
-  await feedFixes(
+  await deliverFixes(
     platform,
-    simulateLevelWalk(30, { timestampMs: TEST_START_MS + DAY_MS, lat: 53.48, lon: -2.24 }),
+    simulateLevelWalk(30, { timestampMs: TEST_START_MS + millisecondsInDay, lat: 53.48, lon: -2.24 }),
   );
 
   const walk = await recording.finishWalk();
@@ -104,12 +104,23 @@ describe('when storage is unreadable at launch', () => {
     expect(platform.storage.items).toEqual(storedItems);
   });
 
+  test('keeps the pending fixes when Finish precedes the next batch', async () => {
+    const { platform, services } = await launchWithUnreadableStorage();
+    await deliverFixes(platform, FIXES.slice(100));
+    platform.storage.failures.isReadFailing = false;
+    await services.recording.refreshRecording();
+
+    const walk = await services.recording.finishWalk();
+
+    expect(walk?.stats.distanceM).toBeCloseTo(300, -1);
+  });
+
   test('keeps the fixes that arrive until it can be read', async () => {
     const { platform, services } = await launchWithUnreadableStorage();
-    await feedFixes(platform, FIXES.slice(100, 300));
+    await deliverFixes(platform, FIXES.slice(100, 300));
 
     platform.storage.failures.isReadFailing = false;
-    await feedFixes(platform, FIXES.slice(300));
+    await deliverFixes(platform, FIXES.slice(300));
 
     const { stats, route } = getRecording(services).track;
     expect(stats.distanceM).toBeGreaterThan(290);
@@ -130,10 +141,10 @@ describe('with a damaged record', () => {
   test('prefers the current walk to the points that an interrupted deletion left', async () => {
     const platform = createFakePlatform();
     const oldWalk = await storeWalk(platform, {
-      fixes: simulateLevelWalk(100, { timestampMs: TEST_START_MS - DAY_MS }),
+      fixes: simulateLevelWalk(100, { timestampMs: TEST_START_MS - millisecondsInDay }),
     });
     const { services } = await launchAndStartWalk(platform);
-    await feedFixes(platform, FIXES);
+    await deliverFixes(platform, FIXES);
     platform.storage.items.delete(`walkSummary/${oldWalk.id}`);
     platform.storage.items.set('currentWalk', 'damaged');
 
@@ -148,7 +159,7 @@ describe('with a damaged record', () => {
     platform.storage.items.set(chunkKey, 'damaged');
     await launchServices(platform);
 
-    await feedFixes(platform, FIXES.slice(100));
+    await deliverFixes(platform, FIXES.slice(100));
 
     expect(platform.storage.items.get(chunkKey)).toBe('damaged');
   });

@@ -1,11 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { FakePlatform } from '../../../test/fakes/createFakePlatform';
-import { buildPlan } from '../../../test/support/buildPlan';
+import { buildPlan } from '../../../test/support/fixtures/plans';
 import { flushPromises } from '../../../test/support/flushPromises';
-import { launchServices } from '../../../test/support/launchServices';
-import { buildDateTrigger, listScheduledTriggers, storePlans } from '../../../test/support/plans';
-import { returnToForeground } from '../../../test/support/returnToForeground';
-import { grantSubscription } from '../../../test/support/subscription';
+import { launchServices, returnToForeground } from '../../../test/support/services/lifecycle';
+import { buildDateTrigger, listScheduledTriggers, storePlans } from '../../../test/support/services/plans';
+import { grantSubscription } from '../../../test/support/services/subscription';
 import { TEST_START_MS } from '../../../test/support/testTime';
 import { createServices, type Services } from '../createServices';
 

@@ -1,8 +1,8 @@
 import { expectWithin } from '../../../test/support/expectWithin';
+import { buildRoute, parsePoints, SUMMIT_AND_BACK } from '../../../test/support/fixtures/routes';
 import { flushPromises } from '../../../test/support/flushPromises';
-import { launchServices, startInBackground } from '../../../test/support/launchServices';
-import { storePlanWithRoute, walkPath } from '../../../test/support/routes';
-import { buildRoute, parsePoints, SUMMIT_AND_BACK } from '../../../test/support/routeShapes';
+import { launchServices, startInBackground } from '../../../test/support/services/lifecycle';
+import { storePlanWithRoute, walkPath } from '../../../test/support/services/routes';
 import { getRemainingDistanceM } from '../../domain/routes/routeMatch';
 import { getRoutePosition } from '../../domain/routes/routeProgress';
 import type { Services } from '../createServices';

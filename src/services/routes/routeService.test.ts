@@ -1,7 +1,7 @@
-import { buildPlan } from '../../../test/support/buildPlan';
-import { launchServices } from '../../../test/support/launchServices';
-import { storePlanWithRoute } from '../../../test/support/routes';
-import { buildRoute, SUMMIT_AND_BACK } from '../../../test/support/routeShapes';
+import { buildPlan } from '../../../test/support/fixtures/plans';
+import { buildRoute, SUMMIT_AND_BACK } from '../../../test/support/fixtures/routes';
+import { launchServices } from '../../../test/support/services/lifecycle';
+import { storePlanWithRoute } from '../../../test/support/services/routes';
 
 const LOADED_ENTRY = { status: 'ready', route: buildRoute(SUMMIT_AND_BACK) };
 

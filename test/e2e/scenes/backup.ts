@@ -2,7 +2,7 @@ import type { BackupStep } from '../../../src/store/backupStore';
 import type { AppDriver } from '../support/appDriver';
 import {
   downloadBackup,
-  loadSampleLogbook,
+  loadSampleData,
   makeBackup,
   openBackupScreen,
   restoreBackup,
@@ -21,7 +21,7 @@ async function showStep(app: AppDriver, step: BackupStep, expectedText: string) 
 
 /** Downloads a backup of the sample logbook, then deletes the walks that it holds. */
 async function backUpAndClearHistory(app: AppDriver): Promise<Buffer> {
-  await loadSampleLogbook(app);
+  await loadSampleData(app);
   const buffer = await downloadBackup(app);
   await app.runDevAction('Sample history', 'Clear');
   return buffer;
@@ -36,11 +36,11 @@ export const scenes: Scenes = {
   'backup-writing': (app) =>
     showStep(app, { status: 'running', phase: 'writing', fileName: FILE_NAME, fraction: 0.62 }, '62%'),
   'backup-written': async (app) => {
-    await loadSampleLogbook(app);
+    await loadSampleData(app);
     await makeBackup(app);
   },
   'backup-with-omissions': async (app) => {
-    await loadSampleLogbook(app);
+    await loadSampleData(app);
     await app.runDevAction('Photos on the last walk', 'Remove files');
     await makeBackup(app);
   },

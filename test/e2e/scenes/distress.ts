@@ -13,7 +13,7 @@ async function showFirstFlash(app: AppDriver, torchAction: string) {
   await app.pressButton('Where am I');
   await setMonotonicTime(app, 0);
   await app.pressButton('Distress signal');
-  await app.getText('Flashing').waitFor();
+  await app.getByText('Flashing').waitFor();
 }
 
 async function advanceToCountdown(app: AppDriver) {

@@ -1,7 +1,7 @@
 import { writeGpx } from '../../../src/domain/gpx/writeGpx';
 import { processFixes } from '../../../src/domain/track';
-import { RECORDING_GPX } from '../../support/gpxDocuments';
-import { simulateWalk } from '../../support/simulateWalk';
+import { RECORDING_GPX } from '../../support/fixtures/gpxDocuments';
+import { simulateWalk } from '../../support/simulator/simulateWalk';
 import type { AppDriver } from '../support/appDriver';
 import { importGpxFile } from '../support/gpxSteps';
 import type { Scenes } from '../support/scenes';

@@ -1,5 +1,5 @@
-import { buildGpx } from '../../support/gpxDocuments';
-import { buildRouteElement, parsePoints } from '../../support/routeShapes';
+import { buildGpx } from '../../support/fixtures/gpxDocuments';
+import { buildRouteElement, parsePoints } from '../../support/fixtures/routes';
 import type { AppDriver } from '../support/appDriver';
 import { chooseRouteFile, followSampleRoute } from '../support/routeSteps';
 import type { Scenes } from '../support/scenes';

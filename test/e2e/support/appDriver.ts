@@ -7,9 +7,9 @@ function createAppDriver(page: Page) {
     page.getByRole('heading').filter({ visible: true }).first().waitFor({ timeout: 90_000 });
 
   // Screens below the top one stay in the DOM, and a sheet comes last, so the last visible match is on top.
-  const getText = (text: string | RegExp) =>
+  const getByText = (text: string | RegExp) =>
     page.getByText(text, { exact: true }).filter({ visible: true }).last();
-  const getLabelled = (label: string | RegExp) =>
+  const getByLabel = (label: string | RegExp) =>
     page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
 
   /** Waits for finite CSS animations. A click would scroll a sheet that is still sliding in out of position. */
@@ -24,8 +24,8 @@ function createAppDriver(page: Page) {
   return {
     page,
     waitForAnimations,
-    getText,
-    getLabelled,
+    getByText,
+    getByLabel,
 
     async open() {
       await page.clock.install({ time: TEST_START_MS });
@@ -50,15 +50,15 @@ function createAppDriver(page: Page) {
     },
 
     async fillField(label: string, text: string) {
-      await getLabelled(label).waitFor();
+      await getByLabel(label).waitFor();
       await waitForAnimations();
-      await getLabelled(label).fill(text);
+      await getByLabel(label).fill(text);
     },
 
-    waitForText: (text: string | RegExp) => expect(getText(text)).toBeVisible(),
+    waitForText: (text: string | RegExp) => expect(getByText(text)).toBeVisible(),
 
     scrollToText: (text: string | RegExp) =>
-      getText(text).evaluate((element) => {
+      getByText(text).evaluate((element) => {
         const centerElement = () => element.scrollIntoView({ block: 'center' });
         centerElement();
         // A scene is captured at several viewport sizes.

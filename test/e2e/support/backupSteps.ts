@@ -8,7 +8,7 @@ export async function openBackupScreen(app: AppDriver): Promise<void> {
 }
 
 /** Stores one walk with four photos, and three plans. */
-export async function loadSampleLogbook(app: AppDriver): Promise<void> {
+export async function loadSampleData(app: AppDriver): Promise<void> {
   await app.runDevAction('Sample history', 'Load one walk');
   await app.runDevAction('Photos on the last walk', 'Add 4');
   await app.runDevAction('Sample plans', 'Three upcoming');

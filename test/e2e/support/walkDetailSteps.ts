@@ -9,7 +9,7 @@ export async function openSampleWalk(app: AppDriver, tier: 'Free' | 'Subscriber'
 
 /** Drags from the center of the elevation profile by the given offsets. */
 export async function dragOnProfile(app: AppDriver, offsetX: number, offsetY: number) {
-  const profile = app.getLabelled(/^Elevation profile/);
+  const profile = app.getByLabel(/^Elevation profile/);
   await profile.hover();
   const { x, y, width, height } = (await profile.boundingBox())!;
   await app.page.mouse.down();

@@ -6,7 +6,7 @@ import { connectToEmulators } from '../../../dev/server/connectToEmulators';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../../dev/server/devServerSettings';
 import { readMailedCode } from '../../../dev/server/mailServer';
 import { FUNCTIONS_REGION } from '../../../src/domain/server/callableContract';
-import { generateEmail } from '../../support/generateEmail';
+import { generateEmail } from '../../support/fixtures/emails';
 
 const admin = adminApp.initializeApp({ projectId: PROJECT_ID });
 

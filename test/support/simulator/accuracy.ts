@@ -1,9 +1,9 @@
 import { sumValues } from '../../../src/domain/math';
 import { analyzeTrack, GRADIENT_BANDS, type TrackStats } from '../../../src/domain/track';
-import { simulateWalk } from '../simulateWalk';
 import type { NoiseName } from './generateFixes';
 import type { GroundTruth } from './generatePath';
 import type { ScenarioName } from './scenarios';
+import { simulateWalk } from './simulateWalk';
 
 const METRIC_NAMES = ['ascent', 'distance', 'movingTime', 'wrongBand'] as const;
 

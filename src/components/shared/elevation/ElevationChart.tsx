@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { describeProfile } from '../../../domain/drawing/describeProfile';
 import type { Point } from '../../../domain/drawing/geometry';
 import { interpolateVertex } from '../../../domain/drawing/interpolateVertex';
-import { createProfileScale, getProfileExtent } from '../../../domain/drawing/profile';
+import { createProfileScale, findHighestVertex, getProfileExtent } from '../../../domain/drawing/profile';
 import { getProfileAxes } from '../../../domain/drawing/profileAxes';
-import { describeProfile, findHighestVertex } from '../../../domain/drawing/profileSummary';
 import { useUnits } from '../../../hooks/useUnits';
 import { Card } from '../../ui';
 import { useDrawingSize } from '../drawing/Drawing';

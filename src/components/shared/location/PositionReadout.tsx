@@ -69,7 +69,7 @@ function FixStatus({ position, label }: { position: Position; label?: string }) 
             {warning}
           </AppText>
         </View>
-        {label !== undefined && !position.isOld && (
+        {label !== undefined && !position.isStale && (
           <AppText variant="label">{formatFixAge(position.ageS)}</AppText>
         )}
       </View>

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildPlan } from '../../../../test/support/buildPlan';
-import { storePlans } from '../../../../test/support/plans';
-import { advanceTime, pressButton } from '../../../../test/support/renderApp';
-import { openWhereAmI } from '../../../../test/support/safetyScreens';
+import { buildPlan } from '../../../../test/support/fixtures/plans';
+import { advanceTime, pressButton } from '../../../../test/support/screens/renderApp';
+import { openWhereAmI } from '../../../../test/support/screens/whereAmI';
+import { storePlans } from '../../../../test/support/services/plans';
 
 const COMPOSER_DURATION_MS = 20_000;
 

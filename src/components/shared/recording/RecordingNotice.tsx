@@ -76,7 +76,7 @@ function SignalNotice({ fix }: { fix: LocationFix | null }) {
       />
     );
   }
-  if (position.isOld) {
+  if (position.isStale) {
     return (
       <Notice
         title="No GPS signal"
@@ -84,7 +84,7 @@ function SignalNotice({ fix }: { fix: LocationFix | null }) {
       />
     );
   }
-  if (position.isPoor) {
+  if (position.isInaccurate) {
     return (
       <Notice
         title="GPS is too weak to record"

@@ -1,5 +1,5 @@
 import { expectWithin } from '../../../../test/support/expectWithin';
-import { buildLeg, simulateFixes } from '../../../../test/support/simulateWalk';
+import { buildLeg, simulateFixes } from '../../../../test/support/simulator/uniformWalks';
 import { offsetCoordinate } from '../../geo/distance';
 import { analyzeTrack } from '../analyzeTrack';
 import type { LocationFix } from '../locationFix';

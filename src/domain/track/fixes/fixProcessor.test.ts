@@ -1,5 +1,5 @@
 import { expectWithin } from '../../../../test/support/expectWithin';
-import { buildLeg, simulateFixes } from '../../../../test/support/simulateWalk';
+import { buildLeg, simulateFixes } from '../../../../test/support/simulator/uniformWalks';
 import type { LocationFix } from '../locationFix';
 import { analyzePoints } from '../trackAnalysis';
 import type { TrackPoint } from '../trackTypes';

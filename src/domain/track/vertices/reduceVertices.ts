@@ -1,5 +1,5 @@
 import simplify from 'simplify-js';
-import { findHighestVertex } from '../../drawing/profileSummary';
+import { findHighestVertex } from '../../drawing/profile';
 import { toRadians } from '../../geo/angles';
 import { METRES_PER_LAT_DEGREE } from '../../geo/distance';
 import type { TrackVertex } from '../trackTypes';

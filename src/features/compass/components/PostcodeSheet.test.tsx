@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openCompass, openCompassOnSummit } from '../../../../test/support/compassScreens';
-import { advanceTime, pressButton } from '../../../../test/support/renderApp';
-import { deliverSummitFix } from '../../../../test/support/safetyScreens';
+import { openCompass, openCompassOnSummit } from '../../../../test/support/screens/compass';
+import { advanceTime, pressButton } from '../../../../test/support/screens/renderApp';
+import { deliverSummitFix } from '../../../../test/support/screens/whereAmI';
 import { POSTCODE_TIMEOUT_MS } from '../../../services/postcodeService';
 
 async function openPostcodeSheet() {
@@ -29,7 +29,7 @@ test.each([
   ['found', 'LA22 9AN'],
   ['notFound', 'No postcode nearby.'],
   ['error', 'The lookup didn’t work.'],
-  ['noResponse', 'Looking up…'],
+  ['unresponsive', 'Looking up…'],
 ] as const)('for the geocoder behavior %s shows "%s"', async (behavior, expectedText) => {
   const { geocoder } = await openPostcodeSheet();
   geocoder.behavior = behavior;
@@ -41,7 +41,7 @@ test.each([
 
 test('times out when the geocoder does not respond', async () => {
   const { geocoder } = await openPostcodeSheet();
-  geocoder.behavior = 'noResponse';
+  geocoder.behavior = 'unresponsive';
   await pressButton('Send my position');
 
   await advanceTime(POSTCODE_TIMEOUT_MS);

@@ -36,19 +36,19 @@ const PROBLEM_NOTICES = {
   },
 } as const;
 
-function selectProblem(state: CompassState, isFixOld: boolean): keyof typeof PROBLEM_NOTICES | null {
+function selectProblem(state: CompassState, isFixStale: boolean): keyof typeof PROBLEM_NOTICES | null {
   const { reading, waypoint, leg } = state;
   // An arrival does not depend on the heading.
   if (reading && reading.quality !== 'reliable' && leg?.status !== 'arrived') return reading.quality;
   if (!waypoint) return null;
   if (!leg) return 'noFix';
-  if (isFixOld) return 'oldFix';
+  if (isFixStale) return 'oldFix';
   return leg.status === 'uncertain' ? 'uncertain' : null;
 }
 
 /** Shows the turn to the target, or the problem that prevents calculating it. */
-export function TurnPrompt({ isFixOld, onSetTarget }: { isFixOld: boolean; onSetTarget: () => void }) {
-  const problem = useCompass((state) => selectProblem(state, isFixOld));
+export function TurnPrompt({ isFixStale, onSetTarget }: { isFixStale: boolean; onSetTarget: () => void }) {
+  const problem = useCompass((state) => selectProblem(state, isFixStale));
   const hasTarget = useCompass(selectHasTarget);
   const hasArrived = useCompass((state) => state.leg?.status === 'arrived');
 

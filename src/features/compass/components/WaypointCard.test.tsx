@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import type { FakePlatform } from '../../../../test/fakes/createFakePlatform';
-import { buildJanuaryPlan, buildPlan } from '../../../../test/support/buildPlan';
-import { openCompass, openCompassOnSummit, waitForSample } from '../../../../test/support/compassScreens';
-import { enterPin, returnFromBackground, TEST_PIN } from '../../../../test/support/pin';
-import { storePlans } from '../../../../test/support/plans';
-import { markGate } from '../../../../test/support/recording';
-import { advanceTime, fillField, pressButton, runAndFlush } from '../../../../test/support/renderApp';
-import { deliverSummitFix } from '../../../../test/support/safetyScreens';
-import { feedFixes, simulateLevelWalk } from '../../../../test/support/walks';
+import { buildJanuaryPlan, buildPlan } from '../../../../test/support/fixtures/plans';
+import { openCompass, openCompassOnSummit, waitForSample } from '../../../../test/support/screens/compass';
+import { enterPin, returnFromBackground } from '../../../../test/support/screens/pin';
+import { advanceTime, fillField, pressButton, runAndFlush } from '../../../../test/support/screens/renderApp';
+import { deliverSummitFix } from '../../../../test/support/screens/whereAmI';
+import { TEST_PIN } from '../../../../test/support/services/pin';
+import { storePlans } from '../../../../test/support/services/plans';
+import { deliverFixes, markGate } from '../../../../test/support/services/recording';
+import { simulateLevelWalk } from '../../../../test/support/simulator/uniformWalks';
 import { fromGridPoint } from '../../../domain/geo/nationalGrid';
 
 /** Returns a position on the grid relative to the center of the square NY 215 072. */
@@ -138,9 +139,9 @@ describe('the walk in progress', () => {
     const fixes = simulateLevelWalk(2000);
     await runAndFlush(async () => {
       await services.recording.startWalk();
-      await feedFixes(platform, fixes.slice(0, 501));
+      await deliverFixes(platform, fixes.slice(0, 501));
       await markGate(services);
-      await feedFixes(platform, fixes.slice(501));
+      await deliverFixes(platform, fixes.slice(501));
     });
     return app;
   }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildJanuaryPlan } from '../../../../test/support/buildPlan';
-import { storePlans } from '../../../../test/support/plans';
-import { pressButton, renderApp } from '../../../../test/support/renderApp';
+import { buildJanuaryPlan } from '../../../../test/support/fixtures/plans';
+import { pressButton, renderApp } from '../../../../test/support/screens/renderApp';
+import { storePlans } from '../../../../test/support/services/plans';
 
 /** More than a launch loads. */
 const CLOSED_PLANS = Array.from({ length: 15 }, (_, index) =>

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildJanuaryPlan, buildPlan } from '../../../../test/support/buildPlan';
-import { storePlans } from '../../../../test/support/plans';
-import { getRecording } from '../../../../test/support/recording';
-import { advanceTime, pressButton, renderApp } from '../../../../test/support/renderApp';
-import { renderTracking } from '../../../../test/support/tracking';
+import { buildJanuaryPlan, buildPlan } from '../../../../test/support/fixtures/plans';
+import { advanceTime, pressButton, renderApp } from '../../../../test/support/screens/renderApp';
+import { renderTracking } from '../../../../test/support/screens/tracking';
+import { storePlans } from '../../../../test/support/services/plans';
+import { getRecording } from '../../../../test/support/services/recording';
 
 test('lists the open plans in date order', async () => {
   await renderApp(await storePlans(...[20, 2, 9, 15].map((day) => buildJanuaryPlan(day))));

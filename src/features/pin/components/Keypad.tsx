@@ -21,7 +21,7 @@ export function Keypad({ pin, isDisabled, onChange, onSubmit }: Props) {
 
   function changePin(nextPin: string) {
     haptics.playFeedback('selection');
-    onChange(nextPin.slice(0, PIN_LENGTH.maximum));
+    onChange(nextPin.slice(0, PIN_LENGTH.max));
   }
 
   const renderDigitKey = (digit: string) => (

@@ -33,7 +33,7 @@ export function PinEntry({ title, hint, error, isDisabled = false, onSubmit }: P
         {title}
       </AppText>
       <View accessible role="img" aria-label={dotsLabel} style={styles.dots}>
-        {Array.from({ length: Math.max(PIN_LENGTH.minimum, pin.length) }, (_, index) => (
+        {Array.from({ length: Math.max(PIN_LENGTH.min, pin.length) }, (_, index) => (
           <View key={index} style={[styles.dot, index < pin.length && styles.filledDot]} />
         ))}
       </View>

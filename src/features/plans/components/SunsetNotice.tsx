@@ -1,7 +1,7 @@
 import { Notice } from '../../../components/ui';
 import { formatTime } from '../../../domain/format';
+import { findPrecedingSunsetMs } from '../../../domain/geo/sunset';
 import type { PlanDetails } from '../../../domain/plans/plan';
-import { findPrecedingSunsetMs } from '../../../domain/plans/sunset';
 import { useServices } from '../../../hooks/useServices';
 import { useUnits } from '../../../hooks/useUnits';
 

@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { buildPlan } from '../../../../test/support/buildPlan';
-import { buildSavedMap, HELVELLYN } from '../../../../test/support/buildSavedMap';
-import { DOWNLOAD_DURATION_MS, PINNED_PLAN, storePinnedPlan } from '../../../../test/support/offlineMaps';
-import { openPlanDetail } from '../../../../test/support/openPlanDetail';
-import { storePlans } from '../../../../test/support/plans';
-import { advanceTime, pressButton, runAndFlush } from '../../../../test/support/renderApp';
+import { HELVELLYN } from '../../../../test/support/fixtures/coordinates';
+import { buildPlan } from '../../../../test/support/fixtures/plans';
+import { buildSavedMap } from '../../../../test/support/fixtures/savedMaps';
+import { openPlanDetail } from '../../../../test/support/screens/planDetail';
+import { advanceTime, pressButton, runAndFlush } from '../../../../test/support/screens/renderApp';
+import {
+  DOWNLOAD_DURATION_MS,
+  PINNED_PLAN,
+  storePinnedPlan,
+} from '../../../../test/support/services/offlineMaps';
+import { storePlans } from '../../../../test/support/services/plans';
 import { offsetCoordinate } from '../../../domain/geo/distance';
 import type { Services } from '../../../services/createServices';
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { buildPlan } from '../../../../test/support/buildPlan';
-import { openPlanDetail } from '../../../../test/support/openPlanDetail';
-import { buildDateTrigger, listScheduledTriggers } from '../../../../test/support/plans';
-import { pressButton, renderApp } from '../../../../test/support/renderApp';
-import { storePlanWithRoute } from '../../../../test/support/routes';
-import { SUMMIT_AND_BACK } from '../../../../test/support/routeShapes';
-import { buildLeg, simulateFixes } from '../../../../test/support/simulateWalk';
-import { grantSubscription } from '../../../../test/support/subscription';
-import { storeWalk } from '../../../../test/support/walks';
+import { buildPlan } from '../../../../test/support/fixtures/plans';
+import { SUMMIT_AND_BACK } from '../../../../test/support/fixtures/routes';
+import { openPlanDetail } from '../../../../test/support/screens/planDetail';
+import { pressButton, renderApp } from '../../../../test/support/screens/renderApp';
+import { buildDateTrigger, listScheduledTriggers } from '../../../../test/support/services/plans';
+import { storePlanWithRoute } from '../../../../test/support/services/routes';
+import { grantSubscription } from '../../../../test/support/services/subscription';
+import { storeWalk } from '../../../../test/support/services/walks';
+import { buildLeg, simulateFixes } from '../../../../test/support/simulator/uniformWalks';
 
 async function openPlanWithUnreadableRoute() {
   const { platform } = await renderApp(await storePlanWithRoute());

@@ -1,18 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import type { FakePlatform } from '../../../../test/fakes/createFakePlatform';
 import { buildPickedFile } from '../../../../test/fakes/fakeFiles';
-import { buildGpx } from '../../../../test/support/gpxDocuments';
-import { enterPin, returnFromBackground, TEST_PIN } from '../../../../test/support/pin';
-import { storePlans } from '../../../../test/support/plans';
+import { buildGpx } from '../../../../test/support/fixtures/gpxDocuments';
+import { buildRouteElement, parsePoints, SUMMIT_AND_BACK } from '../../../../test/support/fixtures/routes';
+import { enterPin, returnFromBackground } from '../../../../test/support/screens/pin';
 import {
   advanceTime,
   pressAndroidBack,
   pressButton,
   renderApp,
   runAndFlush,
-} from '../../../../test/support/renderApp';
-import { storePlanWithRoute } from '../../../../test/support/routes';
-import { buildRouteElement, parsePoints, SUMMIT_AND_BACK } from '../../../../test/support/routeShapes';
+} from '../../../../test/support/screens/renderApp';
+import { TEST_PIN } from '../../../../test/support/services/pin';
+import { storePlans } from '../../../../test/support/services/plans';
+import { storePlanWithRoute } from '../../../../test/support/services/routes';
 
 const HIGH_FELL = buildRouteElement(SUMMIT_AND_BACK);
 const LOW_MOOR = buildRouteElement(parsePoints('9000,0 9000,4000'), 'Low Moor');

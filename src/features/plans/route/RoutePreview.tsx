@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { RouteOutline } from '../../../components/shared/map/RouteOutline';
 import { AppText, Card } from '../../../components/ui';
-import { formatRouteFigures } from '../../../domain/routes/formatRoute';
+import { formatRouteStats } from '../../../domain/routes/formatRoute';
 import { getRouteAnalysis, type PlannedRoute } from '../../../domain/routes/plannedRoute';
 import { useUnits } from '../../../hooks/useUnits';
 
@@ -14,7 +14,7 @@ export function RoutePreview({ route }: { route: PlannedRoute }) {
       <RouteOutline route={getRouteAnalysis(route).route} height={OUTLINE_HEIGHT} />
       <View>
         <AppText variant="heading">{route.name}</AppText>
-        <AppText variant="secondary">{formatRouteFigures(route, units)}</AppText>
+        <AppText variant="secondary">{formatRouteStats(route, units)}</AppText>
       </View>
     </Card>
   );

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { RouteOutline } from '../../../components/shared/map/RouteOutline';
 import { ListRow } from '../../../components/ui';
-import { formatRouteFigures } from '../../../domain/routes/formatRoute';
+import { formatRouteStats } from '../../../domain/routes/formatRoute';
 import { getRouteAnalysis, type PlannedRoute } from '../../../domain/routes/plannedRoute';
 import { getRouteThumbnail } from '../../../domain/track';
 import { useUnits } from '../../../hooks/useUnits';
@@ -18,7 +18,7 @@ export function RouteRow({ route, ...rowProps }: Props) {
     <ListRow
       {...rowProps}
       title={route.name}
-      subtitle={formatRouteFigures(route, units)}
+      subtitle={formatRouteStats(route, units)}
       leading={<RouteOutline route={outline} width={OUTLINE_SIZE} height={OUTLINE_SIZE} />}
     />
   );

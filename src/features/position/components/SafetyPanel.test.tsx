@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildJanuaryPlan, buildPlan } from '../../../../test/support/buildPlan';
-import { storePin } from '../../../../test/support/pin';
-import { buildDateTrigger, listScheduledTriggers, storePlans } from '../../../../test/support/plans';
-import { fillField, pressButton, renderApp } from '../../../../test/support/renderApp';
-import { deliverSummitFix, openWhereAmI } from '../../../../test/support/safetyScreens';
-import { finishWalk, renderTracking } from '../../../../test/support/tracking';
-import { simulateLevelWalk } from '../../../../test/support/walks';
+import { buildJanuaryPlan, buildPlan } from '../../../../test/support/fixtures/plans';
+import { fillField, pressButton, renderApp } from '../../../../test/support/screens/renderApp';
+import { finishWalk, renderTracking } from '../../../../test/support/screens/tracking';
+import { deliverSummitFix, openWhereAmI } from '../../../../test/support/screens/whereAmI';
+import { storePin } from '../../../../test/support/services/pin';
+import { buildDateTrigger, listScheduledTriggers, storePlans } from '../../../../test/support/services/plans';
+import { simulateLevelWalk } from '../../../../test/support/simulator/uniformWalks';
 
 const openPanel = async (plan = buildPlan()) => openWhereAmI(await storePlans(plan));
 

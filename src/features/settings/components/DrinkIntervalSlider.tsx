@@ -27,8 +27,8 @@ export function DrinkIntervalSlider({ intervalMin, onChange }: Props) {
         aria-valuenow={intervalMin}
         aria-valuetext={intervalText}
         value={initialMin}
-        minimumValue={DRINK_INTERVAL_RANGE_MIN.minimum}
-        maximumValue={DRINK_INTERVAL_RANGE_MIN.maximum}
+        minimumValue={DRINK_INTERVAL_RANGE_MIN.min}
+        maximumValue={DRINK_INTERVAL_RANGE_MIN.max}
         step={INTERVAL_STEP_MIN}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.outline}

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../../test/fakes/createFakePlatform';
-import { pressButton, renderApp, runAndFlush, setSwitch } from '../../../../test/support/renderApp';
-import { grantSubscription } from '../../../../test/support/subscription';
+import { pressButton, renderApp, runAndFlush, setSwitch } from '../../../../test/support/screens/renderApp';
+import { grantSubscription } from '../../../../test/support/services/subscription';
 
 async function enableDrinkReminder(platform = createFakePlatform()) {
   await grantSubscription(platform);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { signIn } from '../../../../test/support/account';
-import { pressButton, renderApp, runAndFlush, setSwitch } from '../../../../test/support/renderApp';
+import { pressButton, renderApp, runAndFlush, setSwitch } from '../../../../test/support/screens/renderApp';
+import { signIn } from '../../../../test/support/services/account';
 
 test('says that it takes effect once signed in', async () => {
   await renderApp();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../../../../test/support/renderApp';
+import { pressButton, renderApp } from '../../../../test/support/screens/renderApp';
 
 /** Opens Settings with a purchase that the store has not reported to the app. */
 async function openSettingsWithPurchase() {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../../test/fakes/createFakePlatform';
-import { pressButton, renderApp, runAndFlush } from '../../../../test/support/renderApp';
-import { grantSubscription } from '../../../../test/support/subscription';
+import { pressButton, renderApp, runAndFlush } from '../../../../test/support/screens/renderApp';
+import { grantSubscription } from '../../../../test/support/services/subscription';
 
 test('offers Subscribe once the subscription has ended', async () => {
   const platform = createFakePlatform();

@@ -19,7 +19,7 @@ function getChipContent({ walk, track }: Recording, position: Position | null, c
   }
   // The track keeps its last gradient, which is stale without a reliable fix.
   if (position && !position.isReliable) {
-    return { name: position.isOld ? 'No GPS' : 'Weak GPS', icon: 'locate', color: colors.warning };
+    return { name: position.isStale ? 'No GPS' : 'Weak GPS', icon: 'locate', color: colors.warning };
   }
   if (track.band === null || track.gradient === null) {
     return { name: 'Recording', icon: 'walk', color: colors.accent };

@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { ScrollView, StyleSheet, Text } from 'react-native';
-import { setFontScale } from '../../../../test/support/fontScale';
-import { pressButton } from '../../../../test/support/renderApp';
-import { renderTracking } from '../../../../test/support/tracking';
-import { simulateLevelWalk } from '../../../../test/support/walks';
+import { setFontScale } from '../../../../test/support/screens/fontScale';
+import { pressButton } from '../../../../test/support/screens/renderApp';
+import { renderTracking } from '../../../../test/support/screens/tracking';
+import { simulateLevelWalk } from '../../../../test/support/simulator/uniformWalks';
 
 const findAncestorScrollViews = (text: string) =>
   screen.UNSAFE_getAllByType(ScrollView).filter((scrollView) => within(scrollView).queryByText(text));

@@ -26,10 +26,10 @@ export function useMarkPosition() {
     const timestampMs = platform.clock.getNowMs();
     const { lat, lon, altM, hAccM } = bestFix;
     const acceptFix = () => onPosition({ walkId: walk.id, timestampMs, lat, lon, altM });
-    const { ageS, isOld, isReliable } = assessFix(bestFix, timestampMs);
+    const { ageS, isStale, isReliable } = assessFix(bestFix, timestampMs);
     if (isReliable) return acceptFix();
 
-    const reason = isOld
+    const reason = isStale
       ? `the last GPS fix was ${formatFixAge(ageS)}`
       : `GPS accuracy is only ${formatAccuracy(hAccM, units)}`;
     platform.haptics.playFeedback('warning');

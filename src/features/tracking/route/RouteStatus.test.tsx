@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { returnFromBackground, TEST_PIN } from '../../../../test/support/pin';
-import { runAndFlush } from '../../../../test/support/renderApp';
-import { storePlanWithRoute, walkPath } from '../../../../test/support/routes';
-import { parsePoints, SUMMIT_AND_BACK } from '../../../../test/support/routeShapes';
-import { renderTracking } from '../../../../test/support/tracking';
+import { parsePoints, SUMMIT_AND_BACK } from '../../../../test/support/fixtures/routes';
+import { returnFromBackground } from '../../../../test/support/screens/pin';
+import { runAndFlush } from '../../../../test/support/screens/renderApp';
+import { renderTracking } from '../../../../test/support/screens/tracking';
+import { TEST_PIN } from '../../../../test/support/services/pin';
+import { storePlanWithRoute, walkPath } from '../../../../test/support/services/routes';
 import { RouteMap } from '../../../components/shared/map/RouteMap';
 
 const HOUR_MS = 3_600_000;

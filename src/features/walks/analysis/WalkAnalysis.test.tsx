@@ -1,14 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { pressButton, runAndFlush } from '../../../../test/support/renderApp';
-import { openWalkDetail } from '../../../../test/support/walkDetail';
-import { simulateLegs, simulateLevelWalk } from '../../../../test/support/walks';
-import { removeAltitudes, simulateHillWalk } from '../../../../test/support/walkShapes';
+import { pressButton, runAndFlush } from '../../../../test/support/screens/renderApp';
+import { openWalkDetail } from '../../../../test/support/screens/walkDetail';
+import {
+  removeAltitudes,
+  simulateFixes,
+  simulateHillWalk,
+  simulateLevelWalk,
+} from '../../../../test/support/simulator/uniformWalks';
 import { RouteMap } from '../../../components/shared/map/RouteMap';
 import type { LocationFix } from '../../../domain/track';
 
 /** 1 km at 20% from 100 m to 300 m in 40 min. Naismith's estimate is 12 min + 20 min. */
-const CLIMB_FIXES = simulateLegs([{ lengthM: 1000, gradient: 0.2, speedMps: 1000 / 2400 }], { altM: 100 });
+const CLIMB_FIXES = simulateFixes([{ lengthM: 1000, gradient: 0.2, speedMps: 1000 / 2400 }]);
 
 const openAnalysis = (fixes: LocationFix[]) => openWalkDetail({ isSubscriber: true, fixes });
 
@@ -137,7 +141,7 @@ describe('the Naismith card', () => {
     [9, '3 min faster'],
     [12, 'Right on the estimate'],
   ])('a level kilometre in %d min is "%s"', async (durationMin, expectedText) => {
-    await openAnalysis(simulateLegs([{ lengthM: 1000, gradient: 0, speedMps: 1000 / (durationMin * 60) }]));
+    await openAnalysis(simulateFixes([{ lengthM: 1000, gradient: 0, speedMps: 1000 / (durationMin * 60) }]));
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -145,7 +149,7 @@ describe('the Naismith card', () => {
 
 test('shows the extent of the longest climb', async () => {
   await openAnalysis(
-    simulateLegs([
+    simulateFixes([
       { lengthM: 1000, gradient: 0.06 },
       { lengthM: 500, gradient: 0.3 },
     ]),

@@ -7,9 +7,9 @@ import {
   GPX_START_MS,
   RECORDING_GPX,
   UNTIMED_GPX,
-} from '../../../../test/support/gpxDocuments';
-import { advanceTime, pressButton, renderApp } from '../../../../test/support/renderApp';
-import { grantSubscription } from '../../../../test/support/subscription';
+} from '../../../../test/support/fixtures/gpxDocuments';
+import { advanceTime, pressButton, renderApp } from '../../../../test/support/screens/renderApp';
+import { grantSubscription } from '../../../../test/support/services/subscription';
 
 const LONG_GPX = buildGpx(buildTrackElement({ stepCount: 3000 }));
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../../test/fakes/createFakePlatform';
-import { pressButton, renderApp } from '../../../../test/support/renderApp';
-import { storeWalk } from '../../../../test/support/walks';
+import { pressButton, renderApp } from '../../../../test/support/screens/renderApp';
+import { storeWalk } from '../../../../test/support/services/walks';
 import { parseGpx } from '../../../domain/gpx/parseGpx';
 
 async function openWalkMenu() {

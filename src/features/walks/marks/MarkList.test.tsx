@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../../../test/support/renderApp';
-import { openWalkDetail, pressWalk } from '../../../../test/support/walkDetail';
+import { fillField, pressButton } from '../../../../test/support/screens/renderApp';
+import { openWalkDetail, pressWalk } from '../../../../test/support/screens/walkDetail';
 
 const NOTE = { type: 'note', text: 'Boggy here' } as const;
 
