@@ -32,27 +32,16 @@ export function createServices(platform: Platform) {
   const records = createRecordStorage(platform.storage, (key) =>
     invalidRecords.setState(({ keys }) => ({ keys: new Set(keys).add(key) })),
   );
+
+  // The services that others depend on.
   const settings = createSettingsService({ platform, records });
   const pin = createPinService({ platform, records });
   const locationAccess = createLocationAccessService({ platform });
   const entitlement = createEntitlementService({ platform, records });
-  const account = createAccountService({ platform, records, settings, entitlement });
   const walks = createWalkService({ platform, records });
-  const purchases = createPurchaseService({ platform, records, entitlement });
-  const postcode = createPostcodeService({ platform });
-  const distress = createDistressService({ platform });
   const recording = createRecordingService({ platform, records, locationAccess, walks });
-  const position = createPositionService({ platform, recording });
-  const gpx = createGpxService({ platform, walks });
   const plans = createPlanService({ platform, records, entitlement, recording, walks });
-  const reminders = createReminderService({ platform, entitlement, plans, recording, settings });
-  const photos = createPhotoService({ platform, records });
-  const compass = createCompassService({ platform, pin, plans, recording });
   const routes = createRouteService({ records, plans });
-  const backup = createBackupService({ platform, records, plans, settings, walks });
-  const offlineMaps = createOfflineMapService({ platform });
-  const routeImport = createRouteImportService({ platform });
-  const guidance = createGuidanceService({ platform, records, recording, routes, settings });
 
   return {
     platform,
@@ -61,23 +50,23 @@ export function createServices(platform: Platform) {
     pin,
     locationAccess,
     entitlement,
-    account,
     walks,
-    purchases,
-    compass,
-    postcode,
-    position,
-    distress,
     recording,
-    gpx,
     plans,
-    reminders,
-    photos,
     routes,
-    backup,
-    offlineMaps,
-    routeImport,
-    guidance,
+    account: createAccountService({ platform, records, settings, entitlement }),
+    backup: createBackupService({ platform, records, plans, settings, walks }),
+    compass: createCompassService({ platform, pin, plans, recording }),
+    distress: createDistressService({ platform }),
+    gpx: createGpxService({ platform, walks }),
+    guidance: createGuidanceService({ platform, records, recording, routes, settings }),
+    offlineMaps: createOfflineMapService({ platform }),
+    photos: createPhotoService({ platform, records }),
+    position: createPositionService({ platform, recording }),
+    postcode: createPostcodeService({ platform }),
+    purchases: createPurchaseService({ platform, records, entitlement }),
+    reminders: createReminderService({ platform, entitlement, plans, recording, settings }),
+    routeImport: createRouteImportService({ platform }),
   };
 }
 

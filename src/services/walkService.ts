@@ -1,21 +1,21 @@
 import { Mutex } from 'async-mutex';
 import type { TrackPoint } from '../domain/track/trackTypes';
 import type { Mark, Walk } from '../domain/walks/walk';
-import type { Platform } from '../platform/platform';
-import { readCurrentWalk, removeCurrentWalk } from '../storage/currentWalkStorage';
-import type { RecordStorage } from '../storage/recordStorage';
+import { createCurrentWalkStorage } from '../storage/singleRecordStorage';
 import { createWalkContentStorage, type WalkContent } from '../storage/walkContentStorage';
 import { createWalkSummaryStorage } from '../storage/walkSummaryStorage';
 import { createWalkStore } from '../store/walkStore';
+import type { BaseDependencies } from './baseDependencies';
 
 const sortNewestFirst = (walks: Walk[]) =>
   walks.sort((first, second) => second.startedAtMs - first.startedAtMs);
 
 /** Keeps the finished walks. A walk exists exactly while its summary does; docs/storage.md gives the write order. */
-export function createWalkService({ platform, records }: { platform: Platform; records: RecordStorage }) {
+export function createWalkService({ platform, records }: BaseDependencies) {
   const store = createWalkStore();
-  const summaries = createWalkSummaryStorage(records);
-  const contents = createWalkContentStorage(records);
+  const summaryStorage = createWalkSummaryStorage(records);
+  const contentStorage = createWalkContentStorage(records);
+  const currentWalkStorage = createCurrentWalkStorage(records);
   const mutex = new Mutex();
 
   const getOtherWalks = (walkId: string) => store.getState().walks.filter(({ id }) => id !== walkId);
@@ -23,45 +23,45 @@ export function createWalkService({ platform, records }: { platform: Platform; r
     store.setState({ walks: sortNewestFirst([walk, ...getOtherWalks(walk.id)]) });
 
   async function saveSummary(walk: Walk): Promise<void> {
-    await summaries.writeSummary(walk);
+    await summaryStorage.writeSummary(walk);
     publishWalk(walk);
   }
 
   async function saveLatestWalkId(): Promise<void> {
     const [latestWalk] = store.getState().walks;
     // The ID is only a cache: without it, the next launch reads every summary.
-    if (latestWalk) await summaries.writeLatestWalkId(latestWalk.id).catch(() => undefined);
+    if (latestWalk) await summaryStorage.writeLatestWalkId(latestWalk.id).catch(() => undefined);
   }
 
   async function listUnfinishedWalkIds(): Promise<string[]> {
-    const finishedWalkIds = new Set(await summaries.listWalkIds());
-    return (await contents.listWalkIds()).filter((walkId) => !finishedWalkIds.has(walkId));
+    const finishedWalkIds = new Set(await summaryStorage.listWalkIds());
+    return (await contentStorage.listWalkIds()).filter((walkId) => !finishedWalkIds.has(walkId));
   }
 
   /** Removes the photo files first: while any record remains, removeOrphanedContent finds the walk again. */
   async function removeContent(walkId: string): Promise<void> {
     await platform.photoFiles.removeDirectory(walkId);
-    await contents.removeContent(walkId);
+    await contentStorage.removeContent(walkId);
   }
 
   /** Removes the content that an interrupted addition or deletion left without a summary. */
   async function removeOrphanedContent(): Promise<void> {
     for (const walkId of await listUnfinishedWalkIds()) {
-      if (walkId !== (await readCurrentWalk(records))?.id) await removeContent(walkId);
+      if (walkId !== (await currentWalkStorage.readRecord())?.id) await removeContent(walkId);
     }
   }
 
   async function readHistoryOnce(): Promise<void> {
     if (store.getState().historyStatus === 'ready') return;
-    const walks = sortNewestFirst(await summaries.readSummaries(await summaries.listWalkIds()));
+    const walks = sortNewestFirst(await summaryStorage.readSummaries(await summaryStorage.listWalkIds()));
     store.setState({ walks, latestStatus: 'ready', historyStatus: 'ready' });
     // A failed cleanup runs again in a later process.
     await removeOrphanedContent().catch(() => undefined);
   }
 
-  async function readLatestOnce(): Promise<void> {
+  async function readLatestWalkOnce(): Promise<void> {
     if (store.getState().latestStatus === 'ready') return;
-    const latestWalk = await summaries.readLatestSummary();
+    const latestWalk = await summaryStorage.readLatestSummary();
     if (!latestWalk) return readHistoryOnce().then(saveLatestWalkId);
     publishWalk(latestWalk);
     store.setState({ latestStatus: 'ready' });
@@ -70,8 +70,8 @@ export function createWalkService({ platform, records }: { platform: Platform; r
   /** Runs `change` with the latest walk's ID removed, so that the launch after an interruption cleans up. */
   function changeHistory(change: () => Promise<void>): Promise<void> {
     return mutex.runExclusive(async () => {
-      await readLatestOnce();
-      await summaries.removeLatestWalkId();
+      await readLatestWalkOnce();
+      await summaryStorage.removeLatestWalkId();
       await change();
       await saveLatestWalkId();
     });
@@ -80,9 +80,9 @@ export function createWalkService({ platform, records }: { platform: Platform; r
   return {
     store,
 
-    /** Loads the latest walk alone, whatever the size of the history. A failure goes to `latestStatus`. */
+    /** Loads only the latest walk, whatever the size of the history. A failure goes to `latestStatus`. */
     async loadLatestWalk(): Promise<void> {
-      await mutex.runExclusive(readLatestOnce).catch(() => store.setState({ latestStatus: 'failed' }));
+      await mutex.runExclusive(readLatestWalkOnce).catch(() => store.setState({ latestStatus: 'failed' }));
     },
 
     /** Loads every summary unless already loaded. A failure goes to `historyStatus`. */
@@ -99,7 +99,7 @@ export function createWalkService({ platform, records }: { platform: Platform; r
     /** Adds one summary to the store. Resolves to null when the walk does not exist. */
     loadWalk(walkId: string): Promise<Walk | null> {
       return mutex.runExclusive(async () => {
-        const walk = await summaries.readSummary(walkId);
+        const walk = await summaryStorage.readSummary(walkId);
         if (walk) publishWalk(walk);
         return walk;
       });
@@ -109,16 +109,16 @@ export function createWalkService({ platform, records }: { platform: Platform; r
     listUnfinishedWalkIds: () => mutex.runExclusive(listUnfinishedWalkIds),
 
     async readWalkContent(walkId: string): Promise<WalkContent> {
-      const walk = await summaries.readSummary(walkId);
-      return contents.readContent(walkId, walk?.pointCount);
+      const walk = await summaryStorage.readSummary(walkId);
+      return contentStorage.readContent(walkId, walk?.pointCount);
     },
 
-    saveMark: contents.writeMark,
-    deleteMark: contents.removeMark,
+    saveMark: contentStorage.writeMark,
+    deleteMark: contentStorage.removeMark,
 
     renameWalk(walkId: string, title: string): Promise<void> {
       return mutex.runExclusive(async () => {
-        const walk = await summaries.readSummary(walkId);
+        const walk = await summaryStorage.readSummary(walkId);
         if (!walk) throw new RangeError(`No walk has walkId "${walkId}"`);
         await saveSummary({ ...walk, title });
       });
@@ -130,13 +130,13 @@ export function createWalkService({ platform, records }: { platform: Platform; r
     /** Stores a whole finished walk, or nothing if it rejects or is interrupted. Rejects an ID that is in use. */
     addWalk(walk: Walk, { points, marks }: { points: TrackPoint[]; marks: Mark[] }): Promise<void> {
       return changeHistory(async () => {
-        if (await summaries.readSummary(walk.id)) throw new RangeError(`walk.id "${walk.id}" is in use`);
+        if (await summaryStorage.readSummary(walk.id)) throw new RangeError(`walk.id "${walk.id}" is in use`);
         try {
-          await contents.createPointWriter(walk.id)(points);
-          for (const mark of marks) await contents.writeMark({ ...mark, walkId: walk.id });
+          await contentStorage.createPointWriter(walk.id)(points);
+          for (const mark of marks) await contentStorage.writeMark({ ...mark, walkId: walk.id });
           await saveSummary(walk);
         } catch (error) {
-          await contents.removeContent(walk.id);
+          await contentStorage.removeContent(walk.id);
           throw error;
         }
       });
@@ -145,7 +145,7 @@ export function createWalkService({ platform, records }: { platform: Platform; r
     /** Deletes the walk in progress. A rejection leaves all of it stored. */
     deleteCurrentWalk(walkId: string): Promise<void> {
       return changeHistory(async () => {
-        await removeCurrentWalk(records);
+        await currentWalkStorage.removeRecord();
         // The walk no longer exists, and removeOrphanedContent removes whatever a failure leaves.
         await removeContent(walkId).catch(() => undefined);
       });
@@ -156,7 +156,7 @@ export function createWalkService({ platform, records }: { platform: Platform; r
       return changeHistory(async () => {
         const isLatestWalk = store.getState().walks[0]?.id === walkId;
         if (isLatestWalk) await readHistoryOnce();
-        await summaries.removeSummary(walkId);
+        await summaryStorage.removeSummary(walkId);
         store.setState({ walks: getOtherWalks(walkId) });
         await removeContent(walkId);
       });

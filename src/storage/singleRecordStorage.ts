@@ -4,6 +4,7 @@ import { photoRequestSchema } from '../domain/photos/photo';
 import { routeProgressSchema } from '../domain/routes/routeProgress';
 import { deviceRecordSchema } from '../domain/server/accountContract';
 import { settingsSchema } from '../domain/settings/settings';
+import { currentWalkSchema } from '../domain/walks/walk';
 import type { RecordFormat, RecordStorage } from './recordStorage';
 
 /** Returns the storage factory of a record that has one fixed `key`. */
@@ -17,6 +18,11 @@ function defineRecord<Data>(key: string, format: RecordFormat<Data>) {
 }
 
 export const createSettingsStorage = defineRecord('settings', { version: 1, schema: settingsSchema });
+
+export const createCurrentWalkStorage = defineRecord('currentWalk', {
+  version: 1,
+  schema: currentWalkSchema,
+});
 
 /** `walkId` and `routeLengthM` identify the walk and the route that `progress` belongs to. */
 export const createRouteProgressStorage = defineRecord('routeProgress', {

@@ -11,17 +11,15 @@ export type WalkContent = {
   isDamaged: boolean;
 };
 
-const number = z.number();
-const nullableNumber = z.nullable(number);
 export const pointTupleSchema = z.tuple([
-  number,
-  number,
-  number,
-  nullableNumber,
-  number,
-  nullableNumber,
-  nullableNumber,
-  number,
+  z.number(), // timestampS
+  z.number(), // lat
+  z.number(), // lon
+  z.nullable(z.number()), // altM
+  z.number(), // hAccM
+  z.nullable(z.number()), // vAccM
+  z.nullable(z.number()), // speedMps
+  z.number(), // sectionIndex
 ]);
 
 type PointTuple = z.infer<typeof pointTupleSchema>;

@@ -5,8 +5,8 @@ import { defineTask } from 'expo-task-manager';
 import { simulateLevelWalk } from '../../../test/support/simulator/uniformWalks';
 import type { LocationFix } from '../../domain/track';
 import { createCurrentWalk } from '../../domain/walks/walk';
-import { createCurrentWalkStorage } from '../../storage/singleRecordStorage';
 import { createRecordStorage } from '../../storage/recordStorage';
+import { createCurrentWalkStorage } from '../../storage/singleRecordStorage';
 import { createWalkContentStorage } from '../../storage/walkContentStorage';
 import '../../../index';
 

@@ -22,10 +22,7 @@ export function createPlanService({ platform, records, entitlement, recording, w
   const { store, findPlan, runExclusive, storePlan } = collection;
 
   function getContext(): PlanContext {
-    return {
-      nowMs: clock.getNowMs(),
-      recordingPlanId: recording.store.getState().recording?.walk?.planId ?? null,
-    };
+    return { nowMs: clock.getNowMs(), recordingPlanId: recording.getCurrentWalk()?.planId ?? null };
   }
 
   function updatePlan(planId: string, changes: Partial<Plan>): Promise<void> {

@@ -6,7 +6,7 @@ import type { PlanCollection } from './planCollection';
 
 /** Keeps Finish from marking the plan done, and lets the walk in progress take another. */
 export async function unlinkCurrentWalk(recording: RecordingService, planId: string): Promise<void> {
-  const walk = recording.store.getState().recording?.walk;
+  const walk = recording.getCurrentWalk();
   if (walk?.planId !== planId) return;
   await recording.linkPlan({ planId: null, title: getDefaultTitle(walk.startedAtMs) });
 }
@@ -18,7 +18,7 @@ export async function updateCurrentWalkLink(
   nowMs: number,
 ): Promise<void> {
   if (getPlanStatus(plan, nowMs) === 'upcoming') return unlinkCurrentWalk(recording, plan.id);
-  const linkedPlanId = recording.store.getState().recording?.walk?.planId;
+  const linkedPlanId = recording.getCurrentWalk()?.planId;
   const shouldLink = linkedPlanId === null ? isPlanForToday(plan, nowMs) : linkedPlanId === plan.id;
   if (shouldLink) await recording.linkPlan({ planId: plan.id, title: plan.destination });
 }

@@ -4,8 +4,8 @@ import type { LocationFix } from '../../domain/track/locationFix';
 import { selectDrawnRoute } from '../../domain/walks/selectDrawnRoute';
 import { summarizeWalk } from '../../domain/walks/summarizeWalk';
 import type { CurrentWalk, Mark, Walk } from '../../domain/walks/walk';
-import { writeCurrentWalk } from '../../storage/currentWalkStorage';
 import type { RecordStorage } from '../../storage/recordStorage';
+import { createCurrentWalkStorage } from '../../storage/singleRecordStorage';
 import { createWalkContentStorage } from '../../storage/walkContentStorage';
 import type { Recording } from '../../store/recordingStore';
 
@@ -21,24 +21,25 @@ function isJustBeforeStart(fix: LocationFix, { startedAtMs }: CurrentWalk): bool
 }
 
 /** Holds one walk in progress. Each change applies in memory at once and queues its write for `saveChanges`. */
-export function createWalkRecorder(records: RecordStorage, stored: StoredWalk) {
-  const contents = createWalkContentStorage(records);
-  const points = [...stored.points];
-  const writePoints = contents.createPointWriter(stored.walk.id, {
+export function createWalkRecorder(records: RecordStorage, storedWalk: StoredWalk) {
+  const contentStorage = createWalkContentStorage(records);
+  const currentWalkStorage = createCurrentWalkStorage(records);
+  const points = [...storedWalk.points];
+  const writePoints = contentStorage.createPointWriter(storedWalk.walk.id, {
     storedPointCount: points.length,
-    nextChunkIndex: stored.nextChunkIndex,
+    nextChunkIndex: storedWalk.nextChunkIndex,
   });
-  const fixProcessor = createFixProcessor(stored.points);
+  const fixProcessor = createFixProcessor(storedWalk.points);
   const analyzer = createLiveAnalyzer();
-  analyzer.addPoints(stored.points);
+  analyzer.addPoints(storedWalk.points);
 
   /** Keyed by subject, so that a newer write replaces one that is still waiting. */
   const pendingWrites = new Map<string, () => Promise<void>>();
   const state: Recording = {
-    walk: stored.walk,
+    walk: storedWalk.walk,
     track: analyzer.getSnapshot(),
     drawnRoute: analyzer.getSnapshot().route,
-    marks: stored.marks,
+    marks: storedWalk.marks,
     bestFix: points.at(-1) ?? null,
     interruptedAtMs: null,
     hasUnsavedData: false,
@@ -55,7 +56,7 @@ export function createWalkRecorder(records: RecordStorage, stored: StoredWalk) {
 
   function updateWalk(changes: Partial<CurrentWalk>): void {
     state.walk = { ...state.walk, ...changes };
-    pendingWrites.set('walk', () => writeCurrentWalk(records, state.walk));
+    pendingWrites.set('walk', () => currentWalkStorage.writeRecord(state.walk));
   }
 
   function pauseWalk(): void {
@@ -93,12 +94,12 @@ export function createWalkRecorder(records: RecordStorage, stored: StoredWalk) {
 
     addMark(mark: Mark): void {
       state.marks = [...state.marks, mark];
-      pendingWrites.set(mark.id, () => contents.writeMark(mark));
+      pendingWrites.set(mark.id, () => contentStorage.writeMark(mark));
     },
 
     removeMark(mark: Mark): void {
       state.marks = state.marks.filter(({ id }) => id !== mark.id);
-      pendingWrites.set(mark.id, () => contents.removeMark(mark));
+      pendingWrites.set(mark.id, () => contentStorage.removeMark(mark));
     },
 
     /** Runs the queued writes in order. On a rejection the failed write and the later ones stay queued. */

@@ -40,7 +40,7 @@ export function createReminderService({ platform, entitlement, plans, recording,
     const dueBackReminders = openPlans.slice(0, MAX_DUE_BACK_REMINDER_COUNT).map(buildDueBackReminder);
 
     const { drinkOn, drinkMin } = settings.store.getState().settings;
-    const isRecording = recording.store.getState().recording?.walk.status === 'recording';
+    const isRecording = recording.getCurrentWalk()?.status === 'recording';
     const hasDrinkReminder = drinkOn && isRecording && entitlement.store.getState().isSubscriber;
     return hasDrinkReminder ? [...dueBackReminders, buildDrinkReminder(drinkMin)] : dueBackReminders;
   }

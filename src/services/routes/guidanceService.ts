@@ -27,7 +27,6 @@ export function createGuidanceService({ platform, records, recording, routes, se
   const storage = createRouteProgressStorage(records);
   const mutex = new Mutex();
 
-  const getWalk = () => recording.store.getState().recording?.walk;
   const cancelAlert = () => notifications.cancelNotification(OFF_ROUTE_NOTIFICATION_ID);
 
   /** Without readable progress for this walk and route, matching starts again from the next fix. */
@@ -44,7 +43,7 @@ export function createGuidanceService({ platform, records, recording, routes, se
 
   /** Resolves to `current` for as long as the walk and its route stay the same. */
   async function loadGuidance(current: Guidance | null): Promise<Guidance | null> {
-    const walk = getWalk();
+    const walk = recording.getCurrentWalk();
     if (!walk?.planId) return null;
     const { route } = await routes.loadRoute(walk.planId);
     if (!route) return null;
@@ -63,7 +62,7 @@ export function createGuidanceService({ platform, records, recording, routes, se
 
   async function updateAlert(guidance: Guidance, fix: LocationFix): Promise<void> {
     if (!isOffRoute(guidance)) return cancelAlert();
-    if (getWalk()?.status !== 'recording') return;
+    if (recording.getCurrentWalk()?.status !== 'recording') return;
     // A background start has loaded no settings.
     await settings.loadSettings();
     const offsetText = describeRouteOffset(guidance.index, fix, settings.getUnits());
