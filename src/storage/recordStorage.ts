@@ -22,8 +22,9 @@ export function serializeRecord<Data>(format: RecordFormat<Data>, data: Data): s
 export function parseRecord<Data>(key: string, format: RecordFormat<Data>, text: string): Data {
   try {
     const { version, data } = envelopeSchema.parse(JSON.parse(text));
-    if (version !== format.version)
+    if (version !== format.version) {
       throw new RangeError(`version must be ${format.version}; received ${version}`);
+    }
     return format.schema.parse(data);
   } catch (cause) {
     throw new InvalidRecordError(key, { cause });
