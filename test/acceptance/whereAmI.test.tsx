@@ -10,12 +10,12 @@ function createFreshInstall(): FakePlatform {
 }
 
 describe('acceptance check 1: grid reference in Great Britain', () => {
-  const SCAFELL_PIKE = { lat: 54.4541, lon: -3.2117 };
+  const NEAR_SCAFELL_PIKE = { lat: 54.4541, lon: -3.2117 };
 
   test('a fresh install shows an NY grid reference with latitude and longitude', async () => {
     const { platform } = await openWhereAmI(createFreshInstall());
 
-    await deliverSummitFix(platform, SCAFELL_PIKE);
+    await deliverSummitFix(platform, NEAR_SCAFELL_PIKE);
 
     expect(screen.getByText('NY 215 071')).toBeVisible();
     expect(screen.getByText('54.45410, -3.21170')).toBeVisible();
@@ -27,7 +27,7 @@ describe('acceptance check 1: grid reference in Great Britain', () => {
     const geocoderSpy = jest.spyOn(platform.geocoder, 'findPostcode');
 
     await openWhereAmI(platform);
-    await deliverSummitFix(platform, SCAFELL_PIKE);
+    await deliverSummitFix(platform, NEAR_SCAFELL_PIKE);
 
     expect(screen.getByText('NY 215 071')).toBeVisible();
     expect(fetchSpy).not.toHaveBeenCalled();

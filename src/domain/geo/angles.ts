@@ -1,4 +1,4 @@
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function toRadians(angleDeg: number): number {
   return angleDeg * RADIANS_PER_DEGREE;

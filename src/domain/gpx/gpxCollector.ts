@@ -1,8 +1,8 @@
+import { clearZeroAltitudes } from './clearZeroAltitudes';
 import { GpxError } from './gpxError';
 import type { Gpx, GpxPath, GpxPoint, GpxWaypoint } from './gpxTypes';
 import { parsePoint, parseWaypoint, type PointElement } from './parsePoint';
 import type { XmlHandler } from './readXml';
-import { clearZeroHeights } from './zeroHeights';
 
 const POINT_ELEMENTS = new Set(['trkpt', 'rtept', 'wpt']);
 
@@ -33,7 +33,7 @@ export function createGpxCollector(): XmlHandler & { getGpx(): Gpx } {
 
   function closeSegment(name: 'trkseg' | 'rte'): void {
     if (segment.length === 0) return;
-    clearZeroHeights(segment);
+    clearZeroAltitudes(segment);
     segments.push(segment);
     currentPath.segments.push(segment);
     if (name === 'trkseg') trackSegments.push(segment);
@@ -79,7 +79,7 @@ export function createGpxCollector(): XmlHandler & { getGpx(): Gpx } {
     },
 
     getGpx() {
-      clearZeroHeights(waypoints);
+      clearZeroAltitudes(waypoints);
       const names = ['trk', 'rte', 'metadata', 'gpx'].map((parent) => namesByParent.get(parent));
       return { creator, name: names.find(Boolean) ?? null, segments, trackSegments, paths, waypoints };
     },

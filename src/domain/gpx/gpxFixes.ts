@@ -1,7 +1,7 @@
 import type { LocationFix } from '../track/locationFix';
 import type { Gpx, GpxPoint } from './gpxTypes';
 
-/** Stands in for the accuracy that most files omit: the app that recorded them has dropped its bad fixes. */
+/** Stands in for the accuracy that most files omit: the app that recorded them has dropped its inaccurate fixes. */
 const ASSUMED_H_ACC_M = 5;
 
 type TimedPoint = GpxPoint & { timestampMs: number };

@@ -20,7 +20,7 @@ const readRecording = (xml: string) => runTaskSync(createTask(xml));
 const readMark = (content: string) =>
   readRecording(buildGpx(`<wpt lat="54.565" lon="-3.171">${content}</wpt>${buildTrackElement()}`)).marks[0];
 
-test('calculates the figures of the recording', () => {
+test('calculates the stats of the recording', () => {
   const { stats } = readRecording(RECORDING_GPX).walk;
 
   expect(stats).toMatchObject({
@@ -30,7 +30,7 @@ test('calculates the figures of the recording', () => {
   });
 });
 
-test('gives the same figures in slices as in one pass', () => {
+test('gives the same stats in slices as in one pass', () => {
   const expectedStats = analyzeTrack(convertGpxToFixes(parseGpx(LONG_GPX)));
 
   expect(readRecording(LONG_GPX).walk.stats).toEqual(expectedStats);
@@ -66,8 +66,8 @@ test('gives a waypoint without a time that of the nearest point', () => {
 test.each([
   ['only waypoints', 'noSegments', buildGpx('<wpt lat="54" lon="-3"/>')],
   ['no times', 'noTimes', UNTIMED_GPX],
-  ['one stray time', 'noTimes', UNTIMED_GPX.replace('</ele>', '</ele><time>2026-06-06T08:00:00Z</time>')],
-  ['the invented times of a course', 'noTimes', buildGpx(buildTrackElement({ stepDurationMs: 50 }))],
+  ['one timed point', 'noTimes', UNTIMED_GPX.replace('</ele>', '</ele><time>2026-06-06T08:00:00Z</time>')],
+  ['the synthetic times of a course', 'noTimes', buildGpx(buildTrackElement({ stepDurationMs: 50 }))],
   ['one point', 'noDistance', buildGpx(buildTrackElement({ stepCount: 0 }))],
   [
     '1,001 waypoints',

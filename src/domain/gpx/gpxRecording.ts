@@ -1,6 +1,6 @@
-import type { Coordinate } from '../geo/coordinate';
 import { getDistanceM } from '../geo/distance';
 import { forEachSlice, type IncrementalTask, scaleProgress } from '../incrementalTask';
+import { findMinItem } from '../math';
 import { createFixProcessor, createTrackAnalyzer, type TrackPoint } from '../track';
 import { summarizeWalk } from '../walks/summarizeWalk';
 import { getDefaultTitle, type Mark, MAX_TITLE_LENGTH, type Walk } from '../walks/walk';
@@ -33,7 +33,7 @@ function areExportedPoints({ creator }: Gpx, fixes: TrackPoint[]): boolean {
   return creator === GPX_CREATOR && fixes.every(isInOrder);
 }
 
-/** @param isProcessed Skips filtering and binning, which could change the figures if applied twice. */
+/** @param isProcessed Skips filtering and binning, which could change the stats if applied twice. */
 function* analyzeFixes(fixes: TrackPoint[], isProcessed: boolean) {
   const processor = createFixProcessor();
   const analyzer = createTrackAnalyzer();
@@ -51,13 +51,6 @@ function* analyzeFixes(fixes: TrackPoint[], isProcessed: boolean) {
   return { points, analysis: analyzer.getAnalysis() };
 }
 
-/** @param points Must not be empty. */
-function findNearestPoint(points: TrackPoint[], target: Coordinate): TrackPoint {
-  return points.reduce((nearest, point) =>
-    getDistanceM(point, target) < getDistanceM(nearest, target) ? point : nearest,
-  );
-}
-
 /** A waypoint that has no time takes that of the nearest point. */
 function* convertWaypoints(waypoints: GpxWaypoint[], points: TrackPoint[]): IncrementalTask<MarkContent[]> {
   const stride = Math.ceil(points.length / MAX_SEARCHED_POINT_COUNT);
@@ -65,7 +58,9 @@ function* convertWaypoints(waypoints: GpxWaypoint[], points: TrackPoint[]): Incr
   const marks: MarkContent[] = [];
   yield* forEachSlice(waypoints, WAYPOINT_SLICE_LENGTH, (slice) => {
     for (const waypoint of slice) {
-      const timestampMs = waypoint.timestampMs ?? findNearestPoint(searchedPoints, waypoint).timestampMs;
+      const timestampMs =
+        waypoint.timestampMs ??
+        findMinItem(searchedPoints, (point) => getDistanceM(point, waypoint)).timestampMs;
       marks.push(convertWaypointToMark(waypoint, timestampMs));
     }
   });
@@ -74,7 +69,7 @@ function* convertWaypoints(waypoints: GpxWaypoint[], points: TrackPoint[]): Incr
 
 /**
  * Parses and analyses the recording in `xml`, through the same stages as a walk recorded here.
- * @throws GpxError if `xml` is not valid GPX or holds no recording.
+ * @throws GpxError if `xml` is not valid GPX or contains no recording.
  */
 export function* readGpxRecording(xml: string, createId: () => string): IncrementalTask<GpxRecording> {
   const gpx = yield* scaleProgress(parseGpxIncrementally(xml), 0, PARSED_FRACTION);

@@ -6,7 +6,7 @@ const buildPoint = (content = '') => `<trkpt lat="54.5" lon="-3.2">${content}</t
 const parseSinglePoint = (content: string) => parseGpx(buildTrack(buildPoint(content))).segments[0]?.[0];
 
 describe('structure', () => {
-  test('reads the position, height and time of a point', () => {
+  test('reads the position, altitude and time of a point', () => {
     const point = parseSinglePoint('<ele>978.1</ele><time>2026-06-06T08:00:00Z</time>');
 
     expect(point).toEqual({ lat: 54.5, lon: -3.2, altM: 978.1, timestampMs: Date.UTC(2026, 5, 6, 8) });
@@ -105,17 +105,17 @@ describe('values', () => {
     expect(parseSinglePoint(`<time>${time}</time>`)?.timestampMs).toBe(expected);
   });
 
-  test.each(['', 'NaN', '-32768', '9999'])('reads the height "%s" as unknown', (height) => {
-    expect(parseSinglePoint(`<ele>${height}</ele>`)?.altM).toBeNull();
+  test.each(['', 'NaN', '-32768', '9999'])('reads the altitude "%s" as unknown', (altitude) => {
+    expect(parseSinglePoint(`<ele>${altitude}</ele>`)?.altM).toBeNull();
   });
 
   test.each([
-    { heightsM: [0, 0], expected: [null, null] },
-    { heightsM: [0, 2], expected: [0, 2] },
-    { heightsM: [0, 0, 300], expected: [null, null, 300] },
-    { heightsM: [300, 0, 0, 301, 0], expected: [300, null, null, 301, null] },
-  ])('reads a segment with heights $heightsM as $expected', ({ heightsM, expected }) => {
-    const xml = buildTrack(heightsM.map((heightM) => buildPoint(`<ele>${heightM}</ele>`)).join(''));
+    { altitudesM: [0, 0], expected: [null, null] },
+    { altitudesM: [0, 2], expected: [0, 2] },
+    { altitudesM: [0, 0, 300], expected: [null, null, 300] },
+    { altitudesM: [300, 0, 0, 301, 0], expected: [300, null, null, 301, null] },
+  ])('reads a segment with altitudes $altitudesM as $expected', ({ altitudesM, expected }) => {
+    const xml = buildTrack(altitudesM.map((altitudeM) => buildPoint(`<ele>${altitudeM}</ele>`)).join(''));
 
     expect(parseGpx(xml).segments[0]?.map(({ altM }) => altM)).toEqual(expected);
   });

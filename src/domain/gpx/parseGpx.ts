@@ -15,7 +15,7 @@ export function* parseGpxIncrementally(xml: string): IncrementalTask<Gpx> {
 
 /**
  * Parses a GPX 1.0 or 1.1 document.
- * @throws GpxError if `xml` is another format, is not well formed, or has an invalid position, height or time.
+ * @throws GpxError if `xml` is another format, is not well formed, or has an invalid position, altitude or time.
  */
 export function parseGpx(xml: string): Gpx {
   return runTaskSync(parseGpxIncrementally(xml));

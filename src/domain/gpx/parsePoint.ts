@@ -1,3 +1,4 @@
+import { MAX_ALTITUDE_M, MIN_ALTITUDE_M } from '../track/fixes/fixValidity';
 import { GpxError, type GpxField } from './gpxError';
 import type { GpxPoint, GpxWaypoint } from './gpxTypes';
 
@@ -5,10 +6,6 @@ import type { GpxPoint, GpxWaypoint } from './gpxTypes';
 export type PointElement = { lineNumber: number; values: Map<string, string | undefined> };
 
 const MAX_ABSOLUTE_VALUES = { lat: 90, lon: 180 };
-
-/** Devices write values such as -32768 and 9999 for an unknown height. */
-const MIN_ALT_M = -500;
-const MAX_ALT_M = 9000;
 
 /** Captures the date, the time, and the hours and minutes of the zone offset. */
 const TIME_PATTERN =
@@ -30,7 +27,7 @@ function parseAltM(element: PointElement): number | null {
   if (!text || text === 'NaN') return null;
   const altM = Number(text);
   if (Number.isNaN(altM)) throw createValueError(element, 'ele');
-  return altM >= MIN_ALT_M && altM <= MAX_ALT_M ? altM : null;
+  return altM >= MIN_ALTITUDE_M && altM <= MAX_ALTITUDE_M ? altM : null;
 }
 
 function parseTimestampMs(element: PointElement): number | null {

@@ -32,7 +32,7 @@ describe('importing an exported walk', () => {
     expect(readRecording(writeGpx('Tryfan', POINTS, [])).points).toEqual(POINTS);
   });
 
-  test('gives the same figures', () => {
+  test('gives the same stats', () => {
     expect(readRecording(writeGpx('Tryfan', POINTS, [])).walk.stats).toEqual(analyzePoints(POINTS).stats);
   });
 

@@ -14,7 +14,7 @@ function escapeText(text: string): string {
   return removeInvalidCharacters(text).replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
 }
 
-/** Returns an element that holds `value` as text, or nothing if `value` is null. */
+/** Returns an element that contains `value` as text, or nothing if `value` is null. */
 function writeValue(name: string, value: string | number | null): string {
   if (value === null) return '';
   return `<${name}>${typeof value === 'string' ? escapeText(value) : value}</${name}>`;

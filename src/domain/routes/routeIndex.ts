@@ -1,6 +1,7 @@
 import { toRadians } from '../geo/angles';
 import type { Coordinate } from '../geo/coordinate';
 import { METRES_PER_LAT_DEGREE } from '../geo/distance';
+import { clampValue } from '../math';
 import { getStepLengthM } from '../track/stepMeasures';
 
 const EDGES_PER_CHUNK = 32;
@@ -44,7 +45,7 @@ function projectOntoEdge(position: Coordinate, { from, to, startDistanceM, lengt
   const edgeY = to.lat - from.lat;
   const x = (position.lon - from.lon) * lonScale;
   const y = position.lat - from.lat;
-  const fraction = Math.min(1, Math.max(0, (x * edgeX + y * edgeY) / (edgeX * edgeX + edgeY * edgeY)));
+  const fraction = clampValue((x * edgeX + y * edgeY) / (edgeX * edgeX + edgeY * edgeY), 0, 1);
   return {
     fraction,
     lat: from.lat + fraction * (to.lat - from.lat),

@@ -122,7 +122,7 @@ describe('ascent', () => {
 });
 
 describe.each([30, 60, 120])('with a fix every %d s', (intervalS) => {
-  test('keeps the height of a sharp summit', () => {
+  test('keeps the altitude of a sharp summit', () => {
     const fixes = simulateFixes([buildLeg(1200, 0.25), buildLeg(1200, -0.25)], {
       intervalS,
       start: { altM: 600 },

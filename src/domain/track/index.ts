@@ -1,8 +1,8 @@
 export { analyzeTrack } from './analyzeTrack';
 export * from './bands';
-export { createFixProcessor, type FixProcessor, processFixes } from './fixes/fixProcessor';
+export { createFixProcessor, processFixes } from './fixes/fixProcessor';
 export { isFixUsable } from './fixes/fixValidity';
-export { createLiveAnalyzer, type LiveAnalyzer } from './liveAnalyzer';
+export { createLiveAnalyzer } from './liveAnalyzer';
 export type { LocationFix } from './locationFix';
 export * from './naismith';
 export { analyzePoints, analyzeRoute, createTrackAnalyzer } from './trackAnalysis';

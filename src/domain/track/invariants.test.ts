@@ -136,7 +136,7 @@ test('processing stored points again does not change them', () => {
   );
 });
 
-test('the stored points give the same figures as the fixes', () => {
+test('the stored points give the same stats as the fixes', () => {
   fc.assert(
     fc.property(corruptWalkArbitrary, (fixes) => {
       expect(analyzePoints(processFixes(fixes)).stats).toEqual(analyzeTrack(fixes));

@@ -16,7 +16,7 @@ const REDUCED_VERTEX_COUNT = 450;
 /** Never reduced, because the map is zoomed in on them. */
 const RECENT_VERTEX_COUNT = 30;
 
-export type LiveAnalyzer = {
+type LiveAnalyzer = {
   addPoints: (points: readonly TrackPoint[]) => void;
   /** Returns the same object until more points are added. */
   getSnapshot: () => LiveTrack;
@@ -43,7 +43,7 @@ export function createLiveAnalyzer(): LiveAnalyzer {
   let peakAscentM = 0;
   const pipeline = createWalkPipeline(state, (segment) => closedRoute.push(...getSegmentVertices(segment)));
 
-  /** Finishes a copy of the walk, so that the figures include what the stages still buffer. */
+  /** Finishes a copy of the walk, so that the stats include what the stages still buffer. */
   function buildSnapshot(): LiveTrack {
     const finalState = copyPipelineState(state);
     // These steps may turn out to be the start of a pause, and would then have to be taken back.

@@ -7,7 +7,7 @@ const ASCENT_PER_HOUR_M = 600;
 /** Durations are whole minutes, in seconds, so that distanceS + ascentS = estimateS once formatted. */
 export type NaismithEstimate = { estimateS: number; distanceS: number; ascentS: number };
 
-export type NaismithComparison = NaismithEstimate & {
+type NaismithComparison = NaismithEstimate & {
   actualS: number;
   /** actualS − estimateS: positive when slower than the estimate. */
   differenceS: number;

@@ -1,8 +1,7 @@
+import { RADIANS_PER_DEGREE } from '../geo/angles';
 import type { Coordinate } from '../geo/coordinate';
 import { getDistanceM, METRES_PER_LAT_DEGREE } from '../geo/distance';
 import type { LocationFix } from './locationFix';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A fell runner's descent. */
 export const MAX_SPEED_ON_FOOT_MPS = 6;

@@ -25,23 +25,24 @@ function extendStretch(stretch: TrackStretch | null, segment: Segment): TrackStr
   return { startDistanceM, endDistanceM, riseM, gradient: riseM / (endDistanceM - startDistanceM) };
 }
 
-/** Returns the continuous climb that gains the most height. */
+/** Returns the continuous climb that gains the most altitude. */
 export function findLongestClimb(segments: readonly Segment[]): TrackStretch | null {
   let longestClimb: TrackStretch | null = null;
   /** From the foot of the current climb to its highest point so far, and to the current segment. */
-  let toTop: TrackStretch | null = null;
-  let toSegment: TrackStretch | null = null;
+  let stretchToTop: TrackStretch | null = null;
+  let stretchToSegment: TrackStretch | null = null;
   for (const segment of segments) {
-    if (!toSegment && !isUphill(segment.gradient)) continue;
-    toSegment = extendStretch(toSegment, segment);
-    if (!toTop || (isUphill(segment.gradient) && toSegment.riseM > toTop.riseM)) toTop = toSegment;
-    if (toTop.riseM >= (longestClimb?.riseM ?? MIN_CLIMB_RISE_M)) longestClimb = toTop;
+    if (!stretchToSegment && !isUphill(segment.gradient)) continue;
+    stretchToSegment = extendStretch(stretchToSegment, segment);
+    if (!stretchToTop || (isUphill(segment.gradient) && stretchToSegment.riseM > stretchToTop.riseM))
+      stretchToTop = stretchToSegment;
+    if (stretchToTop.riseM >= (longestClimb?.riseM ?? MIN_CLIMB_RISE_M)) longestClimb = stretchToTop;
     const hasEnded =
-      toTop.riseM - toSegment.riseM > MAX_DIP_M ||
-      toSegment.endDistanceM - toTop.endDistanceM > MAX_INTERRUPTION_LENGTH_M;
+      stretchToTop.riseM - stretchToSegment.riseM > MAX_DIP_M ||
+      stretchToSegment.endDistanceM - stretchToTop.endDistanceM > MAX_INTERRUPTION_LENGTH_M;
     if (hasEnded) {
-      toTop = null;
-      toSegment = null;
+      stretchToTop = null;
+      stretchToSegment = null;
     }
   }
   return longestClimb;

@@ -116,7 +116,7 @@ describe('missing altitudes', () => {
     expect(analysis.stats.bands.level.metres).toBe(analysis.distanceWithoutAltitudeM);
   });
 
-  test('the height gained across a stretch still counts as ascent', () => {
+  test('the altitude gained across a stretch still counts as ascent', () => {
     const { stats } = analyzeFixes(simulateClimb((distanceM) => distanceM >= 300 && distanceM < 600));
 
     expectWithin(stats.ascentM, 200, 1);

@@ -35,7 +35,7 @@ export type TrackVertex = Coordinate & {
   timestampMs: number;
   band: GradientBand;
   gradient: number | null;
-  /** No edge ends here: this is the first vertex, or the first after a manual pause or a ride. */
+  /** No edge ends here: this is the first vertex, or the first after a manual pause or vehicle travel. */
   isSectionStart: boolean;
   /** The edge bridges a loss of signal. */
   isGap: boolean;

@@ -1,7 +1,7 @@
 import type { Stage } from '../stage';
 import { getAltitudeDifferenceM, getElapsedS } from '../stepMeasures';
 import type { TrackPoint } from '../trackTypes';
-import { OPENING_POINT_COUNT } from './binner';
+import { INITIAL_POINT_COUNT } from './binner';
 
 const MAX_VERTICAL_SPEED_MPS = 1;
 const ALTITUDE_TOLERANCE_M = 20;
@@ -14,14 +14,14 @@ function isPlausibleChange(from: TrackPoint, to: TrackPoint): boolean {
 function findMedianPoint(points: readonly TrackPoint[]): TrackPoint | undefined {
   const sortedPoints = points
     .filter(({ altM }) => altM !== null)
-    .sort((a, b) => (a.altM ?? 0) - (b.altM ?? 0));
+    .sort((first, second) => (first.altM ?? 0) - (second.altM ?? 0));
   return sortedPoints[Math.floor(sortedPoints.length / 2)];
 }
 
 /** Replaces an altitude that could not have been reached with null, and keeps the point's position. */
 export function createAltitudeFilter(next: Stage<TrackPoint>, lastPoint?: TrackPoint): Stage<TrackPoint> {
   let referencePoint = lastPoint;
-  let openingPoints: TrackPoint[] | null = lastPoint ? null : [];
+  let initialPoints: TrackPoint[] | null = lastPoint ? null : [];
 
   function filterPoint(point: TrackPoint) {
     if (referencePoint && !isPlausibleChange(referencePoint, point))
@@ -30,22 +30,22 @@ export function createAltitudeFilter(next: Stage<TrackPoint>, lastPoint?: TrackP
     next.push(point);
   }
 
-  /** The first altitude of a section can be the bad one, so the reference is the median. */
-  function emitOpeningPoints(points: readonly TrackPoint[]) {
-    openingPoints = null;
+  /** The first altitude of a section can be the outlier, so the reference is the median. */
+  function emitInitialPoints(points: readonly TrackPoint[]) {
+    initialPoints = null;
     referencePoint = findMedianPoint(points);
     points.forEach(filterPoint);
   }
 
   return {
     push(point) {
-      if (!openingPoints) return filterPoint(point);
-      openingPoints.push(point);
-      if (openingPoints.length === OPENING_POINT_COUNT) emitOpeningPoints(openingPoints);
+      if (!initialPoints) return filterPoint(point);
+      initialPoints.push(point);
+      if (initialPoints.length === INITIAL_POINT_COUNT) emitInitialPoints(initialPoints);
     },
     flush() {
-      if (openingPoints) emitOpeningPoints(openingPoints);
-      openingPoints = [];
+      if (initialPoints) emitInitialPoints(initialPoints);
+      initialPoints = [];
       next.flush();
     },
   };

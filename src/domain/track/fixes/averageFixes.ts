@@ -1,10 +1,10 @@
+import { findMinItem } from '../../math';
 import type { LocationFix } from '../locationFix';
 import { getAltitudeDifferenceM, getStepLengthM, isWithinDistance } from '../stepMeasures';
 import type { TrackPoint } from '../trackTypes';
+import { MAX_ALTITUDE_M, MIN_ALTITUDE_M } from './fixValidity';
 
-/** Values beyond these are not measurements. */
-const MIN_ALTITUDE_M = -500;
-const MAX_ALTITUDE_M = 9000;
+/** A higher value is not a measurement. */
 const MAX_SPEED_MPS = 100;
 /** An altitude with a worse accuracy, as from a receiver that has just started, would only invent ascent. */
 const MAX_VERTICAL_ACCURACY_M = 50;
@@ -58,9 +58,10 @@ function getMeanPoint(fixes: readonly LocationFix[], lastFix: LocationFix): Trac
 }
 
 function findNearestPoint(points: TrackPoint[], target: TrackPoint): TrackPoint {
-  const getOffsetM = (point: TrackPoint) =>
-    getStepLengthM(point, target) + getAltitudeDifferenceM(point, target);
-  return points.reduce((nearest, point) => (getOffsetM(point) < getOffsetM(nearest) ? point : nearest));
+  return findMinItem(
+    points,
+    (point) => getStepLengthM(point, target) + getAltitudeDifferenceM(point, target),
+  );
 }
 
 export function roundFix(fix: LocationFix): TrackPoint {

@@ -7,23 +7,23 @@ const BIN_DURATION_MS = 5000;
 /** An exact fix takes up its whole second, because stored times are whole seconds. */
 const EXACT_BIN_DURATION_MS = 1000;
 
-/** The filters hold back the start of a section until they have this many points to compare. */
-export const OPENING_POINT_COUNT = 3;
+/** The filters buffer the start of a section until they have this many points to compare. */
+export const INITIAL_POINT_COUNT = 3;
 
 function getBinEndMs(timestampMs: number, durationMs: number): number {
   return (Math.floor(timestampMs / durationMs) + 1) * durationMs;
 }
 
 /**
- * Emits one point for each 5 s bin, so that the figures do not depend on the fix rate and stored points
- * pass through unchanged. A section's opening fixes, and a fix that follows 5 s without one, are emitted
+ * Emits one point for each 5 s bin, so that the stats do not depend on the fix rate and stored points
+ * pass through unchanged. A section's initial fixes, and a fix that follows 5 s without one, are emitted
  * exact and at once. A flush emits the last fix exact. A fix that is not later than the one before it is dropped.
  */
 export function createBinner(next: Stage<TrackPoint>, lastPoint?: TrackPoint): Stage<LocationFix> {
   let latestMs = lastPoint?.timestampMs ?? -Infinity;
   let binEndMs = getBinEndMs(latestMs, BIN_DURATION_MS);
   let currentSectionIndex = lastPoint?.sectionIndex;
-  let sectionBinCount = OPENING_POINT_COUNT;
+  let sectionBinCount = INITIAL_POINT_COUNT;
   /** null once the bin that ends at `binEndMs` has been emitted. */
   let binFixes: LocationFix[] | null = null;
 
@@ -31,7 +31,7 @@ export function createBinner(next: Stage<TrackPoint>, lastPoint?: TrackPoint): S
     const lastFix = binFixes?.[binFixes.length - 1];
     if (binFixes && lastFix) next.push(averageFixes(binFixes, lastFix));
     sectionBinCount += 1;
-    const isExact = sectionBinCount <= OPENING_POINT_COUNT || fix.timestampMs - latestMs >= BIN_DURATION_MS;
+    const isExact = sectionBinCount <= INITIAL_POINT_COUNT || fix.timestampMs - latestMs >= BIN_DURATION_MS;
     binEndMs = getBinEndMs(fix.timestampMs, isExact ? EXACT_BIN_DURATION_MS : BIN_DURATION_MS);
     binFixes = isExact ? null : [fix];
     if (isExact) next.push(roundFix(fix));

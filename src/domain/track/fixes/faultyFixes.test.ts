@@ -1,11 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { expectWithin } from '../../../../test/support/expectWithin';
 import { buildLeg, simulateFixes } from '../../../../test/support/simulator/uniformWalks';
 import { offsetCoordinate } from '../../geo/distance';
 import { analyzeTrack } from '../analyzeTrack';
 import type { LocationFix } from '../locationFix';
 import { isFixUsable } from './fixValidity';
-
-const HOUR_MS = 3_600_000;
 
 /** 1 km of level ground at 900 m. A fix's index is its time in seconds and its distance in metres. */
 const FIXES = simulateFixes([buildLeg(1000)], { start: { altM: 900 } });
@@ -110,7 +109,7 @@ describe('timestamps', () => {
     expect(movingS).toBe(50);
   });
 
-  test('gives the same figures for a batch in reverse order', () => {
+  test('gives the same stats for a batch in reverse order', () => {
     expect(analyzeTrack([...FIXES].reverse())).toEqual(analyzeTrack(FIXES));
   });
 
@@ -119,7 +118,7 @@ describe('timestamps', () => {
     ['and restored 100 s later', 100],
     ['for one fix', 1],
   ])('keeps the time and the distance when the clock is set back an hour %s', (_, count) => {
-    const fixes = changeFixes(500, count, (fix) => ({ timestampMs: fix.timestampMs - HOUR_MS }));
+    const fixes = changeFixes(500, count, (fix) => ({ timestampMs: fix.timestampMs - millisecondsInHour }));
 
     const { distanceM, totalS } = analyzeTrack(fixes);
 

@@ -21,7 +21,7 @@ function recordWithRestarts(...batches: LocationFix[][]): TrackPoint[] {
   );
 }
 
-test('emits the opening fixes, the middle of each 5 s bin, and the last fix', () => {
+test('emits the initial fixes, the middle of each 5 s bin, and the last fix', () => {
   const points = processFixes(FIXES.slice(0, 20));
 
   expect(getSeconds(points)).toEqual([0, 1, 2, 3, 7, 12, 19]);
@@ -52,7 +52,7 @@ test('rounds a point to the precision that is stored', () => {
   ]);
 });
 
-test('holds back the first fix until a third agrees with it', () => {
+test('buffers the first fix until a third agrees with it', () => {
   const processor = createFixProcessor();
 
   const pointCounts = FIXES.slice(0, 3).map((fix) => processor.addFixes([fix]).length);
@@ -94,7 +94,7 @@ describe('after a restart', () => {
   ])('records the whole distance when the clock was set back %s', (_, firstBatch, resumeIndex) => {
     const points = recordWithRestarts(firstBatch, FIXES.slice(resumeIndex).map(setClockBack));
 
-    // The open bin holds up to 5 m, and the last 3 m may be uncounted.
+    // The open bin contains up to 5 m, and the last 3 m may be uncounted.
     expectWithin(analyzePoints(points).stats.distanceM, 1200, 8);
   });
 });

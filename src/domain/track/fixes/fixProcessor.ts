@@ -7,7 +7,7 @@ import { createClockCorrector } from './clockCorrector';
 import { isFixUsable } from './fixValidity';
 import { createJumpFilter } from './jumpFilter';
 
-export type FixProcessor = {
+type FixProcessor = {
   /** Takes a batch in delivery order and returns the points that it completes. */
   addFixes: (fixes: readonly LocationFix[]) => TrackPoint[];
   /** Returns the points that are still buffered. Call it on a manual pause and at the finish. */

@@ -1,6 +1,9 @@
 import type { LocationFix } from '../locationFix';
 
 export const MAX_HORIZONTAL_ACCURACY_M = 30;
+/** Devices report values outside this range, such as -32768 and 9999, for an unknown altitude. */
+export const MIN_ALTITUDE_M = -500;
+export const MAX_ALTITUDE_M = 9000;
 /** The range of a JavaScript Date. */
 const MIN_TIMESTAMP_MS = -8.64e15;
 const MAX_TIMESTAMP_MS = 8.64e15;

@@ -1,7 +1,7 @@
 import type { Stage } from '../stage';
 import { getElapsedS, isWithinDistance, MAX_SPEED_ON_FOOT_MPS } from '../stepMeasures';
 import type { TrackPoint } from '../trackTypes';
-import { OPENING_POINT_COUNT } from './binner';
+import { INITIAL_POINT_COUNT } from './binner';
 
 /** Two fixes near the accuracy limit can differ by this much with no movement. */
 const POSITION_TOLERANCE_M = 45;
@@ -10,7 +10,7 @@ const POSITION_TOLERANCE_M = 45;
 const JUMP_CONFIRMATION_S = 30;
 const MAX_CANDIDATE_COUNT = 16;
 
-/** A leading point is cached if the gap after it exceeds both this and the later points' span by the ratio. */
+/** A leading point is cached if the gap after it exceeds this and the ratio × the later points' duration. */
 const CACHED_POINT_AGE_S = 120;
 const CACHED_POINT_GAP_RATIO = 10;
 
@@ -41,7 +41,7 @@ function dropCachedPoint(run: TrackPoint[]): TrackPoint[] {
 
 /**
  * Drops impossible jumps in position and a cached fix ahead of the first real one. A point with no
- * plausible predecessor is a candidate until later points agree with it, so no bad point blocks the rest.
+ * plausible predecessor is a candidate until later points agree with it, so no outlier blocks the rest.
  */
 export function createJumpFilter(next: Stage<TrackPoint>, lastPoint?: TrackPoint): Stage<TrackPoint> {
   let acceptedPoint = lastPoint;
@@ -58,7 +58,7 @@ export function createJumpFilter(next: Stage<TrackPoint>, lastPoint?: TrackPoint
     const consistentRun = findConsistentRun(candidates);
     const run = acceptedPoint ? consistentRun : dropCachedPoint(consistentRun);
     const minDurationS = acceptedPoint ? JUMP_CONFIRMATION_S : 0;
-    if (run.length >= OPENING_POINT_COUNT && getDurationS(run) >= minDurationS) run.forEach(acceptPoint);
+    if (run.length >= INITIAL_POINT_COUNT && getDurationS(run) >= minDurationS) run.forEach(acceptPoint);
   }
 
   return {

@@ -5,7 +5,7 @@ import type { MovingPoint, Sample } from './sample';
 
 export const MIN_STEP_M = 3;
 
-export type DistanceState = {
+type DistanceState = {
   distanceM: number;
   countedPoint: TrackPoint | null;
   /** The latest input, if it was under MIN_STEP_M from `countedPoint`. */
@@ -38,7 +38,7 @@ export function createDistanceStage(state: DistanceState, next: Stage<Sample>): 
       }
     },
     flush() {
-      // A remainder under MIN_STEP_M adds no distance or height, but its moving time has to reach the bands.
+      // A remainder under MIN_STEP_M adds no distance or altitude, but its moving time has to reach the bands.
       const { countedPoint, skippedInput } = state;
       if (countedPoint && skippedInput) emitSample({ ...skippedInput, point: countedPoint });
       state.countedPoint = null;

@@ -8,7 +8,7 @@ const LEVEL_GROUP_LENGTH_M = 12;
 const LEVEL_RANGE_M = 1.5;
 const MEAN_LENGTH_M = 100;
 
-export type GroupingState = {
+type GroupingState = {
   /** null at the start of a section and after a sample without altitude. */
   previousSample: SampleWithAltitude | null;
   /** An exponential moving average over distance. */

@@ -2,7 +2,7 @@ import type { Stage } from '../stage';
 import { hasAltitude, replaceAltitude, type Sample, type SampleWithAltitude } from './sample';
 import { MIN_SEGMENT_LENGTH_M } from './segment';
 
-export type InterpolationState = {
+type InterpolationState = {
   knownSample: SampleWithAltitude | null;
   /** Samples without altitude since `knownSample`. */
   pendingSamples: Sample[];

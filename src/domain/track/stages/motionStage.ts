@@ -2,7 +2,7 @@ import type { Stage } from '../stage';
 import { getElapsedS, getStepLengthM, MAX_SPEED_ON_FOOT_MPS } from '../stepMeasures';
 import type { TrackPoint } from '../trackTypes';
 
-/** An interval is a signal gap if it exceeds both this and the track's usual interval by the ratio. */
+/** An interval is a signal gap if it exceeds both MIN_GAP_S and GAP_INTERVAL_RATIO × usualIntervalS. */
 const MIN_GAP_S = 60;
 const GAP_INTERVAL_RATIO = 3;
 /** Weight of the latest interval in the exponential moving average `usualIntervalS`. */
@@ -10,11 +10,11 @@ const INTERVAL_WEIGHT = 0.25;
 /** Fraction of `peakSpeedMps` that remains after each slower step. */
 const PEAK_SPEED_DECAY = 0.95;
 
-/** A step is a ride if it is this much longer than a run. A receiver that had stalled catches up by less. */
-const MIN_RIDE_EXCESS_M = 1000;
+/** A step is vehicle travel if it is this much longer than a run. A receiver that had stalled catches up by less. */
+const MIN_VEHICLE_EXCESS_M = 1000;
 const RUNNING_SPEED_MPS = 3;
-/** A ride continues through junctions and queues of up to this duration. */
-const RIDE_TIMEOUT_S = 300;
+/** Vehicle travel continues through junctions and queues of up to this duration. */
+const VEHICLE_TIMEOUT_S = 300;
 
 /** The movement from one point to the next. For the first point of a line, `from` is `point`. */
 export type Step = {
@@ -29,35 +29,36 @@ export type Step = {
   isGap: boolean;
 };
 
-export type MotionState = {
+type MotionState = {
   previousPoint: TrackPoint | null;
   /** The latest point that was reached in a vehicle. */
-  ridePoint: TrackPoint | null;
+  vehiclePoint: TrackPoint | null;
   usualIntervalS: number;
   peakSpeedMps: number;
 };
 
 export const createMotionState = (): MotionState => ({
   previousPoint: null,
-  ridePoint: null,
+  vehiclePoint: null,
   usualIntervalS: 0,
   peakSpeedMps: 0,
 });
 
-/** Measures each step and recognises signal gaps. A ride in a vehicle breaks the line, as a manual pause does. */
+/** Measures each step and recognises signal gaps. Vehicle travel breaks the line, as a manual pause does. */
 export function createMotionStage(state: MotionState, next: Stage<Step>): Stage<TrackPoint> {
-  function isRide(point: TrackPoint, lengthM: number, intervalS: number): boolean {
-    const isRiding = state.ridePoint !== null && getElapsedS(state.ridePoint, point) < RIDE_TIMEOUT_S;
-    if (isRiding && lengthM > MAX_SPEED_ON_FOOT_MPS * intervalS) return true;
-    return lengthM > MIN_RIDE_EXCESS_M + RUNNING_SPEED_MPS * intervalS;
+  function isVehicleStep(point: TrackPoint, lengthM: number, intervalS: number): boolean {
+    const isInVehicle =
+      state.vehiclePoint !== null && getElapsedS(state.vehiclePoint, point) < VEHICLE_TIMEOUT_S;
+    if (isInVehicle && lengthM > MAX_SPEED_ON_FOOT_MPS * intervalS) return true;
+    return lengthM > MIN_VEHICLE_EXCESS_M + RUNNING_SPEED_MPS * intervalS;
   }
 
   function startLine(point: TrackPoint) {
     next.push({ from: point, point, lengthM: 0, intervalS: 0, speedMps: 0, peakSpeedMps: 0, isGap: false });
   }
 
-  function skipRide(point: TrackPoint) {
-    state.ridePoint = point;
+  function skipVehicleStep(point: TrackPoint) {
+    state.vehiclePoint = point;
     next.flush();
   }
 
@@ -69,8 +70,9 @@ export function createMotionStage(state: MotionState, next: Stage<Step>): Stage<
       const lengthM = getStepLengthM(from, point);
       const intervalS = getElapsedS(from, point);
       const speedMps = intervalS > 0 ? lengthM / intervalS : 0;
-      if (speedMps > RUNNING_SPEED_MPS && isRide(point, lengthM, intervalS)) return skipRide(point);
-      if (from === state.ridePoint) startLine(from);
+      if (speedMps > RUNNING_SPEED_MPS && isVehicleStep(point, lengthM, intervalS))
+        return skipVehicleStep(point);
+      if (from === state.vehiclePoint) startLine(from);
 
       const peakSpeedMps = Math.max(speedMps, PEAK_SPEED_DECAY * state.peakSpeedMps);
       const usualIntervalS = state.usualIntervalS || intervalS;

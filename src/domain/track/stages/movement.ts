@@ -6,13 +6,13 @@ import type { Step } from './motionStage';
 export const PAUSE_DELAY_S = 45;
 const PAUSE_SPEED_MPS = 0.4;
 const RESUME_SPEED_MPS = 0.8;
-/** A walker on steep ground never reaches RESUME_SPEED_MPS, so distance or height also ends a pause. */
+/** A walker on steep ground never reaches RESUME_SPEED_MPS, so distance or altitude also ends a pause. */
 const RESUME_DISTANCE_M = PAUSE_SPEED_MPS * PAUSE_DELAY_S;
 const DRIFT_RADIUS_M = 8;
 /** A reported speed that differs from that of the positions by this much is ignored. */
 const MAX_SPEED_DIFFERENCE_MPS = 0.4;
 
-/** The limits above hold up to these accuracies. With a worse accuracy they grow in proportion. */
+/** The limits above apply up to these accuracies. With a worse accuracy they grow in proportion. */
 const DISTANCE_LIMIT_ACCURACY_M = 6;
 const SPEED_LIMIT_ACCURACY_M = 10;
 /** Most GPX files give no vAccM, and their altitudes may come from satellites alone. */
@@ -41,7 +41,7 @@ export function isWithinDrift(point: TrackPoint, displacementM: number): boolean
   return displacementM <= scaleDistanceLimitM(DRIFT_RADIUS_M, point.hAccM);
 }
 
-export function hasChangedHeight(stop: TrackPoint, point: TrackPoint): boolean {
+export function hasChangedAltitude(stop: TrackPoint, point: TrackPoint): boolean {
   const vAccM = Math.max(
     stop.vAccM ?? ASSUMED_VERTICAL_ACCURACY_M,
     point.vAccM ?? ASSUMED_VERTICAL_ACCURACY_M,
@@ -52,7 +52,7 @@ export function hasChangedHeight(stop: TrackPoint, point: TrackPoint): boolean {
 /** Tests whether `point`, which is `displacementM` from `stop`, is too far from it to be drift. */
 export function hasLeftStop(stop: TrackPoint, point: TrackPoint, displacementM: number): boolean {
   const hAccM = Math.max(stop.hAccM, point.hAccM);
-  return displacementM >= scaleDistanceLimitM(RESUME_DISTANCE_M, hAccM) || hasChangedHeight(stop, point);
+  return displacementM >= scaleDistanceLimitM(RESUME_DISTANCE_M, hAccM) || hasChangedAltitude(stop, point);
 }
 
 /** Tests whether `step`, which ends `displacementM` from `anchor`, restarts the delay before a pause. */

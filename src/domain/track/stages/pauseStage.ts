@@ -8,7 +8,7 @@ import { getWalkingS, MIN_WALKING_SPEED_MPS } from './walkingTime';
 
 const RESUME_STEP_COUNT = 2;
 
-export type PauseState = {
+type PauseState = {
   isPaused: boolean;
   /** Cumulative, up to `anchor`. */
   movingS: number;

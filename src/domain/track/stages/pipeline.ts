@@ -35,7 +35,7 @@ export function createPipelineState() {
   };
 }
 
-export type PipelineState = ReturnType<typeof createPipelineState>;
+type PipelineState = ReturnType<typeof createPipelineState>;
 
 /** Returns a state that can be flushed without affecting `state`. */
 export function copyPipelineState(state: PipelineState): PipelineState {

@@ -16,7 +16,7 @@ export type Segment = {
   band: GradientBand;
 };
 
-/** Rounding to 0.1% keeps a slope that is exactly on a band boundary in one band. */
+/** Rounding to 0.1% keeps a slope that is exactly on a band boundary in one band. `+ 0` replaces -0. */
 const roundGradient = (gradient: number) => Math.round(gradient * 1000) / 1000 + 0;
 
 /** A remainder that is shorter than MIN_SEGMENT_LENGTH_M continues `previousGradient`. */

@@ -14,7 +14,7 @@ const INITIAL_RECENT_LENGTH_M = 550;
 /** Weight of the latest segment in the exponential moving average `recentLengthM`. */
 const LENGTH_WEIGHT = 0.25;
 
-export type SegmentState = {
+type SegmentState = {
   start: Sample | null;
   /** The samples after `start` that belong to no segment yet. */
   samples: Sample[];

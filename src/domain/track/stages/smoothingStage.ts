@@ -19,7 +19,7 @@ const WINDOW_SIZE = 2 * WINDOW_RADIUS + 1;
 const PRECISE_LIMITS = { denseLengthM: 60, denseDurationS: 150, noiseM: 2 };
 const NOISY_LIMITS = { denseLengthM: 100, denseDurationS: 400, noiseM: 4 };
 
-export type SmoothingState = {
+type SmoothingState = {
   /** The latest samples. The last WINDOW_RADIUS of them have not been emitted. */
   samples: SampleWithAltitude[];
 };
@@ -29,7 +29,8 @@ export const createSmoothingState = (): SmoothingState => ({ samples: [] });
 const getLimits = (sample: Sample) => (isAltitudeNoisy(sample) ? NOISY_LIMITS : PRECISE_LIMITS);
 
 /** The last sample of a section can lie up to MIN_STEP_M beyond its counted distance. */
-const getSpacingM = (a: Sample, b: Sample) => Math.max(Math.abs(a.distanceM - b.distanceM), MIN_STEP_M);
+const getSpacingM = (from: Sample, to: Sample) =>
+  Math.max(Math.abs(to.distanceM - from.distanceM), MIN_STEP_M);
 
 /** Returns the median of three values, which is `value` clamped between the other two. */
 function clampBetween(value: number, firstLimit: number, secondLimit: number): number {

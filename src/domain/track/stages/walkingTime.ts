@@ -2,7 +2,7 @@ import { calculateNaismithS } from '../naismith';
 import { getAltitudeDifferenceM, getElapsedS, getStepLengthM } from '../stepMeasures';
 import type { TrackPoint } from '../trackTypes';
 import type { Step } from './motionStage';
-import { hasChangedHeight, PAUSE_DELAY_S } from './movement';
+import { hasChangedAltitude, PAUSE_DELAY_S } from './movement';
 
 export const MIN_WALKING_SPEED_MPS = 0.2;
 /** Walking takes at most this multiple of Naismith's time, unless the walker has been slower lately. */
@@ -18,7 +18,7 @@ function getMaxWalkingS(stop: TrackPoint, { point, peakSpeedMps }: Step): number
 function estimateWalkingS(stop: TrackPoint, departure: TrackPoint, step: Step): number {
   const { point } = step;
   const speedMps = getStepLengthM(departure, point) / getElapsedS(departure, point);
-  const isScramble = speedMps < MIN_WALKING_SPEED_MPS && hasChangedHeight(stop, point);
+  const isScramble = speedMps < MIN_WALKING_SPEED_MPS && hasChangedAltitude(stop, point);
   if (isScramble) return getMaxWalkingS(stop, step);
   const walkingS = getStepLengthM(stop, point) / Math.max(speedMps, MIN_WALKING_SPEED_MPS);
   const canHideStop = step.intervalS >= PAUSE_DELAY_S;

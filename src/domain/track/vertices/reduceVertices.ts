@@ -1,12 +1,11 @@
 import simplify from 'simplify-js';
 import { findHighestVertex } from '../../drawing/profile';
-import { toRadians } from '../../geo/angles';
-import { METRES_PER_LAT_DEGREE } from '../../geo/distance';
+import { getMetresPerLonDegree, METRES_PER_LAT_DEGREE } from '../../geo/distance';
 import type { TrackVertex } from '../trackTypes';
 
 const THUMBNAIL_VERTEX_COUNT = 40;
-/** The share of the vertices that may be spent on boundaries. */
-const MAX_BOUNDARY_SHARE = 0.6;
+/** The fraction of the vertices that may be boundaries. */
+const MAX_BOUNDARY_FRACTION = 0.6;
 const INITIAL_TOLERANCE_M = 0.25;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 
@@ -49,7 +48,7 @@ function splitWithinLimit(points: PlanePoint[], maxCount: number): PlanePoint[][
       points,
       (vertex, nextVertex) => vertex === highestVertex || isBoundary(vertex, nextVertex),
     );
-    if (runs.length <= MAX_BOUNDARY_SHARE * maxCount) return runs;
+    if (runs.length <= MAX_BOUNDARY_FRACTION * maxCount) return runs;
   }
   return splitIntoRuns(points, (vertex) => vertex === highestVertex);
 }
@@ -93,7 +92,7 @@ function reduceVertices(
 
 /** Keeps the shape of the line on a map. */
 export function reduceRoute(vertices: readonly TrackVertex[], maxCount: number): TrackVertex[] {
-  const metresPerLonDegree = METRES_PER_LAT_DEGREE * Math.cos(toRadians(vertices[0]?.lat ?? 0));
+  const metresPerLonDegree = getMetresPerLonDegree(vertices[0]?.lat ?? 0);
   return reduceVertices(vertices, maxCount, (vertex, index) => ({
     x: vertex.lon * metresPerLonDegree,
     y: vertex.lat * METRES_PER_LAT_DEGREE,

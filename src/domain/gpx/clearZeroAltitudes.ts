@@ -1,19 +1,19 @@
 import { getDistanceM } from '../geo/distance';
 import type { GpxPoint } from './gpxTypes';
 
-const HEIGHT_TOLERANCE_M = 20;
+const ALTITUDE_TOLERANCE_M = 20;
 
 /** Tests whether `neighbor` is more than 45° above or below `zeroPoint`. */
 function isTooSteep(zeroPoint?: GpxPoint, neighbor?: GpxPoint): boolean {
   if (!zeroPoint || !neighbor) return false;
-  return Math.abs(neighbor.altM ?? 0) > HEIGHT_TOLERANCE_M + getDistanceM(zeroPoint, neighbor);
+  return Math.abs(neighbor.altM ?? 0) > ALTITUDE_TOLERANCE_M + getDistanceM(zeroPoint, neighbor);
 }
 
 /**
- * Apps write 0 for a height that they do not have. Clears each run of zeros that cannot be sea level, because
- * it is all of `points` or is too steep a step from the height beside it.
+ * Apps write 0 for an altitude that they do not have. Clears each run of zeros that cannot be sea level, because
+ * it is all of `points` or is too steep a step from the altitude beside it.
  */
-export function clearZeroHeights(points: GpxPoint[]): void {
+export function clearZeroAltitudes(points: GpxPoint[]): void {
   const measuredPoints = points.filter(({ altM }) => altM !== null);
   let pointBefore: GpxPoint | undefined;
   let zeroRun: GpxPoint[] = [];
