@@ -51,45 +51,28 @@ export function ScreenErrorFallback({ onRetry }: FallbackProps) {
   const navigation = useRootNavigation();
   const isRecording = useStore(useServices().recording.store, (state) => state.recording !== null);
   const isLocked = useIsLocked();
+  const openTracking = () => navigation.navigate('Tracking', undefined, { pop: true });
+  const openWhereAmI = () => navigation.navigate('Emergency', { screen: 'WhereAmI' });
+  const openDistress = () => navigation.navigate('Distress');
+  const rowButtonProps = { variant: 'dangerOutline', style: styles.rowButton } as const;
 
-  return (
-    <AppErrorFallback
-      onRetry={onRetry}
-      exitButtons={
-        <>
-          {isRecording && !isLocked && (
-            <Button
-              label="Open your walk"
-              variant="outline"
-              isCompact
-              onPress={() => navigation.navigate('Tracking', undefined, { pop: true })}
-            />
-          )}
-          {navigation.canGoBack() && (
-            <Button label="Go back" variant="link" isCompact onPress={navigation.goBack} />
-          )}
-        </>
-      }
-      emergencyButtons={
-        <View style={styles.row}>
-          <Button
-            label="Where am I"
-            variant="dangerOutline"
-            icon="locate"
-            style={styles.rowButton}
-            onPress={() => navigation.navigate('Emergency', { screen: 'WhereAmI' })}
-          />
-          <Button
-            label="Distress signal"
-            variant="dangerOutline"
-            icon="flashlight"
-            style={styles.rowButton}
-            onPress={() => navigation.navigate('Distress')}
-          />
-        </View>
-      }
-    />
+  const exitButtons = (
+    <>
+      {isRecording && !isLocked && (
+        <Button label="Open your walk" variant="outline" isCompact onPress={openTracking} />
+      )}
+      {navigation.canGoBack() && (
+        <Button label="Go back" variant="link" isCompact onPress={navigation.goBack} />
+      )}
+    </>
   );
+  const emergencyButtons = (
+    <View style={styles.row}>
+      <Button {...rowButtonProps} label="Where am I" icon="locate" onPress={openWhereAmI} />
+      <Button {...rowButtonProps} label="Distress signal" icon="flashlight" onPress={openDistress} />
+    </View>
+  );
+  return <AppErrorFallback onRetry={onRetry} exitButtons={exitButtons} emergencyButtons={emergencyButtons} />;
 }
 
 const styles = StyleSheet.create({
