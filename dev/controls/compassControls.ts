@@ -1,6 +1,6 @@
 import { showToast } from '../../src/components/ui';
-import { offsetCoordinate } from '../../src/domain/geo/distance';
 import { formatDegrees } from '../../src/domain/position/positionText';
+import { offsetCoordinate } from '../../test/support/fixtures/coordinates';
 import type { SensorConditions } from '../../test/support/simulator/simulateMotionSample';
 import type { DevContext, DevControl } from '../menu/devControl';
 

@@ -1,6 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants';
-import { offsetCoordinate } from '../../src/domain/geo/distance';
 import { getMapArea } from '../../src/domain/offlineMaps/mapArea';
+import { offsetCoordinate } from '../../test/support/fixtures/coordinates';
 import { buildSavedMap } from '../../test/support/fixtures/savedMaps';
 import type { DevContext, DevControl } from '../menu/devControl';
 import { SAMPLE_ROUTES } from '../samples/sampleRoutes';

@@ -1,12 +1,12 @@
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { offsetCoordinate } from '../../src/domain/geo/distance';
 import { writeGpx } from '../../src/domain/gpx/writeGpx';
 import { runTaskSync } from '../../src/domain/incrementalTask';
 import { fillDestination } from '../../src/domain/routes/fillDestination';
 import type { PlannedRoute } from '../../src/domain/routes/plannedRoute';
 import { readGpxRoutes } from '../../src/domain/routes/readGpxRoutes';
 import { processFixes } from '../../src/domain/track';
+import { offsetCoordinate } from '../../test/support/fixtures/coordinates';
 import { buildPlan } from '../../test/support/fixtures/plans';
 import type { DevContext, DevControl } from '../menu/devControl';
 import { FAIRFIELD_HORSESHOE } from '../samples/sampleRoutes';

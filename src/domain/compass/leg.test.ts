@@ -1,6 +1,5 @@
-import { PARIS } from '../../../test/support/fixtures/coordinates';
+import { offsetCoordinate, PARIS } from '../../../test/support/fixtures/coordinates';
 import { buildSummitFix } from '../../../test/support/fixtures/fixes';
-import { offsetCoordinate } from '../geo/distance';
 import { fromGridPoint } from '../geo/nationalGrid';
 import { getLeg } from './leg';
 

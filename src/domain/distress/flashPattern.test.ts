@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { advanceFlashPhase, FIRST_FLASH_PHASE, getFlashFrame, getNextFrameDelayMs } from './flashPattern';
 
-const PROPERTY_OPTIONS = { seed: 1, numRuns: 30 };
+fc.configureGlobal({ seed: 1, numRuns: 30 });
 
 /** Runs the pattern on timers that are each late by the next of `latenciesMs`, which repeat. */
 function simulateFlashes(durationMs: number, latenciesMs: number[]) {
@@ -35,7 +35,6 @@ test('gives 360 flashes in an hour when every timer is up to 2.5 s late', () => 
     fc.property(generateLatencies(2500), (latenciesMs) => {
       expect(simulateFlashes(millisecondsInHour, latenciesMs)).toHaveLength(360);
     }),
-    PROPERTY_OPTIONS,
   );
 });
 
@@ -54,7 +53,6 @@ test('never shortens a flash, however late the timers are', () => {
 
       expect(Math.min(...durationsMs)).toBeGreaterThanOrEqual(1000);
     }),
-    PROPERTY_OPTIONS,
   );
 });
 
@@ -66,7 +64,6 @@ test('keeps flashes at least 4 s apart, however late the timers are', () => {
       const gapsMs = flashes.slice(1).map(({ startMs }, index) => startMs - flashes[index]!.endMs);
       expect(Math.min(...gapsMs)).toBeGreaterThanOrEqual(4000);
     }),
-    PROPERTY_OPTIONS,
   );
 });
 

@@ -1,13 +1,13 @@
 import { formatDistance, formatHeight, type Units } from '../format';
+import { findHighestPoint } from '../track/findHighestPoint';
 import type { ProfileVertex } from '../walks/walk';
-import { findHighestVertex } from './profile';
 
 /** Returns the accessible name of the elevation chart. */
 export function describeProfile(profile: readonly ProfileVertex[], units: Units): string {
   const vertices = profile.filter(({ altM }) => altM !== null);
   const [first] = vertices;
   const last = vertices.at(-1);
-  const highest = findHighestVertex(vertices);
+  const highest = findHighestPoint(vertices);
   if (!first || !last || !highest) return 'Elevation profile with no heights.';
 
   return [

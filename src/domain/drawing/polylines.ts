@@ -4,7 +4,7 @@ import type { GradientBand } from '../track/bands';
 export type EdgeEnd = { isSectionStart: boolean; band?: GradientBand; isGap?: boolean };
 
 /** Consecutive edges that are drawn alike. It has at least two vertices. */
-export type Polyline<Vertex> = { band: GradientBand; isGap: boolean; vertices: Vertex[] };
+type Polyline<Vertex> = { band: GradientBand; isGap: boolean; vertices: Vertex[] };
 
 /** Splits a track wherever its band or signal changes. No polyline joins two sections. */
 export function splitIntoPolylines<Vertex extends EdgeEnd>(vertices: readonly Vertex[]): Polyline<Vertex>[] {

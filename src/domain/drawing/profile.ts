@@ -39,11 +39,3 @@ export function createProfileScale(extent: ProfileExtent, frame: Rectangle): Pro
     y: frame.y + (1 - getFraction(altM, extent.altitudesM)) * frame.height,
   });
 }
-
-/** Returns the first of the highest vertices, or null when none has an altitude. */
-export function findHighestVertex<Vertex extends ProfileVertex>(profile: readonly Vertex[]): Vertex | null {
-  return profile.reduce<Vertex | null>(
-    (highest, vertex) => ((vertex.altM ?? -Infinity) > (highest?.altM ?? -Infinity) ? vertex : highest),
-    null,
-  );
-}

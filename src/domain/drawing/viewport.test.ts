@@ -1,6 +1,5 @@
-import { PARIS } from '../../../test/support/fixtures/coordinates';
+import { offsetCoordinate, PARIS } from '../../../test/support/fixtures/coordinates';
 import type { Coordinate } from '../geo/coordinate';
-import { offsetCoordinate } from '../geo/distance';
 import { fromGridPoint } from '../geo/nationalGrid';
 import { getBounds } from './bounds';
 import { fitViewport } from './viewport';

@@ -1,5 +1,5 @@
 // Great-circle geometry on a sphere, which is within 0.5% of the WGS84 ellipsoid.
-import { normalizeDegrees, normalizeLongitude, toDegrees, toRadians } from './angles';
+import { normalizeDegrees, toDegrees, toRadians } from './angles';
 import type { Coordinate } from './coordinate';
 
 /** IUGG mean radius. */
@@ -33,22 +33,4 @@ export function getBearingDeg(from: Coordinate, to: Coordinate): number {
     Math.cos(fromLatRad) * Math.sin(toLatRad) -
     Math.sin(fromLatRad) * Math.cos(toLatRad) * Math.cos(deltaLonRad);
   return normalizeDegrees(toDegrees(Math.atan2(east, north)));
-}
-
-/** Returns the point `distanceM` from `origin` on the initial true bearing `bearingDeg`. */
-export function offsetCoordinate(origin: Coordinate, distanceM: number, bearingDeg: number): Coordinate {
-  const originLatRad = toRadians(origin.lat);
-  const bearingRad = toRadians(bearingDeg);
-  const arcRad = distanceM / EARTH_RADIUS_M;
-  const sinLat =
-    Math.sin(originLatRad) * Math.cos(arcRad) +
-    Math.cos(originLatRad) * Math.sin(arcRad) * Math.cos(bearingRad);
-  const deltaLonRad = Math.atan2(
-    Math.sin(bearingRad) * Math.sin(arcRad) * Math.cos(originLatRad),
-    Math.cos(arcRad) - Math.sin(originLatRad) * sinLat,
-  );
-  return {
-    lat: toDegrees(Math.asin(sinLat)),
-    lon: normalizeLongitude(origin.lon + toDegrees(deltaLonRad)),
-  };
 }

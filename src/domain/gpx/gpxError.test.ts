@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { buildGpx, buildTrackElement } from '../../../test/support/fixtures/gpxDocuments';
 import { GpxError, type GpxProblem } from './gpxError';
-import type { Gpx } from './gpxTypes';
+import type { Gpx, GpxPoint } from './gpxTypes';
 import { parseGpx } from './parseGpx';
 
 /** Its first point is on line 4. */
@@ -71,24 +71,14 @@ test('gives an altered file either a GpxError or valid points', () => {
     fc.string({ unit: 'binary', maxLength: 4 }),
     fc.constantFrom('<', '>', '&', '"', '-', '9', 'e999', '<!--', '<![CDATA[', '</trkseg>', '&#0;'),
   );
-  const property = fc.property(
-    fc.nat(VALID_XML.length),
-    fc.nat(8),
-    insertions,
-    (offset, deleteCount, text) => {
-      const { gpx } = tryParseGpx(VALID_XML.slice(0, offset) + text + VALID_XML.slice(offset + deleteCount));
+  const edits = fc.tuple(fc.nat(VALID_XML.length), fc.nat(8), insertions);
+  const isValidPoint = ({ lat, lon, altM, timestampMs }: GpxPoint) =>
+    Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && [altM ?? 0, timestampMs ?? 0].every(Number.isFinite);
+  const property = fc.property(edits, ([offset, deleteCount, text]) => {
+    const { gpx } = tryParseGpx(VALID_XML.slice(0, offset) + text + VALID_XML.slice(offset + deleteCount));
 
-      const invalidPoints = (gpx?.segments.flat() ?? []).filter(
-        ({ lat, lon, altM, timestampMs }) =>
-          !(
-            Math.abs(lat) <= 90 &&
-            Math.abs(lon) <= 180 &&
-            [altM ?? 0, timestampMs ?? 0].every(Number.isFinite)
-          ),
-      );
-      expect(invalidPoints).toEqual([]);
-    },
-  );
+    expect((gpx?.segments.flat() ?? []).filter((point) => !isValidPoint(point))).toEqual([]);
+  });
 
   fc.assert(property, PROPERTY_OPTIONS);
 });

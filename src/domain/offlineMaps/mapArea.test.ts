@@ -1,7 +1,8 @@
-import { HELVELLYN } from '../../../test/support/fixtures/coordinates';
+import { HELVELLYN, offsetCoordinate } from '../../../test/support/fixtures/coordinates';
 import { IMPERIAL_UNITS } from '../../../test/support/fixtures/units';
-import { offsetCoordinate } from '../geo/distance';
 import { formatAreaSize, getAreaSize, getMapArea, isAreaCovered, isAreaTooLarge } from './mapArea';
+
+const SOUTHERN_PIN = offsetCoordinate(HELVELLYN, 3000, 180);
 
 const buildRoute = (lengthM: number, bearingDeg: number) => [
   HELVELLYN,
@@ -15,13 +16,7 @@ test('a plan with no pin and no route has no area', () => {
 test.each([
   ['a pin by 8 km', HELVELLYN, [], 16_000, 16_000],
   ['a route by 2 km', null, buildRoute(10_000, 0), 4000, 14_000],
-  [
-    'a route and its pin by 2 km',
-    offsetCoordinate(HELVELLYN, 3000, 180),
-    buildRoute(10_000, 0),
-    4000,
-    17_000,
-  ],
+  ['a route and its pin by 2 km', SOUTHERN_PIN, buildRoute(10_000, 0), 4000, 17_000],
 ])('the area extends past %s', (_description, pin, route, expectedWidthM, expectedHeightM) => {
   expect(getAreaSize(getMapArea(pin, route)!.bounds)).toEqual({
     widthM: expect.closeTo(expectedWidthM, 0),

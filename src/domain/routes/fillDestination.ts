@@ -2,6 +2,7 @@ import type { Coordinate } from '../geo/coordinate';
 import { getDistanceM } from '../geo/distance';
 import { findMinItem } from '../math';
 import type { PlanDetails } from '../plans/plan';
+import { findHighestPoint } from '../track/findHighestPoint';
 import { getRoutePoints, type PlannedRoute } from './plannedRoute';
 
 type Destination = Pick<PlanDetails, 'destination' | 'destinationCoordinate'>;
@@ -9,10 +10,8 @@ type Destination = Pick<PlanDetails, 'destination' | 'destinationCoordinate'>;
 /** Returns the highest point, or the farthest from the start if the route has no altitudes. */
 function findDestinationCoordinate(route: PlannedRoute): Coordinate {
   const points = getRoutePoints(route);
-  const hasAltitudes = points.some(({ altM }) => altM !== null);
-  const { lat, lon } = hasAltitudes
-    ? findMinItem(points, ({ altM }) => -(altM ?? -Infinity))
-    : findMinItem(points, (point) => -getDistanceM(points[0] ?? point, point));
+  const { lat, lon } =
+    findHighestPoint(points) ?? findMinItem(points, (point) => -getDistanceM(points[0] ?? point, point));
   return { lat, lon };
 }
 

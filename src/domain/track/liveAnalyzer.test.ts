@@ -22,26 +22,14 @@ function listSnapshots(fixes: LocationFix[]) {
 
 describe.each(['doppler', 'absent'] as const)('with %s speed', (speed) => {
   test.each([
-    { situation: 'walking', legs: [], isAutoPaused: false },
-    { situation: 'standing for 40 s', legs: [{ stopS: 40 }], isAutoPaused: false },
-    { situation: 'standing for 60 s', legs: [{ stopS: 60 }], isAutoPaused: true },
-    {
-      situation: 'moving 5 m during a stop',
-      legs: [{ stopS: 60 }, buildLeg(5), { stopS: 10 }],
-      isAutoPaused: true,
-    },
-    { situation: 'leaving a stop at 1 m/s', legs: [{ stopS: 60 }, buildLeg(16)], isAutoPaused: false },
-    {
-      situation: 'climbing 15 m from a stop at 0.3 m/s',
-      legs: [{ stopS: 60 }, buildLeg(15, 0.3, 0.3)],
-      isAutoPaused: true,
-    },
-    {
-      situation: 'climbing 25 m from a stop at 0.3 m/s',
-      legs: [{ stopS: 60 }, buildLeg(25, 0.3, 0.3)],
-      isAutoPaused: false,
-    },
-  ])('isAutoPaused is $isAutoPaused after $situation', ({ legs, isAutoPaused }) => {
+    [false, 'walking', []],
+    [false, 'standing for 40 s', [{ stopS: 40 }]],
+    [true, 'standing for 60 s', [{ stopS: 60 }]],
+    [true, 'moving 5 m during a stop', [{ stopS: 60 }, buildLeg(5), { stopS: 10 }]],
+    [false, 'leaving a stop at 1 m/s', [{ stopS: 60 }, buildLeg(16)]],
+    [true, 'climbing 15 m from a stop at 0.3 m/s', [{ stopS: 60 }, buildLeg(15, 0.3, 0.3)]],
+    [false, 'climbing 25 m from a stop at 0.3 m/s', [{ stopS: 60 }, buildLeg(25, 0.3, 0.3)]],
+  ])('isAutoPaused is %s after %s', (isAutoPaused, _situation, legs) => {
     const fixes = simulateFixes([buildLeg(200), ...legs], { speed });
 
     expect(getSnapshotAfter(fixes).isAutoPaused).toBe(isAutoPaused);

@@ -16,12 +16,6 @@ const REDUCED_VERTEX_COUNT = 450;
 /** Never reduced, because the map is zoomed in on them. */
 const RECENT_VERTEX_COUNT = 30;
 
-type LiveAnalyzer = {
-  addPoints: (points: readonly TrackPoint[]) => void;
-  /** Returns the same object until more points are added. */
-  getSnapshot: () => LiveTrack;
-};
-
 function limitRoute(route: TrackVertex[]): TrackVertex[] {
   if (route.length <= MAX_CLOSED_VERTEX_COUNT) return route;
   return reduceRoute(route.slice(0, -RECENT_VERTEX_COUNT), REDUCED_VERTEX_COUNT).concat(
@@ -36,7 +30,7 @@ function keepPeakAscent(stats: TrackStats, peakAscentM: number): TrackStats {
 }
 
 /** Analyses a walk as it is recorded, in bounded memory and at a constant cost for each point. */
-export function createLiveAnalyzer(): LiveAnalyzer {
+export function createLiveAnalyzer() {
   const state = createPipelineState();
   let closedRoute: TrackVertex[] = [];
   let snapshot: LiveTrack | null = null;
@@ -65,13 +59,14 @@ export function createLiveAnalyzer(): LiveAnalyzer {
   }
 
   return {
-    addPoints(points) {
+    addPoints(points: readonly TrackPoint[]): void {
       if (points.length === 0) return;
       points.forEach(pipeline.push);
       closedRoute = limitRoute(closedRoute);
       snapshot = null;
     },
-    getSnapshot() {
+    /** Returns the same object until more points are added. */
+    getSnapshot(): LiveTrack {
       snapshot ??= buildSnapshot();
       return snapshot;
     },

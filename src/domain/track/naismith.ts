@@ -7,14 +7,6 @@ const ASCENT_PER_HOUR_M = 600;
 /** Durations are whole minutes, in seconds, so that distanceS + ascentS = estimateS once formatted. */
 export type NaismithEstimate = { estimateS: number; distanceS: number; ascentS: number };
 
-type NaismithComparison = NaismithEstimate & {
-  actualS: number;
-  /** actualS − estimateS: positive when slower than the estimate. */
-  differenceS: number;
-  /** differenceS / estimateS; null when estimateS is 0. */
-  differenceRatio: number | null;
-};
-
 /** Applies Naismith's rule, to the nearest second. */
 export function calculateNaismithS(distanceM: number, ascentM: number): number {
   return Math.round((distanceM / DISTANCE_PER_HOUR_M + ascentM / ASCENT_PER_HOUR_M) * 3600);
@@ -28,9 +20,8 @@ export function getNaismithEstimate(stats: Pick<TrackStats, 'distanceM' | 'ascen
   return { estimateS, distanceS, ascentS: estimateS - distanceS };
 }
 
-export function compareWithNaismith(
-  stats: Pick<TrackStats, 'distanceM' | 'ascentM' | 'movingS'>,
-): NaismithComparison {
+/** `differenceS` and `differenceRatio` are positive for a walk that was slower than the estimate. */
+export function compareWithNaismith(stats: Pick<TrackStats, 'distanceM' | 'ascentM' | 'movingS'>) {
   const estimate = getNaismithEstimate(stats);
   const actualS = roundToWholeMinuteS(stats.movingS);
   const differenceS = actualS - estimate.estimateS;

@@ -1,5 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { offsetCoordinate } from '../../../test/support/fixtures/coordinates';
 import { flushPromises } from '../../../test/support/flushPromises';
 import { launchServices, returnToForeground } from '../../../test/support/services/lifecycle';
 import {
@@ -12,7 +13,6 @@ import {
 import { simulateWalk } from '../../../test/support/simulator/simulateWalk';
 import { simulateLevelWalk } from '../../../test/support/simulator/uniformWalks';
 import { TEST_START_MS } from '../../../test/support/testTime';
-import { offsetCoordinate } from '../../domain/geo/distance';
 import { analyzePoints } from '../../domain/track';
 
 describe('starting and finishing', () => {

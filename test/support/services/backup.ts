@@ -1,24 +1,16 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import type { PlannedRoute } from '../../../src/domain/routes/plannedRoute';
 import { createServices, type Services } from '../../../src/services/createServices';
 import { createFakePlatform, type FakePlatform } from '../../fakes/createFakePlatform';
 import { buildPickedFile } from '../../fakes/fakeFiles';
 import { buildPlan } from '../fixtures/plans';
+import { buildRoute, parsePoints } from '../fixtures/routes';
 import { simulateLevelWalk } from '../simulator/uniformWalks';
 import { TEST_START_MS } from '../testTime';
 import { storePhotos } from './photos';
 import { storeWalk } from './walks';
 
 type Entry = [name: string, content: Uint8Array];
-
-const ROUTE: PlannedRoute = {
-  name: 'Striding Edge',
-  points: [
-    [54.54, -2.95, 150],
-    [54.527, -3.017, null],
-  ],
-};
 
 /** Stores two walks, the older with a note and two photos, a plan with a route, and the dark theme. */
 export async function storeSampleData() {
@@ -35,7 +27,7 @@ export async function storeSampleData() {
 
   const { plans, routes, settings } = createServices(platform);
   await plans.addPlan(buildPlan({ id: 'plan-1' }));
-  await routes.saveRoute('plan-1', ROUTE);
+  await routes.saveRoute('plan-1', buildRoute(parsePoints('0,0,150 0,4500')));
   await settings.updateSettings({ theme: 'dark' });
   return { platform, walk };
 }

@@ -5,7 +5,8 @@ import type { Mark, Walk } from '../../../src/domain/walks/walk';
 import type { Platform } from '../../../src/platform/platform';
 import { createServices } from '../../../src/services/createServices';
 import { buildMark } from '../fixtures/marks';
-import { simulateWalk } from '../simulator/simulateWalk';
+import { SCENARIOS } from '../simulator/scenarios';
+import { simulateFixes } from '../simulator/uniformWalks';
 import { TEST_START_MS } from '../testTime';
 
 type WalkOptions = {
@@ -18,23 +19,14 @@ type WalkOptions = {
 
 /** Builds the arguments of `services.walks.addWalk`. */
 export function buildFinishedWalk({ cryptography }: Platform, options: WalkOptions = {}) {
-  const {
-    fixes = simulateWalk({
-      scenario: 'acceptance-ascent',
-      start: { timestampMs: TEST_START_MS - millisecondsInDay },
-    }).fixes,
-    title = 'Morning walk',
-  } = options;
+  const start = { timestampMs: TEST_START_MS - millisecondsInDay };
+  const { fixes = simulateFixes(SCENARIOS['acceptance-ascent'].legs, { start }), title = 'Morning walk' } =
+    options;
   const id = cryptography.createUuid();
   const points = processFixes(fixes);
   const lastPoint = points.at(-1)!;
-  const details = {
-    id,
-    title,
-    startedAtMs: points[0]!.timestampMs,
-    endedAtMs: lastPoint.timestampMs,
-    planId: null,
-  };
+  const startedAtMs = points[0]!.timestampMs;
+  const details = { id, title, startedAtMs, endedAtMs: lastPoint.timestampMs, planId: null };
   const marks = (options.marks ?? []).map((mark) => buildMark({ walkId: id, ...mark }, lastPoint));
   return { walk: summarizeWalk(details, analyzePoints(points)), content: { points, marks } };
 }

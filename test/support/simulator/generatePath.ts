@@ -1,8 +1,6 @@
 import { toRadians } from '../../../src/domain/geo/angles';
 import type { Coordinate } from '../../../src/domain/geo/coordinate';
-import { roundToDecimals } from '../../../src/domain/math';
 import { classifyGradient, mapBands } from '../../../src/domain/track/bands';
-import type { TrackStats } from '../../../src/domain/track/trackTypes';
 import { createGaussMarkov, type Random } from './random';
 import type { Scenario, WalkingLeg } from './scenarios';
 
@@ -13,10 +11,10 @@ const ZIGZAG_ANGLE_DEG = 55;
 export type PathState = Coordinate & { altM: number; speedMps: number };
 
 /**
- * distanceM is horizontal. ascentM and descentM sum every altitude change, with no threshold. movingS
- * excludes the whole of each stop of 45 s or longer; it includes shorter stops and slow walking.
+ * distanceM is horizontal. ascentM sums every rise, with no threshold. movingS excludes the whole of each
+ * stop of 45 s or longer; it includes shorter stops and slow walking.
  */
-export type GroundTruth = Omit<TrackStats, 'maxAltM' | 'totalS' | 'naismithS'> & { maxAltM: number };
+export type GroundTruth = ReturnType<typeof generatePath>['truth'];
 
 export function offsetPosition({ lat, lon }: Coordinate, eastM: number, northM: number): Coordinate {
   return {
@@ -32,16 +30,8 @@ function getToblerSpeedMps(gradient: number): number {
 /** Returns a function that gives the state at each second of a leg that starts at `origin`. */
 function createLegGenerator({ isUniform, paceFactor = 1 }: Scenario, random: Random) {
   const variation = isUniform ? 0 : 1;
-  const sampleHeadingRad = createGaussMarkov(random, {
-    sigma: 0.5 * variation,
-    correlationS: 120,
-    whiteSigma: 0,
-  });
-  const sampleLogPace = createGaussMarkov(random, {
-    sigma: 0.12 * variation,
-    correlationS: 40,
-    whiteSigma: 0,
-  });
+  const sampleHeadingRad = createGaussMarkov(random, { sigma: 0.5 * variation, correlationS: 120 });
+  const sampleLogPace = createGaussMarkov(random, { sigma: 0.12 * variation, correlationS: 40 });
 
   return (origin: PathState, leg: WalkingLeg): PathState[] => {
     const states: PathState[] = [];
@@ -68,38 +58,22 @@ function createLegGenerator({ isUniform, paceFactor = 1 }: Scenario, random: Ran
 /** Returns the true state at each second, and the totals. */
 export function generatePath(scenario: Scenario, origin: PathState, random: Random) {
   const generateLeg = createLegGenerator(scenario, random);
-  const bands = mapBands(() => ({ metres: 0, seconds: 0 }));
-  const truth: GroundTruth = {
-    distanceM: 0,
-    ascentM: 0,
-    descentM: 0,
-    maxAltM: origin.altM,
-    movingS: 0,
-    bands,
-  };
+  const truth = { distanceM: 0, ascentM: 0, movingS: 0, bandDistancesM: mapBands(() => 0) };
   const statesByLeg = [[origin]];
   let current = origin;
-  let band = bands.level;
 
   for (const leg of scenario.legs) {
-    const isStop = 'stopS' in leg;
-    const states = isStop
-      ? Array<PathState>(leg.stopS).fill({ ...current, speedMps: 0 })
-      : generateLeg(current, leg);
-    statesByLeg.push(states);
-    current = states.at(-1) ?? current;
-    if (!isStop) {
-      const riseM = leg.lengthM * leg.gradient;
-      band = bands[classifyGradient(leg.gradient)];
-      band.metres += leg.lengthM;
+    if ('stopS' in leg) {
+      statesByLeg.push(Array<PathState>(leg.stopS).fill({ ...current, speedMps: 0 }));
+      if (leg.stopS < AUTO_PAUSE_S) truth.movingS += leg.stopS;
+    } else {
+      const states = generateLeg(current, leg);
+      statesByLeg.push(states);
+      current = states.at(-1) ?? current;
       truth.distanceM += leg.lengthM;
-      truth.ascentM = roundToDecimals(truth.ascentM + Math.max(0, riseM), 2);
-      truth.descentM = roundToDecimals(truth.descentM + Math.max(0, -riseM), 2);
-      truth.maxAltM = roundToDecimals(Math.max(truth.maxAltM, current.altM), 2);
-    }
-    if (!isStop || leg.stopS < AUTO_PAUSE_S) {
-      band.seconds += states.length;
+      truth.ascentM += Math.max(0, leg.lengthM * leg.gradient);
       truth.movingS += states.length;
+      truth.bandDistancesM[classifyGradient(leg.gradient)] += leg.lengthM;
     }
   }
   return { states: statesByLeg.flat(), truth };

@@ -1,7 +1,7 @@
 /** Returns uniform values in [0, 1). */
 export type Random = () => number;
 
-type GaussMarkovModel = { sigma: number; correlationS: number; whiteSigma: number };
+type GaussMarkovModel = { sigma: number; correlationS: number; whiteSigma?: number };
 
 /** Returns a Mulberry32 generator. */
 export function createRandom(seed: number): Random {
@@ -20,7 +20,7 @@ export function sampleNormal(random: Random): number {
 }
 
 /** Returns a function that advances a first-order Gauss-Markov process by 1 s and adds white noise. */
-export function createGaussMarkov(random: Random, { sigma, correlationS, whiteSigma }: GaussMarkovModel) {
+export function createGaussMarkov(random: Random, { sigma, correlationS, whiteSigma = 0 }: GaussMarkovModel) {
   const decay = Math.exp(-1 / correlationS);
   let state = sigma * sampleNormal(random);
   return () => {

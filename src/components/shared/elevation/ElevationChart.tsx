@@ -4,8 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { describeProfile } from '../../../domain/drawing/describeProfile';
 import type { Point } from '../../../domain/drawing/geometry';
 import { interpolateVertex } from '../../../domain/drawing/interpolateVertex';
-import { createProfileScale, findHighestVertex, getProfileExtent } from '../../../domain/drawing/profile';
+import { createProfileScale, getProfileExtent } from '../../../domain/drawing/profile';
 import { getProfileAxes } from '../../../domain/drawing/profileAxes';
+import { findHighestPoint } from '../../../domain/track/findHighestPoint';
 import { useUnits } from '../../../hooks/useUnits';
 import { Card } from '../../ui';
 import { useDrawingSize } from '../drawing/Drawing';
@@ -40,7 +41,7 @@ export function ElevationChart({ onCursorChange, ...content }: Props) {
 
   const cursor =
     cursorDistanceM === null
-      ? findHighestVertex(profile)
+      ? findHighestPoint(profile)
       : interpolateVertex(profile, 'distanceM', cursorDistanceM);
   if (!axes || !cursor) return null;
 

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { expectWithin } from '../../../../test/support/expectWithin';
+import { offsetCoordinate } from '../../../../test/support/fixtures/coordinates';
 import { buildLeg, simulateFixes } from '../../../../test/support/simulator/uniformWalks';
-import { offsetCoordinate } from '../../geo/distance';
 import { analyzeTrack } from '../analyzeTrack';
 import type { LocationFix } from '../locationFix';
 import { isFixUsable } from './fixValidity';

@@ -7,15 +7,8 @@ import { createClockCorrector } from './clockCorrector';
 import { isFixUsable } from './fixValidity';
 import { createJumpFilter } from './jumpFilter';
 
-type FixProcessor = {
-  /** Takes a batch in delivery order and returns the points that it completes. */
-  addFixes: (fixes: readonly LocationFix[]) => TrackPoint[];
-  /** Returns the points that are still buffered. Call it on a manual pause and at the finish. */
-  flush: () => TrackPoint[];
-};
-
 /** Turns raw fixes into the points to store, continuing after `storedPoints`. */
-export function createFixProcessor(storedPoints: readonly TrackPoint[] = []): FixProcessor {
+export function createFixProcessor(storedPoints: readonly TrackPoint[] = []) {
   const lastPoint = storedPoints.at(-1);
   const completedPoints: TrackPoint[] = [];
   const correctBatch = createClockCorrector(storedPoints);
@@ -25,11 +18,13 @@ export function createFixProcessor(storedPoints: readonly TrackPoint[] = []): Fi
   const pipeline = createBinner(jumpFilter, lastPoint);
 
   return {
-    addFixes(fixes) {
+    /** Takes a batch in delivery order and returns the points that it completes. */
+    addFixes(fixes: readonly LocationFix[]): TrackPoint[] {
       correctBatch(fixes.filter(isFixUsable)).forEach(pipeline.push);
       return completedPoints.splice(0);
     },
-    flush() {
+    /** Returns the points that are still buffered. Call it on a manual pause and at the finish. */
+    flush(): TrackPoint[] {
       pipeline.flush();
       return completedPoints.splice(0);
     },

@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
-import { findHighestVertex } from '../../drawing/profile';
 import { getMetresPerLonDegree, METRES_PER_LAT_DEGREE } from '../../geo/distance';
+import { findHighestPoint } from '../findHighestPoint';
 import type { TrackVertex } from '../trackTypes';
 
 const THUMBNAIL_VERTEX_COUNT = 40;
@@ -42,7 +42,7 @@ function splitIntoRuns(points: PlanePoint[], isBoundary: BoundaryTest): PlanePoi
 
 /** Splits at the summit and at the most detailed kind of boundary that leaves room for the shape. */
 function splitWithinLimit(points: PlanePoint[], maxCount: number): PlanePoint[][] {
-  const highestVertex = findHighestVertex(points.map(({ vertex }) => vertex));
+  const highestVertex = findHighestPoint(points.map(({ vertex }) => vertex));
   for (const isBoundary of [isBandBoundary, isLineBoundary, isSectionBoundary]) {
     const runs = splitIntoRuns(
       points,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { HELVELLYN } from '../../../../test/support/fixtures/coordinates';
+import { HELVELLYN, offsetCoordinate } from '../../../../test/support/fixtures/coordinates';
 import { buildPlan } from '../../../../test/support/fixtures/plans';
 import { buildSavedMap } from '../../../../test/support/fixtures/savedMaps';
 import { openPlanDetail } from '../../../../test/support/screens/planDetail';
@@ -10,7 +10,6 @@ import {
   storePinnedPlan,
 } from '../../../../test/support/services/offlineMaps';
 import { storePlans } from '../../../../test/support/services/plans';
-import { offsetCoordinate } from '../../../domain/geo/distance';
 import type { Services } from '../../../services/createServices';
 
 async function runDownload(buttonName: string) {
