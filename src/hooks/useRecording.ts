@@ -6,3 +6,7 @@ import { useServices } from './useServices';
 export function useRecording(): Recording | null {
   return useStore(useServices().recording.store, (state) => state.recording);
 }
+
+export function useIsWalkInProgress(): boolean {
+  return useStore(useServices().recording.store, (state) => state.recording !== null);
+}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { type MenuItem, MenuSheet } from '../components/ui';
-import { formatTime } from '../domain/format';
-import { formatTimeRelativeTo } from '../domain/plans/formatPlan';
+import { formatTime, formatTimeRelativeTo } from '../domain/format';
 import type { Plan } from '../domain/plans/plan';
 import { isPlanForToday } from '../domain/plans/planStatus';
 import { useServices } from './useServices';

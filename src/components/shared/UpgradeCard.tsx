@@ -1,18 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { AppText, Button, Card, IconBadge, type IconName } from '../ui';
-
-type Props = { title: string; message: string; icon?: IconName };
+import { AppText, Button, Card, IconBadge } from '../ui';
 
 /** Describes a subscriber feature. It has no button while the app is locked, as the Paywall cannot open. */
-export function UpgradeCard({ title, message, icon = 'analytics-outline' }: Props) {
+export function UpgradeCard({ title, message }: { title: string; message: string }) {
   const navigation = useRootNavigation();
   const isLocked = useIsLocked();
   return (
     <Card>
       <View style={styles.header}>
-        <IconBadge icon={icon} size={44} />
+        <IconBadge icon="analytics-outline" size={44} />
         <View style={styles.titles}>
           <AppText variant="label" color="accent">
             Fellmark Plus

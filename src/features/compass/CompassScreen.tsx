@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { IllustratedCard } from '../../components/shared/IllustratedCard';
-import { LocationAccessMessage } from '../../components/shared/location/LocationAccessMessage';
+import { LocationAccessNotice } from '../../components/shared/location/LocationAccessNotice';
 import { Card, Notice, StateMessage, TabScreen } from '../../components/ui';
 import type { Position } from '../../domain/position/position';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
@@ -54,7 +54,7 @@ function CompassPanel({ access, position }: PanelProps) {
       <PositionCorners position={position} dial={<CompassDial />} />
       <TurnPrompt isFixStale={position?.isStale ?? false} onSetTarget={openSheet} />
       {waypoint && <WaypointCard waypoint={waypoint} onPress={openSheet} />}
-      <LocationAccessMessage isCompact access={access} />
+      <LocationAccessNotice access={access} />
       {position === null && hasPreciseAccess(access) && (
         <Notice
           tone="accent"
@@ -78,7 +78,7 @@ function MissingSensorPanel({ access, position }: PanelProps) {
           message="It has no magnetic sensor, so take your bearings with a map and compass. Your position still works."
         />
       </IllustratedCard>
-      <LocationAccessMessage isCompact access={access} />
+      <LocationAccessNotice access={access} />
       <Card>
         <PositionCorners position={position} />
       </Card>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { LocationAccessMessage } from '../../components/shared/location/LocationAccessMessage';
+import { LocationAccessNotice } from '../../components/shared/location/LocationAccessNotice';
 import { LargeTitle, Page, PageScrollView } from '../../components/ui';
 import { usePosition } from '../../hooks/usePosition';
 import { useServices } from '../../hooks/useServices';
@@ -23,7 +23,7 @@ export function WhereAmIScreen() {
       <PageScrollView>
         <LargeTitle title="Where am I" />
         {position ? <PositionCard position={position} /> : <NoPositionCard access={access} />}
-        {position && <LocationAccessMessage access={access} isCompact />}
+        {position && <LocationAccessNotice access={access} />}
         <SafetyPanel />
         <EmergencySection position={position} emergencyNumber={emergencyNumber} />
         <TorchAccessNotice />

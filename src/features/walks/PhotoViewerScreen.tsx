@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState } from 'react';
+import { type ComponentProps, useRef, useState } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReadFailureCard } from '../../components/shared/ReadFailureCard';
@@ -12,6 +12,11 @@ import { ThemeContext } from '../../theme/ThemeContext';
 import type { RootScreenProps } from '../../types/navigation';
 import { PhotoCaption } from './photos/PhotoCaption';
 import { PhotoPager } from './photos/PhotoPager';
+
+/** Keeps its space while hidden, so that the text beside it stays centered. */
+function OptionalButton({ isVisible, ...props }: ComponentProps<typeof IconButton> & { isVisible: boolean }) {
+  return <View style={styles.buttonSlot}>{isVisible && <IconButton {...props} />}</View>;
+}
 
 export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoViewer'>) {
   const { walkId, index: initialIndex } = route.params;
@@ -51,15 +56,12 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
           <AppText role="heading" aria-live="polite" variant="heading" align="center" style={styles.title}>
             {photo ? `${index + 1} of ${photos.length}` : 'Photos'}
           </AppText>
-          <View style={styles.buttonSlot}>
-            {photo && (
-              <IconButton
-                icon="trash-outline"
-                accessibilityLabel="Delete"
-                onPress={() => setIsDeleteSheetOpen(true)}
-              />
-            )}
-          </View>
+          <OptionalButton
+            isVisible={photo !== undefined}
+            icon="trash-outline"
+            accessibilityLabel="Delete"
+            onPress={() => setIsDeleteSheetOpen(true)}
+          />
         </View>
         {status === 'failed' && (
           <View style={styles.failure}>
@@ -73,25 +75,19 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
           <>
             <PhotoPager ref={pagerRef} photos={photos} initialIndex={index} onIndexChange={setPageIndex} />
             <View style={[styles.bar, { marginBottom: insets.bottom }]}>
-              <View style={styles.buttonSlot}>
-                {index > 0 && (
-                  <IconButton
-                    icon="chevron-back"
-                    accessibilityLabel="Previous photo"
-                    onPress={() => showPhoto(index - 1)}
-                  />
-                )}
-              </View>
+              <OptionalButton
+                isVisible={index > 0}
+                icon="chevron-back"
+                accessibilityLabel="Previous photo"
+                onPress={() => showPhoto(index - 1)}
+              />
               <PhotoCaption photo={photo} />
-              <View style={styles.buttonSlot}>
-                {index < lastIndex && (
-                  <IconButton
-                    icon="chevron-forward"
-                    accessibilityLabel="Next photo"
-                    onPress={() => showPhoto(index + 1)}
-                  />
-                )}
-              </View>
+              <OptionalButton
+                isVisible={index < lastIndex}
+                icon="chevron-forward"
+                accessibilityLabel="Next photo"
+                onPress={() => showPhoto(index + 1)}
+              />
             </View>
           </>
         )}

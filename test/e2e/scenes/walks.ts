@@ -1,27 +1,27 @@
 import type { LocationFix } from '../../../src/domain/track';
 import { createFakePlatform } from '../../fakes/createFakePlatform';
-import { buildFinishedWalk, simulateLegs, simulateLevelWalk } from '../../support/walks';
-import { removeAltitudes } from '../../support/walkShapes';
+import { buildFinishedWalk } from '../../support/services/walks';
+import { removeAltitudes, simulateFixes, simulateLevelWalk } from '../../support/simulator/uniformWalks';
 import type { AppDriver } from '../support/appDriver';
 import { type Scenes, waitForTransitions } from '../support/scenes';
 import { dragOnProfile, openSampleWalk } from '../support/walkDetailSteps';
 
 const CHAMONIX = { lat: 45.9237, lon: 6.8694, altM: 1035 };
 
-/** Simulates four legs of `legLengthM` round a horseshoe: two up `gradient` and two down it. */
-function simulateHorseshoe(legLengthM: number, gradient: number, start?: typeof CHAMONIX): LocationFix[] {
+/** Simulates four legs of `legLengthM` in an open loop: two at `gradient`, then two at its negation. */
+function simulateLoop(legLengthM: number, gradient: number, start?: typeof CHAMONIX): LocationFix[] {
   const legs = [340, 50, 120, 190].map((headingDeg, index) => ({
     lengthM: legLengthM,
     headingDeg,
     gradient: index < 2 ? gradient : -gradient,
     speedMps: 1,
   }));
-  return simulateLegs(legs, start);
+  return simulateFixes(legs, { start });
 }
 
 /** Simulates a walk with no altitudes at first, then a signal gap and a manual pause. */
 function simulateInterruptedWalk(): LocationFix[] {
-  const fixes = removeAltitudes(simulateHorseshoe(1500, 0.14), 700);
+  const fixes = removeAltitudes(simulateLoop(1500, 0.14), 700);
   const resumedFixes = fixes.slice(4200).map((fix) => ({ ...fix, sectionIndex: 1 }));
   return [...fixes.slice(0, 1800), ...fixes.slice(2700, 3500), ...resumedFixes];
 }
@@ -49,7 +49,7 @@ export const scenes: Scenes = {
   'walk-detail-cursor': async (app) => {
     await openSampleWalk(app);
     await dragOnProfile(app, -50, 0);
-    await app.getLabelled('Point chosen on the profile').waitFor();
+    await app.getByLabel('Point chosen on the profile').waitFor();
   },
   'walk-detail-band': async (app) => {
     await openSampleWalk(app);
@@ -82,15 +82,15 @@ export const scenes: Scenes = {
     await app.waitForText(/^That couldn’t be saved/);
   },
   'walk-detail-short': (app) => openWalk(app, 'To the gate', simulateLevelWalk(60)),
-  'walk-detail-flat': (app) => openWalk(app, 'Round the lake', simulateHorseshoe(900, 0)),
-  'walk-detail-no-heights': (app) => openWalk(app, 'Loughrigg', removeAltitudes(simulateHorseshoe(900, 0))),
+  'walk-detail-flat': (app) => openWalk(app, 'Round the lake', simulateLoop(900, 0)),
+  'walk-detail-no-heights': (app) => openWalk(app, 'Loughrigg', removeAltitudes(simulateLoop(900, 0))),
   'walk-detail-interrupted': (app) => openWalk(app, 'Red Screes', simulateInterruptedWalk()),
   'walk-detail-abroad': async (app) => {
     await app.page.evaluate(() =>
       fellmarkDev.services.settings.updateSettings({ distanceUnit: 'mi', heightUnit: 'ft' }),
     );
     const title = 'Mont Blanc from Chamonix by the Grands Mulets and the Bosses ridge';
-    await openWalk(app, title, simulateHorseshoe(6000, 0.31, CHAMONIX));
+    await openWalk(app, title, simulateLoop(6000, 0.31, CHAMONIX));
   },
   'walk-detail-loading': async (app) => {
     await app.runDevAction('Sample history', 'Load one walk');

@@ -7,8 +7,8 @@ import type { ProfileVertex } from '../../../domain/walks/walk';
 import { useTheme } from '../../../theme/ThemeContext';
 import { getBandOpacity } from '../bands/bandAppearance';
 
-const FILL_OPACITY = 0.2;
-const HIGHLIGHTED_FILL_OPACITY = 0.4;
+const FILL_OPACITIES = { light: 0.2, dark: 0.36 };
+const HIGHLIGHTED_FILL_FACTOR = 2;
 
 type Props = {
   profile: readonly ProfileVertex[];
@@ -24,7 +24,7 @@ function buildAreaPathData(points: Point[], baselineY: number): string {
 
 /** The band-colored line and fill of an elevation profile, inside an SVG drawing. */
 export function ProfileShape({ profile, toPoint, baselineY, highlightedBand }: Props) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const polylines = getProfilePolylines(profile);
 
   return GRADIENT_BANDS.map((band) => {
@@ -37,7 +37,9 @@ export function ProfileShape({ profile, toPoint, baselineY, highlightedBand }: P
         <Path
           d={paths.map((points) => buildAreaPathData(points, baselineY)).join('')}
           fill={colors.bands[band]}
-          fillOpacity={band === highlightedBand ? HIGHLIGHTED_FILL_OPACITY : FILL_OPACITY * opacity}
+          fillOpacity={
+            FILL_OPACITIES[scheme] * (band === highlightedBand ? HIGHLIGHTED_FILL_FACTOR : opacity)
+          }
         />
         <Path
           d={paths.map(buildPathData).join('')}

@@ -1,5 +1,5 @@
 import { useIsLocked } from '../../../hooks/useIsLocked';
-import { useRecording } from '../../../hooks/useRecording';
+import { useIsWalkInProgress } from '../../../hooks/useRecording';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { Button, Notice, Sheet, useSheet } from '../../ui';
 
@@ -7,7 +7,7 @@ export function PhotoUpgradeSheet({ onClose }: { onClose: () => void }) {
   const navigation = useRootNavigation();
   const sheet = useSheet(onClose);
   const isLocked = useIsLocked();
-  const isRecording = useRecording() !== null;
+  const isWalkInProgress = useIsWalkInProgress();
 
   async function openPaywall() {
     if (await sheet.close()) navigation.navigate('Paywall');
@@ -19,7 +19,9 @@ export function PhotoUpgradeSheet({ onClose }: { onClose: () => void }) {
       title="Photos come with Fellmark Plus"
       message="Keep photos with each walk, pinned to where you took them. They stay on this phone."
     >
-      {isRecording && <Notice tone="accent" icon="walk" message="Your walk carries on while you look." />}
+      {isWalkInProgress && (
+        <Notice tone="accent" icon="walk" message="Your walk carries on while you look." />
+      )}
       <Button label={isLocked ? 'Unlock to see Fellmark Plus' : 'See Fellmark Plus'} onPress={openPaywall} />
       <Button label="Not now" variant="outline" onPress={sheet.close} />
     </Sheet>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatWalkDate } from '../../../domain/walks/formatWalk';
+import { formatDateRelativeTo } from '../../../domain/format';
 import type { Walk } from '../../../domain/walks/walk';
 import { useServices } from '../../../hooks/useServices';
 import { AppText, Card } from '../../ui';
@@ -14,7 +14,9 @@ export function WalkSummaryCard({ walk }: { walk: Walk }) {
         <AppText variant="heading" numberOfLines={2}>
           {walk.title}
         </AppText>
-        <AppText variant="secondary">{formatWalkDate(walk.startedAtMs, clock.getNowMs(), 'short')}</AppText>
+        <AppText variant="secondary">
+          {formatDateRelativeTo(walk.startedAtMs, clock.getNowMs(), 'short')}
+        </AppText>
       </View>
       <WalkThumbnail walk={walk} height={104} />
       <WalkStatGrid stats={walk.stats} />

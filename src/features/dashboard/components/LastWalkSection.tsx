@@ -3,15 +3,16 @@ import { IllustratedCard } from '../../../components/shared/IllustratedCard';
 import { WalkLink } from '../../../components/shared/walks/WalkLink';
 import { WalkSummaryCard } from '../../../components/shared/walks/WalkSummaryCard';
 import { Button, Section, StateMessage } from '../../../components/ui';
+import { useIsWalkInProgress } from '../../../hooks/useRecording';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useServices } from '../../../hooks/useServices';
 
 export function LastWalkSection() {
-  const { recording, walks } = useServices();
+  const { walks } = useServices();
   const navigation = useRootNavigation();
   const isLoaded = useStore(walks.store, (state) => state.latestStatus === 'ready');
   const lastWalk = useStore(walks.store, (state) => state.walks[0]);
-  const isWalkInProgress = useStore(recording.store, (state) => state.recording !== null);
+  const isWalkInProgress = useIsWalkInProgress();
 
   if (!isLoaded) return null;
   if (lastWalk) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { PositionReadout } from '../../../components/shared/location/PositionReadout';
+import { BackToWalkButton } from '../../../components/shared/recording/BackToWalkButton';
 import { ElapsedClock } from '../../../components/shared/recording/ElapsedClock';
 import { WalkStatGrid } from '../../../components/shared/walks/WalkStatGrid';
-import { AppText, Button, HeroCard, Icon } from '../../../components/ui';
-import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { AppText, HeroCard, Icon } from '../../../components/ui';
 import type { Recording } from '../../../store/recordingStore';
 
 function getStatusLabel({ walk, track }: Recording): string {
@@ -12,7 +12,6 @@ function getStatusLabel({ walk, track }: Recording): string {
 }
 
 export function LiveWalkCard({ recording }: { recording: Recording }) {
-  const navigation = useRootNavigation();
   const isPaused = recording.walk.status === 'paused';
   return (
     <HeroCard>
@@ -27,7 +26,7 @@ export function LiveWalkCard({ recording }: { recording: Recording }) {
         <ElapsedClock recording={recording} />
       </View>
       <WalkStatGrid stats={recording.track.stats} />
-      <Button label="Back to walk" icon="chevron-up" onPress={() => navigation.navigate('Tracking')} />
+      <BackToWalkButton />
     </HeroCard>
   );
 }

@@ -1,8 +1,8 @@
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../components/ui';
-import { formatDate, formatTime, type Units } from '../../../domain/format';
-import { DIFFICULTY_LABELS, formatPlanState, formatTimeRelativeTo } from '../../../domain/plans/formatPlan';
+import { formatDate, formatTime, formatTimeRelativeTo, type Units } from '../../../domain/format';
+import { DIFFICULTY_LABELS, formatPlanState } from '../../../domain/plans/formatPlan';
 import { hasContact, type Plan } from '../../../domain/plans/plan';
 import { isPlanCurrent, isPlanOverdue, type PlanContext } from '../../../domain/plans/planStatus';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';

@@ -18,7 +18,7 @@ export function LiveStats({ recording }: { recording: Recording }) {
   const { distance, ascent } = formatWalkStats(stats, units);
   return (
     <>
-      <View style={styles.times}>
+      <View style={styles.durations}>
         <View style={styles.row}>
           <ElapsedClock recording={recording} />
           <StatusChip recording={recording} />
@@ -52,7 +52,7 @@ function LiveNaismith({ stats }: { stats: TrackStats }) {
 }
 
 const styles = StyleSheet.create({
-  times: { gap: 2, paddingTop: 2 },
+  durations: { gap: 4, paddingTop: 2 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

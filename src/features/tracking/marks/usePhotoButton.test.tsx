@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../../test/fakes/createFakePlatform';
-import { readStoredPhotos } from '../../../../test/support/photos';
-import { enterPin, returnFromBackground, TEST_PIN } from '../../../../test/support/pin';
-import { getRecording } from '../../../../test/support/recording';
-import { pressButton, runAndFlush } from '../../../../test/support/renderApp';
-import { grantSubscription } from '../../../../test/support/subscription';
-import { renderTracking } from '../../../../test/support/tracking';
-import { simulateLevelWalk } from '../../../../test/support/walks';
+import { enterPin, returnFromBackground } from '../../../../test/support/screens/pin';
+import { pressButton, runAndFlush } from '../../../../test/support/screens/renderApp';
+import { renderTracking } from '../../../../test/support/screens/tracking';
+import { readStoredPhotos } from '../../../../test/support/services/photos';
+import { TEST_PIN } from '../../../../test/support/services/pin';
+import { getRecording } from '../../../../test/support/services/recording';
+import { grantSubscription } from '../../../../test/support/services/subscription';
+import { simulateLevelWalk } from '../../../../test/support/simulator/uniformWalks';
 
 const FIXES = simulateLevelWalk(10);
 
@@ -34,9 +35,16 @@ describe('a subscriber', () => {
 
       const { lat, lon } = FIXES.at(-1)!;
       expect(await readPhotos()).toMatchObject([{ lat, lon }]);
-      expect(screen.getByText('1 photo added')).toBeOnTheScreen();
     },
   );
+
+  test('sees a confirmation of an added photo', async () => {
+    await renderAsSubscriber();
+
+    await addPhoto();
+
+    expect(screen.getByText('1 photo added')).toBeOnTheScreen();
+  });
 
   test('is warned that a photo with no fix has no position', async () => {
     await renderAsSubscriber();

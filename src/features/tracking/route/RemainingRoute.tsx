@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Figure, Icon, type IconName, ProgressBar } from '../../../components/ui';
-import { formatDistance, formatHeight } from '../../../domain/format';
-import { formatTimeRelativeTo } from '../../../domain/plans/formatPlan';
-import { findRelevantSunsetMs } from '../../../domain/routes/findRelevantSunsetMs';
+import { formatDistance, formatHeight, formatTimeRelativeTo } from '../../../domain/format';
+import { findRelevantSunsetMs } from '../../../domain/geo/sunset';
 import { blendPace, estimateDurationS } from '../../../domain/routes/pace';
 import { getRouteAnalysis } from '../../../domain/routes/plannedRoute';
 import { getRemainingStats } from '../../../domain/routes/routeEstimates';
@@ -95,7 +94,7 @@ function IconCaption({ icon, text, isWarning }: { icon: IconName; text: string; 
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 4, paddingTop: 2 },
+  container: { gap: 4, paddingTop: 4 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -20,6 +20,6 @@ export function ContentStatusMessage({ status, onRetry }: { status: ContentStatu
         />
       );
     case 'failed':
-      return <ReadFailureCard title="The route and marks couldn’t be loaded" onRetry={onRetry} />;
+      return <ReadFailureCard title="The route couldn’t be loaded" onRetry={onRetry} />;
   }
 }

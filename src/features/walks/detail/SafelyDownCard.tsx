@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { SafelyDownButtons } from '../../../components/shared/plans/SafelyDownButtons';
 import { useConfirmSafelyDown } from '../../../components/shared/plans/useConfirmSafelyDown';
 import { AppText, HeroCard } from '../../../components/ui';
-import { formatTimeRelativeTo } from '../../../domain/plans/formatPlan';
+import { formatTimeRelativeTo } from '../../../domain/format';
 import { hasContact, type Plan } from '../../../domain/plans/plan';
 import { isPlanOpen } from '../../../domain/plans/planStatus';
 import { usePlans } from '../../../hooks/usePlans';

@@ -1,8 +1,11 @@
 import { IllustratedCard } from '../../../components/shared/IllustratedCard';
+import { BackToWalkButton } from '../../../components/shared/recording/BackToWalkButton';
 import { Button, StateMessage } from '../../../components/ui';
+import { useIsWalkInProgress } from '../../../hooks/useRecording';
 import { useStartPlannedWalk } from '../../../hooks/useStartPlannedWalk';
 
 export function EmptyHistoryCard({ onImport }: { onImport: () => void }) {
+  const isWalkInProgress = useIsWalkInProgress();
   const { startTodaysWalk, startSheets } = useStartPlannedWalk();
   return (
     <IllustratedCard>
@@ -10,7 +13,11 @@ export function EmptyHistoryCard({ onImport }: { onImport: () => void }) {
         title="Your walks will appear here."
         message="Each one keeps its route, its climb and your notes, on this phone only."
       >
-        <Button label="Record your first walk" icon="play" onPress={startTodaysWalk} />
+        {isWalkInProgress ? (
+          <BackToWalkButton />
+        ) : (
+          <Button label="Record your first walk" icon="play" onPress={startTodaysWalk} />
+        )}
         <Button label="Import a GPX file" variant="outline" icon="download-outline" onPress={onImport} />
       </StateMessage>
       {startSheets}

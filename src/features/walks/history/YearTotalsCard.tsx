@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, StatGrid } from '../../../components/ui';
-import { getFraction } from '../../../domain/drawing/geometry';
 import { formatDate, formatHeight, formatNumber, formatTotalDistance } from '../../../domain/format';
+import { getFraction } from '../../../domain/math';
 import type { Walk } from '../../../domain/walks/walk';
 import { getYearTotals } from '../../../domain/walks/walkHistory';
 import { useNowMs } from '../../../hooks/useNowMs';
