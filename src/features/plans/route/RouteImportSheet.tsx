@@ -1,6 +1,6 @@
 import { FileProgressCard } from '../../../components/shared/FileProgressCard';
-import { describeGpxProblem } from '../../../domain/gpx/describeGpxProblem';
 import { Button, ListGroup, Sheet, useSheet } from '../../../components/ui';
+import { describeGpxProblem } from '../../../domain/gpx/describeGpxProblem';
 import type { PlannedRoute } from '../../../domain/routes/plannedRoute';
 import { useServices } from '../../../hooks/useServices';
 import type { RouteImportStep } from '../../../store/routeImportStore';
