@@ -16,6 +16,7 @@ test.each<[LocalPoint, Units, string]>([
   [[183, 500], METRIC_UNITS, '180 m to the west'],
   [[10, -200], METRIC_UNITS, '200 m to the north'],
   [[-900, 2200], METRIC_UNITS, '1.5 km to the south-east'],
+  [[183, 500], IMPERIAL_UNITS, '195 yd to the west'],
   [[-3220, 500], IMPERIAL_UNITS, '2.0 mi to the east'],
 ])('describes the way to the route from %j', (position, units, expected) => {
   const index = buildRouteIndex(parsePoints('0,0 0,1000').map(toRoutePoint));

@@ -1,4 +1,4 @@
-import { formatCount, formatDistance, formatHeight, type Units } from '../format';
+import { formatCount, formatDistance, formatShortDistance, type Units } from '../format';
 import { getDirectionName } from '../geo/angles';
 import type { Coordinate } from '../geo/coordinate';
 import { getBearingDeg, getDistanceM } from '../geo/distance';
@@ -14,9 +14,6 @@ const DIRECTIONS = 'north north-east east south-east south south-west west north
 
 /** Keeps GPS scatter from changing the text, which screen readers announce. */
 const OFFSET_STEP_M = 10;
-
-/** Shorter distances read better in the height unit, as accuracies do. */
-const MIN_LONG_DISTANCE_M = 1000;
 
 /** A smaller fraction of the distance without altitudes hardly changes the time. */
 const MIN_REPORTED_FRACTION_WITHOUT_ALTITUDE = 0.05;
@@ -47,8 +44,6 @@ export function describeMissingHeights({ stats, distanceWithoutAltitudeM }: Trac
 export function describeRouteOffset(index: RouteIndex, position: Coordinate, units: Units): string {
   const [nearest = position] = projectOntoRoute(index, position, 0);
   const offsetM = Math.round(getDistanceM(position, nearest) / OFFSET_STEP_M) * OFFSET_STEP_M;
-  const distance =
-    offsetM < MIN_LONG_DISTANCE_M ? formatHeight(offsetM, units) : formatDistance(offsetM, units);
   const direction = getDirectionName(getBearingDeg(position, nearest), DIRECTIONS);
-  return `The route is ${distance} to the ${direction}.`;
+  return `The route is ${formatShortDistance(offsetM, units)} to the ${direction}.`;
 }
