@@ -1,6 +1,7 @@
 import type { Platform } from '../platform/platform';
 import { createRecordStorage } from '../storage/recordStorage';
 import { createInvalidRecordStore } from '../store/invalidRecordStore';
+import { createTextDraftStore } from '../store/textDraftStore';
 import { createAccountService } from './account/accountService';
 import { createBackupService } from './backup/backupService';
 import { createCompassService } from './compassService';
@@ -46,6 +47,7 @@ export function createServices(platform: Platform) {
   return {
     platform,
     invalidRecords,
+    textDrafts: createTextDraftStore(),
     settings,
     pin,
     locationAccess,

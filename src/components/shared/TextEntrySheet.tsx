@@ -1,7 +1,11 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../hooks/useServices';
 import { Button, Sheet, TextField, useSheet } from '../ui';
 
 type Props = {
+  /** Identifies the text, so that reopening the sheet after the PIN lock restores what was typed. */
+  draftKey: string;
   title: string;
   message?: string;
   label: string;
@@ -17,15 +21,19 @@ type Props = {
 
 /** A sheet that edits one piece of text. Once the text has changed, only its buttons close it. */
 export function TextEntrySheet(props: Props) {
-  const { title, message, label, initialText = '', maxLength, isMultiline, blankTextError } = props;
-  const sheet = useSheet(props.onClose);
-  const [text, setText] = useState(initialText);
+  const { draftKey, title, message, label, initialText = '', maxLength, isMultiline, blankTextError } = props;
+  const { textDrafts } = useServices();
+  const text = useStore(textDrafts, (drafts) => drafts[draftKey] ?? initialText);
+  const sheet = useSheet(() => {
+    textDrafts.setState({ [draftKey]: undefined });
+    props.onClose();
+  });
   const [error, setError] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const isEdited = text !== initialText;
 
   function changeText(nextText: string) {
-    setText(nextText);
+    textDrafts.setState({ [draftKey]: nextText });
     setError(null);
   }
 

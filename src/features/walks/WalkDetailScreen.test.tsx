@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { enterPin, returnFromBackground } from '../../../test/support/screens/pin';
 import { fillField, pressButton, runAndFlush } from '../../../test/support/screens/renderApp';
 import { launchWithWalk, openWalkDetail, pressWalk } from '../../../test/support/screens/walkDetail';
 import { launchServices } from '../../../test/support/services/lifecycle';
@@ -72,6 +73,30 @@ describe('renaming', () => {
     await renameWalk('Loughrigg Fell');
 
     expect(screen.getByRole('heading', { name: 'Loughrigg Fell' })).toBeOnTheScreen();
+  });
+
+  test('keeps a half-typed title through the PIN lock', async () => {
+    const { platform, services } = await openWalkDetail();
+    await runAndFlush(() => services.pin.setPin('0427'));
+    await pressButton('Rename walk');
+    await fillField('Title', 'Loughr');
+
+    await returnFromBackground(platform, 5 * 60_000);
+    await enterPin('0427');
+    await pressButton('Rename walk');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Loughr');
+  });
+
+  test('does not restore a discarded title', async () => {
+    await openWalkDetail();
+    await pressButton('Rename walk');
+    await fillField('Title', 'Loughr');
+
+    await pressButton('Discard changes');
+    await pressButton('Rename walk');
+
+    expect(screen.getByLabelText('Title')).not.toHaveDisplayValue('Loughr');
   });
 
   test('stores the title without surrounding spaces', async () => {

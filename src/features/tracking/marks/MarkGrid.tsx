@@ -51,6 +51,7 @@ export const MarkGrid = memo(function MarkGrid({ walkId }: { walkId: string }) {
       {photoSheets}
       {notePosition && (
         <TextEntrySheet
+          draftKey="newNote"
           title="Add a note"
           message={`Pinned at ${formatCoordinate(notePosition)}. Type it, or use your keyboard’s microphone.`}
           label="Your note"

@@ -78,6 +78,7 @@ export function WalkDetail({ walk }: { walk: Walk }) {
       </Animated.ScrollView>
       {isRenaming && (
         <TextEntrySheet
+          draftKey={walk.id}
           title="Rename walk"
           label="Title"
           initialText={walk.title}

@@ -40,6 +40,7 @@ function EditableMark({ mark, onSave, onDelete }: MarkActions & { mark: Mark }) 
       )}
       {openSheet === 'edit' && (
         <TextEntrySheet
+          draftKey={mark.id}
           title={editTitle}
           label="Your note"
           initialText={mark.text ?? ''}
