@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Plans, day boundaries and clock changes are tested in British time on every machine.
 process.env.TZ = 'Europe/London';
 
@@ -39,6 +41,8 @@ const sharedConfig = {
 module.exports = {
   // The first screen test of a run transpiles React Native, which is slow on two cores.
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
