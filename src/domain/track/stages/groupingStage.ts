@@ -1,7 +1,7 @@
 import type { Stage } from '../stage';
 import { hasAltitude, isAltitudeNoisy, type Sample, type SampleWithAltitude } from './sample';
 
-const NOISY_GROUP_LENGTH_M = 18;
+const NOISY_GROUP_LENGTH_M = 17.6;
 const LEVEL_GROUP_LENGTH_M = 12;
 
 /** The ground is level while the altitude stays this close to its mean over the last MEAN_LENGTH_M. */

@@ -2,17 +2,17 @@ import type { Stage } from '../stage';
 import { isAltitudeNoisy, type Sample } from './sample';
 import { buildSegment, MIN_SEGMENT_LENGTH_M, type Segment } from './segment';
 
-const MAX_SEGMENT_LENGTH_M = 1500;
+const MAX_SEGMENT_LENGTH_M = 1200;
 
 /**
  * How far a sample may lie from the straight line of its segment: minM + ratio × recentLengthM. On a slope,
- * distanceErrorM × gradient is added, because an error in distance appears as an error in altitude.
+ * perGradientM × gradient is added: there an error in distance appears as an error in altitude, and a small
+ * change of slope seldom changes the band. The constants of this file are tuned together (docs/figures.md).
  */
-const PRECISE_TOLERANCE = { minM: 2, ratio: 0.003, distanceErrorM: 10 };
-const NOISY_TOLERANCE = { minM: 3.2, ratio: 0.009, distanceErrorM: 20 };
-const INITIAL_RECENT_LENGTH_M = 550;
+const PRECISE_TOLERANCE = { minM: 2.1, ratio: 0.0025, perGradientM: 9 };
+const NOISY_TOLERANCE = { minM: 0.9, ratio: 0.0083, perGradientM: 65 };
 /** Weight of the latest segment in the exponential moving average `recentLengthM`. */
-const LENGTH_WEIGHT = 0.25;
+const LENGTH_WEIGHT = 0.3;
 
 type SegmentState = {
   start: Sample | null;
@@ -26,13 +26,13 @@ export const createSegmentState = (): SegmentState => ({
   start: null,
   samples: [],
   previousGradient: null,
-  recentLengthM: INITIAL_RECENT_LENGTH_M,
+  recentLengthM: MAX_SEGMENT_LENGTH_M,
 });
 
 /** After long, even slopes a deviation is more likely to be noise; on broken ground, to be real. */
 function getToleranceM(sample: Sample, gradient: number, recentLengthM: number): number {
-  const { minM, ratio, distanceErrorM } = isAltitudeNoisy(sample) ? NOISY_TOLERANCE : PRECISE_TOLERANCE;
-  return minM + ratio * recentLengthM + distanceErrorM * Math.abs(gradient);
+  const { minM, ratio, perGradientM } = isAltitudeNoisy(sample) ? NOISY_TOLERANCE : PRECISE_TOLERANCE;
+  return minM + ratio * recentLengthM + perGradientM * Math.abs(gradient);
 }
 
 /** Returns the leading samples that lie on one slope: the first edge of a Douglas-Peucker simplification. */
