@@ -66,12 +66,12 @@ describe('the off-route alert', () => {
 
   test('is delivered from a background start, in the walker’s units', async () => {
     const { platform, services } = await startOnRoute();
-    await services.settings.updateSettings({ heightUnit: 'ft' });
+    await services.settings.updateSettings({ distanceUnit: 'mi' });
     startInBackground(platform);
 
     await walkPath(platform, '150,500 200,500');
 
-    expect(platform.notifications.delivered[0]?.body).toContain('656 ft');
+    expect(platform.notifications.delivered[0]?.body).toContain('220 yd');
   });
 
   test('is not repeated after process death', async () => {
