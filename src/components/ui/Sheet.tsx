@@ -26,6 +26,7 @@ export function Sheet({ controller, title, message, isDismissible = true, childr
       initialDetentIndex={0}
       cornerRadius={24}
       backgroundColor={colors.page}
+      grabberOptions={{ color: colors.outline, adaptive: false }}
       accessibilityOptions={{ paneTitle: title }}
       dismissible={isDismissible}
       // Without a handler, Android's Back passes through a sheet that is not dismissible and leaves the screen.
